@@ -1,0 +1,3 @@
+import type { ErrorDefinitions } from '../core';
+
+export const accountErrors = {} satisfies ErrorDefinitions;

@@ -1,0 +1,2 @@
+export * from './admin.errors';
+export * from './admin.routes';

@@ -1,0 +1,4 @@
+export * from './auth.errors';
+export * from './auth.routes';
+export * from './auth.schemas';
+export * from './user.schemas';

@@ -1,0 +1,2 @@
+export * from './business.errors';
+export * from './business.routes';

@@ -1,0 +1,2 @@
+export * from './catalog.errors';
+export * from './catalog.routes';

@@ -1,0 +1,2 @@
+export * from './diagrams.errors';
+export * from './diagrams.routes';

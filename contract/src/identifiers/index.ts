@@ -1,0 +1,4 @@
+export * from './login';
+export * from './normalized-schema';
+export * from './phone';
+export * from './tax-code';

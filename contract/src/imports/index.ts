@@ -1,0 +1,2 @@
+export * from './imports.errors';
+export * from './imports.routes';

@@ -1,0 +1,2 @@
+export * from './invoices.errors';
+export * from './invoices.routes';

@@ -1,0 +1,3 @@
+export * from './orders.errors';
+export * from './orders.routes';
+export * from './order-status';

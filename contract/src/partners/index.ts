@@ -1,0 +1,2 @@
+export * from './partners.errors';
+export * from './partners.routes';

@@ -1,0 +1,3 @@
+export * from './points.errors';
+export * from './points.routes';
+export * from './points.schemas';

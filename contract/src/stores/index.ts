@@ -1,0 +1,3 @@
+export * from './stores.errors';
+export * from './stores.routes';
+export * from './store-summary';

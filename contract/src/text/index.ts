@@ -1,0 +1,3 @@
+export * from './fold-text';
+export * from './number-format';
+export * from './vietnam-time';
