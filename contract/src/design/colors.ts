@@ -25,7 +25,8 @@ export const palette = {
     shadeOverlay: 'rgba(0, 0, 0, 0.2)',
     brandHalo: 'rgba(153, 27, 46, 0.2)',
     scrim: 'rgba(0, 0, 0, 0.55)',
-    shadow: 'rgba(0, 0, 0, 0.06)'
+    shadow: 'rgba(0, 0, 0, 0.06)',
+    shadowStrong: 'rgba(0, 0, 0, 0.18)'
 } as const;
 
 export const gradients = {
@@ -47,6 +48,8 @@ export const lightColors = {
     surface: '#FFFFFF',
     inset: '#F5F5F5',
     border: '#E5E5E5',
+    control: '#C9C9CE',
+    skeleton: '#ECECEE',
     text: '#1A1A1A',
     textSecondary: '#4A4A4A',
     textMuted: '#6A6A6A',
@@ -66,6 +69,8 @@ export const darkColors: SchemeColors = {
     surface: '#141416',
     inset: '#1C1C1F',
     border: '#2C2C30',
+    control: '#4B4B52',
+    skeleton: '#26262A',
     text: '#FAFAFA',
     textSecondary: '#B4B4BC',
     textMuted: '#92929B',

@@ -1,0 +1,17 @@
+export { Divider } from 'react-native-paper';
+export * from './Badge';
+export * from './Button';
+export * from './Card';
+export * from './Chip';
+export * from './EmptyState';
+export * from './Gradient';
+export * from './Icon';
+export * from './IconButton';
+export * from './IconCircle';
+export * from './Layout';
+export * from './Logo';
+export * from './Notice';
+export * from './Screen';
+export * from './Spinner';
+export * from './Text';
+export * from './Touchable';
