@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 import { useTheme } from './useTheme';
@@ -10,8 +9,7 @@ export function useRefreshControl(onRefresh?: () => Promise<unknown>): ReactElem
     if (!onRefresh) return undefined;
 
     const handleRefresh = (): void => {
-        // Offline, a refetch stays paused until the connection returns, and the spinner would stay with it.
-        setIsRefreshing(onlineManager.isOnline());
+        setIsRefreshing(true);
         void onRefresh().finally(() => setIsRefreshing(false));
     };
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import type { ForegroundColor } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -9,5 +10,6 @@ interface SpinnerProps {
 }
 
 export function Spinner({ color = 'brand', size }: SpinnerProps): ReactNode {
-    return <ActivityIndicator color={useTheme().foregrounds[color]} size={size} />;
+    const { t } = useTranslation('ui');
+    return <ActivityIndicator aria-label={t('loading')} color={useTheme().foregrounds[color]} size={size} />;
 }
