@@ -1,0 +1,10 @@
+export { getErrorText, hasErrorCode } from '../services/api-error';
+export { showErrorToast, showSuccessToast } from '../services/toasts';
+export { useApiMutation } from './useApiMutation';
+export { useApiQuery } from './useApiQuery';
+export { useDownload } from './useDownload';
+export { useDataChanged, useQueueCounts, useServerEvent } from './useRealtime';
+export { useSchemaForm, type SchemaForm } from './useSchemaForm';
+export { useCurrentUser } from './useSession';
+export { useTableState, type TableState } from './useTableState';
+export { useUnsavedChangesGuard } from './useUnsavedChangesGuard';

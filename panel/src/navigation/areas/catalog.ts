@@ -1,0 +1,3 @@
+import type { PanelArea } from '../panel-area';
+
+export const catalogArea: PanelArea = { routes: [], sidebarEntries: [] };

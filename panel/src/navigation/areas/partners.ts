@@ -1,0 +1,3 @@
+import type { PanelArea } from '../panel-area';
+
+export const partnersArea: PanelArea = { routes: [], sidebarEntries: [] };
