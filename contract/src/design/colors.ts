@@ -19,6 +19,8 @@ export const palette = {
     ink: '#1A1A1A',
     /** Part pictures and diagrams are line art drawn for a light ground. */
     artBackground: '#F5F5F5',
+    /** Over white, gives `artBackground`. */
+    artOverlay: 'rgba(0, 0, 0, 0.04)',
     onBrandMuted: 'rgba(255, 255, 255, 0.84)',
     onBrandOverlay: 'rgba(255, 255, 255, 0.15)',
     goldOverlay: 'rgba(207, 162, 43, 0.22)',

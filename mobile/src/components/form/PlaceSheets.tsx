@@ -1,4 +1,4 @@
-import { getProvinceName, searchProvinces, searchWards } from '@kho-zin/contract';
+import { foldText, getProvinceName, searchProvinces, searchWards } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionSheet, type Option, type SheetProps } from '../ui';
@@ -17,10 +17,29 @@ interface SearchableSheetProps extends PlaceSheetProps {
     searchOptions: (query: string) => Option<string>[];
 }
 
+/** Hà Nội and TP. Hồ Chí Minh, the two largest cities. */
+const PINNED_PROVINCE_CODES = ['01', '79'];
+
+function getSortKey({ label }: Option<string>): string {
+    return foldText(label.replace('TP. ', ''));
+}
+
+function comparePlaces(first: Option<string>, second: Option<string>): number {
+    const pinOrder =
+        Number(PINNED_PROVINCE_CODES.includes(second.value)) - Number(PINNED_PROVINCE_CODES.includes(first.value));
+    return pinOrder || getSortKey(first).localeCompare(getSortKey(second));
+}
+
 function PlaceSheet({ allLabel, value = '', ...sheetProps }: SearchableSheetProps): ReactNode {
     if (!sheetProps.isOpen) return null;
     const leadingOptions = allLabel ? [{ value: '', label: allLabel }] : [];
-    return <OptionSheet {...sheetProps} value={value} options={[...leadingOptions, ...sheetProps.searchOptions('')]} />;
+    return (
+        <OptionSheet
+            {...sheetProps}
+            value={value}
+            options={[...leadingOptions, ...sheetProps.searchOptions('').sort(comparePlaces)]}
+        />
+    );
 }
 
 export function ProvinceSheet(props: PlaceSheetProps): ReactNode {

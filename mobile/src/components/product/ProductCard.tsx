@@ -37,7 +37,7 @@ export const ProductCard = memo(function ProductCard({ product, onPress, onAdd, 
             }
         >
             <Row gap="md">
-                <ProductImage imageUrl={product.imageUrl} size={isNarrow ? 64 : 88} />
+                <ProductImage imageUrl={product.imageUrl} size={isNarrow ? 56 : 88} />
                 <Stack flex>
                     {tags ? (
                         <Row wrap gap="xs" style={styles.tags}>

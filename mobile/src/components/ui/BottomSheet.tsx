@@ -17,6 +17,7 @@ import { Text } from './Text';
 
 const DRAG_ACTIVATION_DISTANCE = 8;
 const DISMISS_DISTANCE = 80;
+const MIN_BACKDROP_HEIGHT = 56;
 
 export interface SheetProps {
     isOpen: boolean;
@@ -110,7 +111,11 @@ function OpenSheet({
                     accessible={false}
                     tabIndex={-1}
                     onPress={requestClose}
-                    style={[styles.backdrop, { minHeight: insets.top + spacing.xxl }, isScrollable && styles.fill]}
+                    style={[
+                        styles.backdrop,
+                        { minHeight: insets.top + MIN_BACKDROP_HEIGHT },
+                        isScrollable && styles.fill
+                    ]}
                 />
                 <Animated.View
                     style={[styles.sheet, !isScrollable && styles.fill, { paddingBottom: insets.bottom }, slideStyle]}

@@ -37,7 +37,7 @@ export function BrandHeader({ title, caption, icon, right, children }: BrandHead
                             {caption}
                         </Text>
                     ) : null}
-                    <Text role="heading" variant="title" color="onBrand" numberOfLines={1}>
+                    <Text role="heading" variant={icon ? 'title' : 'heading'} color="onBrand" numberOfLines={1}>
                         {title}
                     </Text>
                 </Stack>

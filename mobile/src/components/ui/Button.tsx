@@ -63,7 +63,7 @@ function getAppearance({ tones }: Theme, variant: ButtonVariant, tone: Tone): Ap
         case 'tonal':
             return { color: tone, surface: { backgroundColor: tones[tone].tint } };
         case 'outline':
-            return { color: tone, surface: { borderWidth: 1.5, borderColor: tones[tone].ink } };
+            return { color: tone, surface: { borderWidth: 2, borderColor: tones[tone].ink } };
         case 'text':
             return { color: tone, surface: {} };
         case 'gold':
@@ -102,7 +102,14 @@ export function Button({
             onPress={onPress}
             style={[styles.target, flex && styles.flex, style]}
         >
-            <View style={[styles.content, variant === 'text' ? { gap: shape.gap } : shape, surface]}>
+            <View
+                style={[
+                    styles.content,
+                    variant === 'text' ? { gap: shape.gap } : shape,
+                    flex && styles.flexContent,
+                    surface
+                ]}
+            >
                 {isBusy ? <Spinner color={color} /> : icon && <Icon name={icon} size={iconSize} color={color} />}
                 <Text variant={textVariant} color={color} align="center" style={styles.label}>
                     {label}
@@ -116,6 +123,7 @@ export function Button({
 const styles = StyleSheet.create({
     target: { minHeight: MIN_TOUCH_TARGET, minWidth: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
     flex: { flex: 1 },
+    flexContent: { paddingHorizontal: spacing.sm },
     content: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.xs },
     label: { flexShrink: 1 }
 });

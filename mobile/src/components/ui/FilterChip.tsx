@@ -82,6 +82,6 @@ const useStyles = createStyles(({ colors }) => ({
     },
     selectedChip: { borderColor: palette.brand, backgroundColor: palette.brand },
     label: { flexShrink: 1 },
-    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+    row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg, marginVertical: -spacing.xs },
     rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg }
 }));

@@ -1,12 +1,21 @@
 import { spacing } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
-import { View, type FlexStyle, type ViewProps } from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps, type ViewStyle } from 'react-native';
 
 export type Space = keyof typeof spacing | 'none';
 
 export function getSpace(space: Space): number {
     return space === 'none' ? 0 : spacing[space];
 }
+
+function createSpaceStyles(property: 'gap' | 'padding'): Record<string, ViewStyle> {
+    return StyleSheet.create(
+        Object.fromEntries(Object.entries(spacing).map(([name, size]) => [name, { [property]: size }]))
+    );
+}
+
+const gapStyles = createSpaceStyles('gap');
+const paddingStyles = createSpaceStyles('padding');
 
 interface StackProps extends ViewProps {
     gap?: Space;
@@ -17,12 +26,21 @@ interface StackProps extends ViewProps {
     flex?: boolean;
 }
 
-export function Stack({ gap = 'none', padding, align, justify, flex, style, ...viewProps }: StackProps): ReactNode {
+export function Stack({
+    gap = 'none',
+    padding = 'none',
+    align,
+    justify,
+    flex,
+    style,
+    ...viewProps
+}: StackProps): ReactNode {
     return (
         <View
             style={[
-                { gap: getSpace(gap), alignItems: align, justifyContent: justify },
-                padding && { padding: getSpace(padding) },
+                { alignItems: align, justifyContent: justify },
+                gapStyles[gap],
+                paddingStyles[padding],
                 flex && { flex: 1 },
                 style
             ]}

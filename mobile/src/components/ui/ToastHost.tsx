@@ -1,7 +1,7 @@
-import { radii, spacing, type Tone } from '@kho-zin/contract';
+import { palette, radii, spacing, type Tone } from '@kho-zin/contract';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shadows } from '../../constants/theme';
@@ -12,7 +12,7 @@ import { hideToast, useToastStore, type ToastOptions, type ToastTone } from '../
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Text } from './Text';
 
 const SHORT_DURATION_MS = 3000;
@@ -20,8 +20,8 @@ const LONG_DURATION_MS = 5000;
 const SLIDE_DISTANCE = 32;
 
 const APPEARANCES: Record<ToastTone, { tone: Tone; icon: IconName; haptic?: NotificationFeedbackType }> = {
-    success: { tone: 'green', icon: 'checkmark', haptic: NotificationFeedbackType.Success },
-    error: { tone: 'red', icon: 'alert', haptic: NotificationFeedbackType.Error },
+    success: { tone: 'green', icon: 'checkmark-circle', haptic: NotificationFeedbackType.Success },
+    error: { tone: 'red', icon: 'alert-circle', haptic: NotificationFeedbackType.Error },
     info: { tone: 'gold', icon: 'notifications' }
 };
 
@@ -40,22 +40,22 @@ function Toast({ message, title, tone = 'info', action }: ToastOptions): ReactNo
     }
 
     return (
-        <View style={[styles.layer, !action && styles.passive, { top: insets.top + spacing.sm }]}>
+        <View style={[styles.layer, !action && styles.passive, { top: insets.top + spacing.xs }]}>
             <Animated.View role="alert" style={[styles.toast, entranceStyle]}>
-                <Row flex gap="md">
+                <Pressable onPress={hideToast} style={styles.body}>
                     <IconCircle icon={APPEARANCES[tone].icon} tone={APPEARANCES[tone].tone} size={32} />
                     <Stack flex style={styles.text}>
                         {title ? (
-                            <Text variant="subheading" numberOfLines={1}>
+                            <Text variant="subheading" color="onBrand" numberOfLines={1}>
                                 {title}
                             </Text>
                         ) : null}
-                        <Text variant={title ? 'small' : 'label'} numberOfLines={title ? 2 : undefined}>
+                        <Text variant={title ? 'small' : 'label'} color="onBrand" numberOfLines={title ? 2 : undefined}>
                             {message}
                         </Text>
                     </Stack>
-                </Row>
-                {action && <Button label={action.label} variant="tonal" size="small" onPress={handleAction} />}
+                </Pressable>
+                {action && <Button label={action.label} variant="gold" size="small" onPress={handleAction} />}
             </Animated.View>
         </View>
     );
@@ -88,7 +88,7 @@ export function ToastHost(): ReactNode {
 }
 
 const useStyles = createStyles(({ colors, isDark }) => ({
-    layer: { position: 'absolute', left: spacing.md, right: spacing.md },
+    layer: { position: 'absolute', left: spacing.sm, right: spacing.sm },
     // Without an action, touches reach the header underneath.
     passive: { pointerEvents: 'none' },
     toast: {
@@ -99,9 +99,10 @@ const useStyles = createStyles(({ colors, isDark }) => ({
         paddingHorizontal: spacing.md,
         borderRadius: radii.card,
         borderWidth: 1,
-        borderColor: isDark ? colors.control : colors.border,
-        backgroundColor: isDark ? colors.inset : colors.surface,
+        borderColor: isDark ? colors.control : palette.ink,
+        backgroundColor: isDark ? colors.border : palette.ink,
         boxShadow: shadows.floating
     },
+    body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     text: { paddingVertical: spacing.sm }
 }));
