@@ -1,5 +1,6 @@
 export { getErrorText, hasErrorCode } from '../services/api-error';
 export { showErrorToast, showSuccessToast } from '../services/toasts';
+export { useActiveItem } from './useActiveItem';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
 export { useDownload } from './useDownload';

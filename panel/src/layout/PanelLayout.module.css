@@ -19,9 +19,4 @@
     flex-direction: column;
     gap: var(--mantine-spacing-md);
     padding: 1.25rem 1.5rem 1.5rem;
-
-    &[aria-busy='true'] {
-        opacity: 0.5;
-        transition: opacity 150ms 150ms;
-    }
 }

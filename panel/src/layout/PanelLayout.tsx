@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { Outlet, ScrollRestoration, useNavigation } from 'react-router';
+import { Suspense, type ReactElement } from 'react';
+import { Outlet, ScrollRestoration } from 'react-router';
+import { PageSkeleton } from '../components/page/PageSkeleton';
 import { useQueues } from '../navigation/useQueues';
 import { NavigationGuard } from './NavigationGuard';
 import classes from './PanelLayout.module.css';
@@ -8,14 +9,15 @@ import { TopBar } from './TopBar';
 
 export function PanelLayout(): ReactElement {
     const queues = useQueues();
-    const isLoadingPage = useNavigation().state === 'loading';
     return (
         <div className={classes.layout}>
             <Sidebar queues={queues} />
             <div className={classes.column}>
                 <TopBar queues={queues} />
-                <main className={classes.main} aria-busy={isLoadingPage}>
-                    <Outlet />
+                <main className={classes.main}>
+                    <Suspense fallback={<PageSkeleton />}>
+                        <Outlet />
+                    </Suspense>
                 </main>
             </div>
             <NavigationGuard />

@@ -1,3 +1,4 @@
+import { Center, Loader } from '@mantine/core';
 import { ModalsProvider } from '@mantine/modals';
 import type { ReactElement } from 'react';
 import { ErrorState } from '../components/page/ErrorState';
@@ -6,11 +7,14 @@ import { SessionExpiredModal } from '../pages/session/SessionExpiredModal';
 import { SignInPage } from '../pages/session/SignInPage';
 import { Z_INDEXES } from '../theme/z-indexes';
 import { PanelLayout } from './PanelLayout';
-import { StartupLoader } from './StartupLoader';
 
 function SessionRestore(): ReactElement {
     const restore = useSessionRestore();
-    return restore.isError ? <ErrorState query={restore} /> : <StartupLoader />;
+    return (
+        <Center h="100dvh">
+            {restore.isError ? <ErrorState query={restore} /> : <Loader role="status" aria-label="Đang tải" />}
+        </Center>
+    );
 }
 
 /** Sign-in replaces the page without changing the URL, so a deep link opens once the admin has signed in. */

@@ -1,6 +1,6 @@
 .sidebar {
     /* Entries shrink with the window before the menu starts to scroll. */
-    --entry-height: clamp(2rem, (100dvh - 18rem) / 18, 2.5rem);
+    --entry-height: clamp(2rem, (100dvh - 16rem) / 18, 2.5rem);
     position: sticky;
     top: 0;
     display: flex;
@@ -40,7 +40,7 @@
     width: 100%;
     height: var(--entry-height);
     margin-bottom: 0.125rem;
-    padding: 0 0.625rem 0 0.75rem;
+    padding: 0 0.375rem 0 0.75rem;
     border-radius: var(--mantine-radius-md);
     color: inherit;
     font-weight: 500;
@@ -75,5 +75,6 @@
 }
 
 .footer {
-    padding: 0.5rem 1rem 0.875rem;
+    padding: 0.625rem 1rem;
+    border-top: 1px solid var(--kz-on-brand-overlay);
 }

@@ -8,6 +8,7 @@ import { ToneBadge } from '../components/page/ToneBadge';
 import { useIsOnline } from '../hooks/useRealtime';
 import { useCurrentUser } from '../hooks/useSession';
 import type { Queue } from '../navigation/useQueues';
+import { showErrorToast } from '../services/toasts';
 import { QueueMenu } from './QueueMenu';
 import classes from './TopBar.module.css';
 
@@ -22,7 +23,10 @@ const GREETINGS: Record<DayPeriod, string> = {
 
 function RefreshButton(): ReactElement {
     const queryClient = useQueryClient();
-    const refresh = useMutation({ mutationFn: () => queryClient.invalidateQueries() });
+    const refresh = useMutation({
+        mutationFn: () => queryClient.invalidateQueries({}, { throwOnError: true }),
+        onError: showErrorToast
+    });
     return (
         <Tooltip label="Tải lại dữ liệu">
             <ActionIcon

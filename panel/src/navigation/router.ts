@@ -1,13 +1,13 @@
+import { lazy } from 'react';
 import { createBrowserRouter, type RouteObject } from 'react-router';
 import { SessionGate } from '../layout/SessionGate';
-import { StartupLoader } from '../layout/StartupLoader';
 import { CrashPage } from '../pages/errors/CrashPage';
 import { NotFoundPage } from '../pages/errors/NotFoundPage';
 import type { PanelRoute } from './panel-area';
 import { PANEL_ROUTES } from './registry';
 
 function createRouteObject({ path, load, children }: PanelRoute): RouteObject {
-    const page = { ErrorBoundary: CrashPage, lazy: async () => ({ Component: (await load()).default }) };
+    const page = { ErrorBoundary: CrashPage, Component: lazy(load) };
     const isIndex = path === '' || path === '/';
     return isIndex ? { ...page, index: true } : { ...page, path, children: children?.map(createRouteObject) };
 }
@@ -18,7 +18,6 @@ export const router = createBrowserRouter(
             path: '/',
             Component: SessionGate,
             ErrorBoundary: CrashPage,
-            HydrateFallback: StartupLoader,
             children: [...PANEL_ROUTES.map(createRouteObject), { path: '*', Component: NotFoundPage }]
         }
     ],

@@ -7,6 +7,10 @@
     box-shadow: inset 0 0 0 1px var(--input-bd);
 }
 
+.label {
+    margin-bottom: 0.375rem;
+}
+
 .note {
     margin-top: 0.25rem;
     line-height: 1.5;

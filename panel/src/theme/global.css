@@ -8,4 +8,5 @@
 
 body {
     background: var(--kz-page);
+    text-wrap-style: pretty;
 }

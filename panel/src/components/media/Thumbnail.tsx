@@ -21,7 +21,7 @@ export function Thumbnail({ imageUrl, size = 44, fallbackIcon: Icon = IoCubeOutl
             size={size}
             radius="sm"
             imageProps={{ loading: 'lazy' }}
-            classNames={{ image: classes.thumbnail, placeholder: classes.thumbnail }}
+            classNames={{ root: classes.thumbnail, image: classes.thumbnailImage, placeholder: classes.thumbnail }}
         >
             <Icon size={size / 2} aria-hidden />
         </Avatar>

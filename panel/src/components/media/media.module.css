@@ -1,7 +1,12 @@
 .thumbnail {
     background: var(--kz-art-background);
     color: var(--kz-text-muted);
+}
+
+/* Multiplying lets the tile show through the white background of a part picture. */
+.thumbnailImage {
     object-fit: contain;
+    mix-blend-mode: multiply;
 }
 
 .frame {

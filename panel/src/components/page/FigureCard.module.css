@@ -27,6 +27,10 @@
 .chevron {
     flex-shrink: 0;
     color: var(--kz-text-muted);
+
+    @container (width < 11rem) {
+        display: none;
+    }
 }
 
 .value {

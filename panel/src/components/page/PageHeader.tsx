@@ -21,7 +21,11 @@ export function PageHeader({ breadcrumbs, title, status, description, actions }:
         <div className={classes.header}>
             <div className={classes.heading}>
                 {breadcrumbs && (
-                    <Breadcrumbs separator="›" separatorMargin={5} classNames={{ breadcrumb: classes.breadcrumb }}>
+                    <Breadcrumbs
+                        separator="›"
+                        separatorMargin={5}
+                        classNames={{ breadcrumb: classes.breadcrumb, separator: classes.breadcrumb }}
+                    >
                         {breadcrumbs.map(({ label, to }) =>
                             to ? (
                                 <Anchor key={label} component={Link} to={to} fw={400}>

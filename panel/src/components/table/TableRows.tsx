@@ -1,3 +1,4 @@
+import { VisuallyHidden } from '@mantine/core';
 import { DataTable, type DataTableColumn, type DataTableProps } from 'mantine-datatable';
 import type { KeyboardEvent, MouseEvent, ReactElement } from 'react';
 import { useNavigate } from 'react-router';
@@ -28,6 +29,12 @@ function isControlClick({ target, currentTarget }: MouseEvent): boolean {
     );
 }
 
+/** Aligns the heading with its cells, and names an untitled column of row actions for screen readers. */
+function applyHeadingDefaults<Item>(column: DataTableColumn<Item>): DataTableColumn<Item> {
+    const title = column.title || <VisuallyHidden>Thao tác</VisuallyHidden>;
+    return { titleStyle: { textAlign: column.textAlign }, ...column, title };
+}
+
 export function TableRows<Item>({
     table,
     columns,
@@ -52,11 +59,11 @@ export function TableRows<Item>({
     return (
         <DataTable<Item>
             records={table.items}
-            columns={columns}
+            columns={columns.map(applyHeadingDefaults)}
             idAccessor={idAccessor}
             fetching={table.result.isPlaceholderData}
             height="auto"
-            horizontalSpacing="md"
+            horizontalSpacing={10}
             verticalSpacing={10}
             highlightOnHover
             highlightOnHoverColor="var(--kz-page)"

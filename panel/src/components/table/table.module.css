@@ -30,6 +30,14 @@
 .table {
     --kz-row-selected: color-mix(in srgb, var(--kz-brand-wash) 65%, var(--kz-surface));
 
+    & :is(th, td):first-child {
+        padding-left: var(--mantine-spacing-md);
+    }
+
+    & :is(th, td):last-child {
+        padding-right: var(--mantine-spacing-md);
+    }
+
     & tr:focus-visible {
         outline: 2px solid var(--kz-brand);
         outline-offset: -2px;
@@ -38,6 +46,11 @@
 
 .header th {
     background: var(--kz-page);
+}
+
+/* Keeps the sort arrow beside its title. */
+.header :global(.mantine-datatable-header-cell-sortable-group) {
+    display: inline-flex;
 }
 
 .activeRow {
