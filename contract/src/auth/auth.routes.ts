@@ -18,6 +18,7 @@ export const authRoutes = {
         path: '/auth/register',
         summary: 'Create an account and sign in',
         access: 'public',
+        ignoresToken: true,
         body: registrationSchema,
         response: authSessionSchema
     }),
@@ -26,6 +27,7 @@ export const authRoutes = {
         path: '/auth/login',
         summary: 'Sign in with a mobile number or e-mail address',
         access: 'public',
+        ignoresToken: true,
         body: credentialsSchema,
         response: authSessionSchema
     }),
@@ -34,6 +36,7 @@ export const authRoutes = {
         path: '/auth/refresh',
         summary: 'Exchange a refresh token for a new token pair',
         access: 'public',
+        ignoresToken: true,
         body: refreshTokenBodySchema,
         response: authSessionSchema
     }),
@@ -42,6 +45,7 @@ export const authRoutes = {
         path: '/auth/logout',
         summary: 'End a session and drop its push token',
         access: 'public',
+        ignoresToken: true,
         body: refreshTokenBodySchema,
         response: 'empty'
     }),
@@ -50,6 +54,7 @@ export const authRoutes = {
         path: '/auth/password/forgot',
         summary: 'Send a reset code; the reply does not depend on whether the account exists',
         access: 'public',
+        ignoresToken: true,
         body: z.object({ login: loginSchema }),
         // `hotline` means that the login is a phone number and the server has no SMS gateway.
         response: z.object({ channel: z.enum(['email', 'sms', 'hotline']) })
@@ -59,6 +64,7 @@ export const authRoutes = {
         path: '/auth/password/reset',
         summary: 'Set a new password with a reset code, end all sessions and sign in',
         access: 'public',
+        ignoresToken: true,
         body: passwordResetSchema,
         response: authSessionSchema
     }),
@@ -82,6 +88,7 @@ export const authRoutes = {
         path: '/auth/panel/login',
         summary: 'Sign an admin in and set the refresh cookie',
         access: 'public',
+        ignoresToken: true,
         body: credentialsSchema,
         response: panelSessionSchema
     }),
@@ -90,6 +97,7 @@ export const authRoutes = {
         path: '/auth/panel/refresh',
         summary: 'Rotate the refresh cookie; `session` is null when nobody is signed in',
         access: 'public',
+        ignoresToken: true,
         response: z.object({ session: panelSessionSchema.nullable() })
     }),
     signOutOfPanel: defineRoute({
@@ -97,6 +105,7 @@ export const authRoutes = {
         path: '/auth/panel/logout',
         summary: 'End the session of the refresh cookie',
         access: 'public',
+        ignoresToken: true,
         response: 'empty'
     })
 };

@@ -82,3 +82,13 @@ export type User = z.output<typeof userSchema>;
 
 /** A deletion request can be cancelled for this long; afterwards sign-in fails and the account is erased. */
 export const DELETION_GRACE_HOURS = 24;
+
+/** Members of a verified store are staff, and stay so during a suspension in order to finish open orders. */
+export function isActiveStoreStatus(status: StoreStatus | null | undefined): boolean {
+    return status === 'verified' || status === 'suspended';
+}
+
+/** Members of a certified partner keep partner mode and their history during a suspension. */
+export function isActivePartnerStatus(status: PartnerStatus | null | undefined): boolean {
+    return status === 'certified' || status === 'suspended';
+}

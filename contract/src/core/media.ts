@@ -11,6 +11,7 @@ export const mediaRoutes = {
         path: '/media/:id',
         summary: 'Download a public image, such as a product picture or a diagram',
         access: 'public',
+        ignoresToken: true,
         params: idParamsSchema,
         query: imageQuerySchema,
         response: 'file'

@@ -17,6 +17,8 @@ export interface RouteDefinition {
     path: string;
     summary: string;
     access: AccessLevel;
+    /** A public route that does not identify the caller, so an expired token cannot fail it. */
+    ignoresToken?: true;
     params?: z.ZodObject;
     query?: z.ZodObject;
     /** JSON body, or the text fields of a multipart request when `upload` is set. */

@@ -29,3 +29,6 @@ export const productSummarySchema = listingOfferSchema.extend({
     isRetailServiceable: z.boolean()
 });
 export type ProductSummary = z.output<typeof productSummarySchema>;
+
+export const stockMovementKindSchema = z.enum(['reserve', 'release', 'ship', 'return', 'edit', 'import']);
+export type StockMovementKind = z.output<typeof stockMovementKindSchema>;

@@ -7,13 +7,14 @@ export interface PriceLadder {
     tierPrices: TierPrices;
 }
 
-/** Returns what `tier` pays. A missing tier price falls back to the next lower tier, then to retail. */
+/** Returns the tiers whose price applies to `tier`, in order of preference. Retail applies when none has a price. */
+export function getPriceFallbackOrder(tier: Tier): DealerTier[] {
+    return DEALER_TIERS.slice(0, TIERS.indexOf(tier)).reverse();
+}
+
 export function getTierPrice({ retailPrice, tierPrices }: PriceLadder, tier: Tier): number {
-    let price = retailPrice;
-    for (const reachedTier of DEALER_TIERS.slice(0, TIERS.indexOf(tier))) {
-        price = tierPrices[reachedTier] ?? price;
-    }
-    return price;
+    const prices = getPriceFallbackOrder(tier).map((fallbackTier) => tierPrices[fallbackTier]);
+    return prices.find((price) => price !== null) ?? retailPrice;
 }
 
 /** Returns the first tier that would pay more than the tier below it, or undefined when the ladder is in order. */

@@ -7,6 +7,7 @@ export const settingsRoutes = {
         path: '/settings',
         summary: 'Get the settings that the app shows',
         access: 'public',
+        ignoresToken: true,
         response: publicSettingsSchema
     }),
     getSettings: defineRoute({

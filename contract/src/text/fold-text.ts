@@ -23,3 +23,8 @@ export function matchesQuery(text: string, query: string): boolean {
     const foldedText = foldText(text);
     return tokenizeText(query).every((token) => foldedText.includes(token));
 }
+
+/** Returns the comparison key of a brand, maker or model line: "Air Blade" and "AIRBLADE" are one name. */
+export function getNameKey(name: string): string {
+    return tokenizeText(name).join('');
+}
