@@ -1,0 +1,3 @@
+import { Command } from 'commander';
+
+export const checkBooksCommand = new Command('check-books');

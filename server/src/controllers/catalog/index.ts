@@ -1,0 +1,3 @@
+import type { RouteHandler } from '../route-handler';
+
+export const catalogHandlers: RouteHandler[] = [];

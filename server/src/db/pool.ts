@@ -1,0 +1,43 @@
+import type { PostgresPool, PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { findStatementName } from './prepared-query';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+const { builtins } = pg.types;
+
+// Rows come back in the types that the API sends: numbers, and ISO strings for instants and dates.
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(builtins.INT8, Number);
+typeParsers.setTypeParser(builtins.NUMERIC, Number);
+typeParsers.setTypeParser(builtins.DATE, String);
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (value: string) => new Date(value).toISOString());
+
+export function createPool(databaseUrl: string, maxConnections: number, logger: Logger): pg.Pool {
+    const pool = new pg.Pool({
+        connectionString: databaseUrl,
+        max: maxConnections,
+        connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        // JIT compilation costs more than it saves on short queries.
+        options: '-c jit=off -c timezone=UTC',
+        types: typeParsers
+    });
+    // Without listeners, a dropped connection is an uncaught exception. The failed query reports it to its caller.
+    pool.on('connect', (client) => client.on('error', (error) => logger.warn({ error }, 'Database connection lost')));
+    pool.on('error', () => undefined);
+    return pool;
+}
+
+/** Adapts `pool` for Kysely so that the queries of `definePreparedQuery` run as named statements. */
+export function createPreparingPool(pool: pg.Pool): PostgresPool {
+    return {
+        end: () => pool.end(),
+        async connect() {
+            const client = await pool.connect();
+            const query = (text: string, values: unknown[]) =>
+                client.query({ name: findStatementName(text), text, values });
+            // Kysely's other overload takes a cursor, which only streamed queries use.
+            return { query, release: client.release } as unknown as PostgresPoolClient;
+        }
+    };
+}

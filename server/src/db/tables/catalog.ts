@@ -1,0 +1,58 @@
+import type { StockMovementKind } from '@kho-zin/contract';
+import type { Generated } from 'kysely';
+import type { NullableTimestamp, Timestamp } from './column-types';
+
+export interface CatalogTables {
+    brands: { nameKey: string; name: string };
+    products: {
+        id: Generated<number>;
+        sku: string;
+        storeId: string;
+        partNo: string;
+        partKey: string;
+        name: string;
+        brand: Generated<string>;
+        unit: Generated<string>;
+        description: Generated<string>;
+        vatRate: number;
+        barcode: string | null;
+        barcodeKey: string | null;
+        retailPrice: number;
+        priceC04: number | null;
+        priceC03: number | null;
+        priceC02: number | null;
+        priceC01: number | null;
+        isRetailServiceable: Generated<boolean>;
+        imageIds: Generated<string[]>;
+        /** Every line that the part fits, including the lines of `modelCodes`. */
+        modelLineIds: Generated<number[]>;
+        /** Empty when the listing names only model lines. */
+        modelCodes: Generated<string[]>;
+        archivedAt: NullableTimestamp;
+        version: Generated<number>;
+        updatedAt: Timestamp;
+    };
+    stock: {
+        productId: number;
+        onHand: number;
+        reserved: Generated<number>;
+        soldCount: Generated<number>;
+        /** Increases whenever `onHand` changes. */
+        version: Generated<number>;
+        updatedAt: Timestamp;
+    };
+    stockMovements: {
+        id: Generated<number>;
+        productId: number;
+        kind: StockMovementKind;
+        onHandDelta: number;
+        reservedDelta: number;
+        onHandAfter: number;
+        orderId: string | null;
+        actorId: string | null;
+        createdAt: Timestamp;
+    };
+    partSubstitutes: { partKey: string; partNo: string; substituteKey: string; substituteNo: string };
+    partPrefixes: { prefix: string; maker: string; name: string; foldedName: string };
+    storeProductCounts: { storeId: string; productCount: number };
+}

@@ -1,0 +1,2 @@
+export type * from './domain-event';
+export { getCachedValue, invalidateCache } from './process-cache';

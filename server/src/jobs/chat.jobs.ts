@@ -1,0 +1,3 @@
+import type { JobDefinition } from '../services/jobs';
+
+export const chatJobs: JobDefinition[] = [];

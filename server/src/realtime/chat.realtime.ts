@@ -1,0 +1,3 @@
+import type { RealtimeFeature } from './socket-handler';
+
+export const registerChatRealtime: RealtimeFeature = () => [];

@@ -1,0 +1,2 @@
+export * from './files.service';
+export * from './image-encoding';

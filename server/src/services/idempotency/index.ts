@@ -1,0 +1,2 @@
+export type { IdempotencyKey } from './idempotency.repository';
+export * from './idempotency.service';

@@ -1,0 +1,2 @@
+export type * from './job-definition';
+export * from './jobs.service';

@@ -1,0 +1,2 @@
+export * from './listings.repository';
+export * from './part-offers.service';

@@ -1,0 +1,66 @@
+import { getPriceFallbackOrder, type ProductSummary, type Tier } from '@kho-zin/contract';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { selectMediaUrl, type Database, type Tables } from '../../db';
+
+export type ListingQuery<Row> = SelectQueryBuilder<Tables, 'products' | 'stock' | 'stores', Row>;
+
+/** True for a listing that buyers can find and order. Needs `products` and `stores` in the query. */
+export const IS_ON_SALE = sql<SqlBool>`(products.archived_at is null and stores.status = 'verified')`;
+
+/** The price that `tier` pays for the `products` row. Other tiers' prices never leave the database. */
+export function selectTierPrice(tier: Tier): RawBuilder<number> {
+    const priceColumns = [
+        ...getPriceFallbackOrder(tier).map((fallbackTier) => `products.price${fallbackTier}`),
+        'products.retailPrice'
+    ];
+    return sql`coalesce(${sql.join(priceColumns.map((column) => sql.ref(column)))})`;
+}
+
+/** Selects every listing as `tier` sees it. Add `.where(IS_ON_SALE)` to hide archived listings and hidden stores. */
+export function selectProductSummaries(db: Database, tier: Tier): ListingQuery<ProductSummary> {
+    return db
+        .selectFrom('products')
+        .innerJoin('stock', 'stock.productId', 'products.id')
+        .innerJoin('stores', 'stores.id', 'products.storeId')
+        .select([
+            'products.sku',
+            'products.partNo',
+            'products.name',
+            'products.brand',
+            'products.unit',
+            'products.retailPrice',
+            'products.storeId',
+            'products.isRetailServiceable',
+            'stores.name as storeName',
+            selectTierPrice(tier).as('price'),
+            sql<number>`case when ${IS_ON_SALE} then stock.on_hand - stock.reserved else 0 end`.as('stock'),
+            selectMediaUrl(sql`products.image_ids[1]`).as('imageUrl')
+        ]);
+}
+
+/** Returns the listings of `skus`, in no particular order. One that was taken off sale has a stock of 0. */
+export function findProductSummaries(db: Database, skus: string[], tier: Tier): Promise<ProductSummary[]> {
+    return selectProductSummaries(db, tier)
+        .where('products.sku', '=', sql<string>`any(${skus})`)
+        .where('stores.status', 'in', ['verified', 'suspended'])
+        .execute();
+}
+
+/** Returns the listings on sale for each part key, best first: in stock before sold out, then cheapest. */
+export async function findListingsByPartKey(
+    db: Database,
+    partKeys: string[],
+    tier: Tier
+): Promise<Map<string, ProductSummary[]>> {
+    const rows = await selectProductSummaries(db, tier)
+        .select('products.partKey')
+        .where('products.partKey', '=', sql<string>`any(${partKeys})`)
+        .where(IS_ON_SALE)
+        .orderBy(sql`stock.on_hand > stock.reserved`, 'desc')
+        .orderBy('price')
+        .orderBy('products.id')
+        .execute();
+    const listingsByPartKey = new Map<string, ProductSummary[]>(partKeys.map((partKey) => [partKey, []]));
+    for (const { partKey, ...listing } of rows) listingsByPartKey.get(partKey)?.push(listing);
+    return listingsByPartKey;
+}

@@ -1,0 +1,2 @@
+export * from './rate-limits.repository';
+export * from './rate-limits.service';

@@ -1,0 +1,2 @@
+export { lockStockRows } from './stock.repository';
+export * from './stock.service';

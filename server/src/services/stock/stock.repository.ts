@@ -1,0 +1,45 @@
+import type { StockMovementKind } from '@kho-zin/contract';
+import { sql } from 'kysely';
+import { definePreparedQuery, type ParamFactory } from '../../db';
+
+/** Locks the stock rows in product id order. Every writer locks in this order, which rules out deadlocks. */
+export const lockStockRows = definePreparedQuery((db, param: ParamFactory<{ productIds: number[] }>) =>
+    db
+        .selectFrom('stock')
+        .select(['productId', 'onHand', 'reserved', 'version'])
+        .where('productId', '=', sql<number>`any(${param('productIds')})`)
+        .orderBy('productId')
+        .forNoKeyUpdate()
+);
+
+interface MovementBatch {
+    productIds: number[];
+    onHandDeltas: number[];
+    reservedDeltas: number[];
+    kind: StockMovementKind;
+    orderId: string | null;
+    actorId: string | null;
+    createdAt: Date;
+}
+
+/** Applies and logs the movements in one statement, and returns the SKUs that moved. */
+export const applyMovementBatch = definePreparedQuery(
+    (_db, param: ParamFactory<MovementBatch>) => sql<{ sku: string }>`
+        with moved as (
+            update stock set
+                on_hand = on_hand + change.on_hand_delta,
+                reserved = reserved + change.reserved_delta,
+                sold_count = sold_count - change.on_hand_delta * (${param('kind')} in ('ship', 'return'))::int,
+                version = version + (change.on_hand_delta <> 0)::int,
+                updated_at = ${param('createdAt')}
+            from unnest(${param('productIds')}::int[], ${param('onHandDeltas')}::int[], ${param('reservedDeltas')}::int[])
+                as change (product_id, on_hand_delta, reserved_delta)
+            where stock.product_id = change.product_id
+            returning change.*, stock.on_hand
+        ), logged as (
+            insert into stock_movements
+                (product_id, on_hand_delta, reserved_delta, on_hand_after, kind, order_id, actor_id, created_at)
+            select moved.*, ${param('kind')}, ${param('orderId')}, ${param('actorId')}, ${param('createdAt')} from moved
+        )
+        select sku from products join moved on moved.product_id = products.id`
+);

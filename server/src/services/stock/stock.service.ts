@@ -1,0 +1,43 @@
+import type { StockMovementKind } from '@kho-zin/contract';
+import type { Context } from '../../context';
+import { applyMovementBatch } from './stock.repository';
+
+const MAX_SKUS_PER_EVENT = 500;
+
+export interface StockChange {
+    productId: number;
+    onHandDelta: number;
+    reservedDelta: number;
+}
+
+export interface StockMovement {
+    kind: StockMovementKind;
+    /** At most one per product. */
+    changes: StockChange[];
+    orderId?: string;
+    actorId?: string | null;
+}
+
+/** Tells open screens that the price, stock or availability of `skus` changed. */
+export function publishListingChanges(context: Context, skus: string[]): void {
+    if (skus.length > MAX_SKUS_PER_EVENT) context.events.publish({ type: 'catalog.changed' });
+    else if (skus.length > 0) context.events.publish({ type: 'listings.changed', skus });
+}
+
+/** Changes stock and logs each change. The caller's transaction must already hold the rows through `lockStockRows`. */
+export async function moveStock(context: Context, { kind, changes, orderId, actorId }: StockMovement): Promise<void> {
+    if (changes.length === 0) return;
+    const movedRows = await applyMovementBatch(context.db, {
+        productIds: changes.map((change) => change.productId),
+        onHandDeltas: changes.map((change) => change.onHandDelta),
+        reservedDeltas: changes.map((change) => change.reservedDelta),
+        kind,
+        orderId: orderId ?? null,
+        actorId: actorId ?? null,
+        createdAt: context.clock.now()
+    });
+    publishListingChanges(
+        context,
+        movedRows.map((row) => row.sku)
+    );
+}
