@@ -1,0 +1,33 @@
+import { randomBytes } from 'node:crypto';
+import { getPartKey } from '@kho-zin/contract';
+import type { Insertable } from 'kysely';
+import type { DevServer } from '../../../dev/server/dev-server';
+import type { Tables } from '../../src/db';
+
+/** Creates a listing at 100,000 with 10 on hand, and returns its `products` row. */
+export async function createProduct(
+    server: DevServer,
+    storeId: string,
+    { onHand = 10, ...overrides }: Partial<Insertable<Tables['products']>> & { onHand?: number } = {}
+) {
+    const { db, clock } = server.context;
+    const partNo = overrides.partNo ?? `TEST-${randomBytes(4).toString('hex').toUpperCase()}-X`;
+    const product = await db
+        .insertInto('products')
+        .values({
+            storeId,
+            sku: partNo,
+            partNo,
+            partKey: getPartKey(partNo),
+            name: 'Bộ má phanh trước',
+            brand: 'Honda',
+            vatRate: 10,
+            retailPrice: 100_000,
+            updatedAt: clock.now(),
+            ...overrides
+        })
+        .returningAll()
+        .executeTakeFirstOrThrow();
+    await db.insertInto('stock').values({ productId: product.id, onHand, updatedAt: clock.now() }).execute();
+    return product;
+}
