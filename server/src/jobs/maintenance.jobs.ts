@@ -1,20 +1,21 @@
+import type { Context } from '../context';
 import { deleteExpiredCredentials } from '../services/auth';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency';
 import type { JobDefinition } from '../services/jobs';
 import { deleteExpiredRateLimits } from '../services/rate-limits';
+
+async function deleteExpiredRecords(context: Context): Promise<number> {
+    const credentialCount = await deleteExpiredCredentials(context);
+    const idempotencyKeyCount = await deleteExpiredIdempotencyKeys(context);
+    const rateLimitCount = await deleteExpiredRateLimits(context.db);
+    return credentialCount + idempotencyKeyCount + rateLimitCount;
+}
 
 export const maintenanceJobs: JobDefinition[] = [
     {
         name: 'delete-expired-records',
         title: 'Dọn phiên và mã đã hết hạn',
         cron: '15 * * * *',
-        run: async (context) => {
-            const deletedCounts = await Promise.all([
-                deleteExpiredCredentials(context),
-                deleteExpiredIdempotencyKeys(context),
-                deleteExpiredRateLimits(context.db)
-            ]);
-            return deletedCounts.reduce((total, count) => total + count);
-        }
+        run: deleteExpiredRecords
     }
 ];
