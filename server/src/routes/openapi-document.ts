@@ -8,6 +8,9 @@ import {
 import { z } from 'zod';
 import { createDocument, type ZodOpenApiOperationObject, type ZodOpenApiPathsObject } from 'zod-openapi';
 
+const NO_PARAMETERS = z.object({});
+const IDEMPOTENCY_HEADERS = z.object({ [IDEMPOTENCY_KEY_HEADER]: z.string().optional() });
+
 function describeRequestBody({ body, upload }: RouteDefinition): ZodOpenApiOperationObject['requestBody'] {
     if (!upload) return body && { content: { 'application/json': { schema: body } } };
     const file = z.string().meta({ format: 'binary', description: `At most ${upload.maxBytes} bytes.` });
@@ -29,9 +32,9 @@ function describeOperation(tag: string, name: string, route: RouteDefinition): Z
         description: `Access: ${route.access}.`,
         security: route.access === 'public' ? [{}, { bearer: [] }] : [{ bearer: [] }],
         requestParams: {
-            path: route.params,
-            query: route.query,
-            header: route.idempotent && z.object({ [IDEMPOTENCY_KEY_HEADER]: z.string().optional() })
+            path: route.params ?? NO_PARAMETERS,
+            query: route.query ?? NO_PARAMETERS,
+            header: route.idempotent ? IDEMPOTENCY_HEADERS : NO_PARAMETERS
         },
         requestBody: describeRequestBody(route),
         responses: {
