@@ -30,10 +30,7 @@ async function runDevServer(): Promise<void> {
     closeOnSignal(server);
     await startJobWorkers(server.context);
 
-    console.log(`API           ${server.url}/api/v1`);
-    console.log(`API reference ${server.url}/api/docs`);
-    console.log(`Mail and SMS  ${server.url}/dev/outbox`);
-    console.log('Test logins   dev/accounts.json');
+    console.log(`The dev server is at ${server.url}; the test logins are in dev/accounts.json.`);
 }
 
 await runDevServer().catch(exitWithError);
