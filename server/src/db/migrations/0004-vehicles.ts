@@ -4,6 +4,9 @@ create table makers (
     name text not null,
     name_key text not null unique
 );
+-- Known from the start, so that a first price list's "Honda Vision" and "Vision" are one line.
+insert into makers (name, name_key)
+values ('Honda', 'honda'), ('Yamaha', 'yamaha'), ('Suzuki', 'suzuki'), ('SYM', 'sym'), ('Piaggio', 'piaggio');
 
 create table model_lines (
     id integer generated always as identity primary key,
@@ -36,5 +39,6 @@ create table saved_bikes (
     created_at timestamptz not null
 );
 create index on saved_bikes (user_id);
+create index on saved_bikes (model_code);
 create unique index on saved_bikes (user_id) where is_primary;
 `;
