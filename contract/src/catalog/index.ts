@@ -1,2 +1,5 @@
 export * from './catalog.errors';
 export * from './catalog.routes';
+export * from './listing.schemas';
+export * from './price-change';
+export * from './product.schemas';
