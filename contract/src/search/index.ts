@@ -1,2 +1,4 @@
+export * from './lexicon.schemas';
 export * from './search.errors';
 export * from './search.routes';
+export * from './search.schemas';
