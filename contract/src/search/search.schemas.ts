@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { booleanParamSchema, createPageSchema, idSchema, pageQuerySchema, searchTextSchema } from '../core';
+import { calloutSummarySchema } from '../diagrams';
 import { productSummarySchema } from '../products';
 
 /** Matches are counted up to this number. */
@@ -44,23 +45,13 @@ export const productSearchPageSchema = createPageSchema(productSummarySchema).ex
 });
 export type ProductSearchPage = z.output<typeof productSearchPageSchema>;
 
-export const searchDiagramSchema = z.object({
-    id: idSchema,
-    groupCode: z.string(),
-    title: z.string(),
-    modelName: z.string(),
-    imageUrl: z.string().nullable(),
-    calloutNo: z.int()
-});
-export type SearchDiagram = z.output<typeof searchDiagramSchema>;
-
 export const searchOverviewSchema = z.object({
     /** At most MAX_SEARCH_COUNT. */
     count: z.int(),
     hasMore: z.boolean(),
     /** Brands of the counted matches, most frequent first. */
     brands: z.array(z.string()),
-    diagram: searchDiagramSchema.nullable()
+    diagram: calloutSummarySchema.nullable()
 });
 export type SearchOverview = z.output<typeof searchOverviewSchema>;
 

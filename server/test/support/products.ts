@@ -3,6 +3,7 @@ import { getPartKey } from '@kho-zin/contract';
 import type { Insertable } from 'kysely';
 import type { DevServer } from '../../../dev/server/dev-server';
 import type { Tables } from '../../src/db';
+import { indexProducts } from '../../src/services/search';
 
 /** Creates a listing at 100,000 with 10 on hand, and returns its `products` row. */
 export async function createProduct(
@@ -29,5 +30,6 @@ export async function createProduct(
         .returningAll()
         .executeTakeFirstOrThrow();
     await db.insertInto('stock').values({ productId: product.id, onHand, updatedAt: clock.now() }).execute();
+    await indexProducts(server.context, [product.id]);
     return product;
 }

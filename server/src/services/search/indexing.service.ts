@@ -16,7 +16,9 @@ export async function indexProducts({ db }: Context, productIds: number[]): Prom
         select id, 0, get_search_rank(id, on_hand - reserved, sold_count), store_id, archived_at is not null, '', lexemes::tsvector
         from unnest(${products.map(({ id }) => id)}::integer[], ${lexemes}::text[]) as input (id, lexemes)
         join products using (id) join stock on product_id = id
-        on conflict (product_id) do update set lexemes = excluded.lexemes, is_archived = excluded.is_archived`.execute(db);
+        on conflict (product_id) do update set lexemes = excluded.lexemes, is_archived = excluded.is_archived`.execute(
+        db
+    );
 }
 
 /** Returns a condition on `products` that holds for the listings that match `text`, archived ones included. */
