@@ -1,6 +1,7 @@
 import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { closeDialog, useDialogStore } from '../../stores/dialogStore';
 import { registerModal, useIsTopLayer } from '../../stores/modalStore';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -30,13 +31,15 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
             aria-label={label}
             onRequestClose={dialog ? () => closeDialog(false) : onRequestClose}
         >
-            {/* On Android a modal is a separate window, outside the app's gesture root. */}
+            {/* A modal is a separate native hierarchy, with its own gesture root and insets. */}
             <GestureHandlerRootView style={styles.fill}>
-                <View aria-hidden={dialog !== null} style={styles.fill}>
-                    {children}
-                </View>
-                {dialog && <ConfirmDialog {...dialog} />}
-                <ToastOutlet modalId={modalId} />
+                <SafeAreaProvider>
+                    <View aria-hidden={dialog !== null} style={styles.fill}>
+                        {children}
+                    </View>
+                    {dialog && <ConfirmDialog {...dialog} />}
+                    <ToastOutlet modalId={modalId} />
+                </SafeAreaProvider>
             </GestureHandlerRootView>
         </Modal>
     );

@@ -13,6 +13,8 @@ import { Row, Stack } from './Layout';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
+const MAX_ZOOM_SCALE = 4;
+
 function FittedImage({ source, label }: { source: ImageSource; label: string }): ReactNode {
     const { t } = useTranslation('ui');
     const windowSize = useWindowDimensions();
@@ -46,62 +48,67 @@ interface ImageViewerProps {
     onClose: () => void;
 }
 
-function OpenImageViewer({ sources, openIndex, onClose }: ImageViewerProps & { openIndex: number }): ReactNode {
+function ImagePager({ sources, openIndex, onClose }: ImageViewerProps & { openIndex: number }): ReactNode {
     const { t } = useTranslation('ui');
     const insets = useSafeAreaInsets();
     const galleryRef = useRef<GalleryRefType>(null);
     const [activeIndex, setActiveIndex] = useState(openIndex);
     const getLabel = (index: number): string => t('viewer.image', { position: index + 1, total: sources.length });
     return (
-        <AppModal label={t('viewer.title')} onRequestClose={onClose}>
-            <StatusBar style="light" />
-            <View style={styles.viewer}>
-                <Gallery
-                    ref={galleryRef}
-                    data={sources}
-                    initialIndex={openIndex}
-                    tapOnEdgeToItem={false}
-                    onIndexChange={setActiveIndex}
-                    onSwipe={(direction) => direction === 'down' && onClose()}
-                    renderItem={(source, index) => <FittedImage source={source} label={getLabel(index)} />}
-                />
-                <IconButton
-                    icon="close"
-                    label={t('close')}
-                    variant="filled"
-                    tone="neutral"
-                    onPress={onClose}
-                    style={[styles.close, { top: insets.top + spacing.sm }]}
-                />
-                {sources.length > 1 && (
-                    <Row gap="lg" style={[styles.pager, { bottom: insets.bottom + spacing.lg }]}>
-                        <IconButton
-                            icon="chevron-back"
-                            label={t('viewer.previous')}
-                            variant="tonal"
-                            tone="neutral"
-                            isDisabled={activeIndex === 0}
-                            onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
-                        />
-                        <Chip label={getLabel(activeIndex)} />
-                        <IconButton
-                            icon="chevron-forward"
-                            label={t('viewer.next')}
-                            variant="tonal"
-                            tone="neutral"
-                            isDisabled={activeIndex === sources.length - 1}
-                            onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
-                        />
-                    </Row>
-                )}
-            </View>
-        </AppModal>
+        <View style={styles.viewer}>
+            <Gallery
+                ref={galleryRef}
+                data={sources}
+                initialIndex={openIndex}
+                maxScale={MAX_ZOOM_SCALE}
+                tapOnEdgeToItem={false}
+                onIndexChange={setActiveIndex}
+                onSwipe={(direction) => direction === 'down' && onClose()}
+                renderItem={(source, index) => <FittedImage source={source} label={getLabel(index)} />}
+            />
+            <IconButton
+                icon="close"
+                label={t('close')}
+                variant="filled"
+                tone="neutral"
+                onPress={onClose}
+                style={[styles.close, { top: insets.top + spacing.sm }]}
+            />
+            {sources.length > 1 && (
+                <Row gap="lg" style={[styles.pager, { bottom: insets.bottom + spacing.lg }]}>
+                    <IconButton
+                        icon="chevron-back"
+                        label={t('viewer.previous')}
+                        variant="tonal"
+                        tone="neutral"
+                        isDisabled={activeIndex === 0}
+                        onPress={() => galleryRef.current?.setIndex(activeIndex - 1)}
+                    />
+                    <Chip label={getLabel(activeIndex)} />
+                    <IconButton
+                        icon="chevron-forward"
+                        label={t('viewer.next')}
+                        variant="tonal"
+                        tone="neutral"
+                        isDisabled={activeIndex === sources.length - 1}
+                        onPress={() => galleryRef.current?.setIndex(activeIndex + 1)}
+                    />
+                </Row>
+            )}
+        </View>
     );
 }
 
 /** Full-screen images with pinch, double-tap zoom and swiping. */
-export function ImageViewer({ openIndex, ...viewerProps }: ImageViewerProps): ReactNode {
-    return openIndex === null ? null : <OpenImageViewer openIndex={openIndex} {...viewerProps} />;
+export function ImageViewer({ sources, openIndex, onClose }: ImageViewerProps): ReactNode {
+    const { t } = useTranslation('ui');
+    if (openIndex === null) return null;
+    return (
+        <AppModal label={t('viewer.title')} onRequestClose={onClose}>
+            <StatusBar style="light" />
+            <ImagePager sources={sources} openIndex={openIndex} onClose={onClose} />
+        </AppModal>
+    );
 }
 
 const styles = StyleSheet.create({

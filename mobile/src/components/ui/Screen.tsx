@@ -74,7 +74,12 @@ function FixedBody({ footer, children }: ScreenProps): ReactNode {
     const styles = useStyles();
     const { bottomInset } = useBottomEdge();
     return (
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>
+        <KeyboardAvoidingView
+            behavior="padding"
+            automaticOffset
+            keyboardVerticalOffset={-bottomInset}
+            style={styles.body}
+        >
             <View style={styles.body}>{children}</View>
             {footer ? <Footer>{footer}</Footer> : <View style={{ height: bottomInset }} />}
         </KeyboardAvoidingView>
