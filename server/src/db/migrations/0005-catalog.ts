@@ -23,6 +23,7 @@ create table products (
     price_c02 bigint check (price_c02 between 1 and coalesce(price_c03, price_c04, retail_price)),
     price_c01 bigint check (price_c01 between 1 and coalesce(price_c02, price_c03, price_c04, retail_price)),
     is_retail_serviceable boolean not null default false,
+    needs_service_review boolean not null default false,
     image_ids uuid[] not null default '{}',
     model_line_ids integer[] not null default '{}',
     model_codes text[] not null default '{}',
@@ -33,6 +34,17 @@ create table products (
 );
 create index on products (store_id, id);
 create index on products (barcode_key) where barcode_key is not null;
+create index on products (retail_price, id);
+create index on products (id) where archived_at is not null;
+create index on products (id) where needs_service_review;
+
+-- Photos that were uploaded but are not yet part of a listing.
+create table listing_image_uploads (
+    file_id uuid primary key references files on delete cascade,
+    uploader_id uuid references users on delete set null,
+    created_at timestamptz not null
+);
+create index on listing_image_uploads (uploader_id);
 
 -- Free space on each page lets the frequent quantity updates skip the index.
 create table stock (
@@ -40,10 +52,15 @@ create table stock (
     on_hand integer not null,
     reserved integer not null default 0 check (reserved >= 0),
     sold_count integer not null default 0,
+    -- Indexed in place of the quantities, so that a reservation rarely touches an index.
+    is_low boolean not null generated always as (on_hand - reserved <= 5) stored,
     version integer not null default 1,
     updated_at timestamptz not null,
     constraint stock_available_check check (on_hand >= reserved)
 ) with (fillfactor = 80);
+create index on stock (sold_count, product_id);
+create index on stock (on_hand, product_id);
+create index on stock (product_id) where is_low;
 
 create table stock_movements (
     id bigint generated always as identity,
@@ -57,6 +74,8 @@ create table stock_movements (
     created_at timestamptz not null,
     primary key (product_id, id)
 );
+create index on stock_movements (id);
+create index on stock_movements (kind, id) where kind <> 'reserve';
 create index on stock_movements (actor_id) where actor_id is not null;
 
 create table part_substitutes (

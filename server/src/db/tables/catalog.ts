@@ -1,5 +1,5 @@
 import type { StockMovementKind } from '@kho-zin/contract';
-import type { Generated } from 'kysely';
+import type { Generated, GeneratedAlways } from 'kysely';
 import type { NullableTimestamp, Timestamp } from './column-types';
 
 export interface CatalogTables {
@@ -23,6 +23,7 @@ export interface CatalogTables {
         priceC02: number | null;
         priceC01: number | null;
         isRetailServiceable: Generated<boolean>;
+        needsServiceReview: Generated<boolean>;
         imageIds: Generated<string[]>;
         /** Every line that the part fits, including the lines of `modelCodes`. */
         modelLineIds: Generated<number[]>;
@@ -32,11 +33,14 @@ export interface CatalogTables {
         version: Generated<number>;
         updatedAt: Timestamp;
     };
+    listingImageUploads: { fileId: string; uploaderId: string | null; createdAt: Timestamp };
     stock: {
         productId: number;
         onHand: number;
         reserved: Generated<number>;
         soldCount: Generated<number>;
+        /** At most LOW_STOCK_THRESHOLD units are available. */
+        isLow: GeneratedAlways<boolean>;
         /** Increases whenever `onHand` changes. */
         version: Generated<number>;
         updatedAt: Timestamp;

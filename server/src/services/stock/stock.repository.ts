@@ -43,3 +43,22 @@ export const applyMovementBatch = definePreparedQuery(
         )
         select sku from products join moved on moved.product_id = products.id`
 );
+
+interface OpeningBatch extends Pick<MovementBatch, 'productIds' | 'kind' | 'actorId' | 'createdAt'> {
+    quantities: number[];
+    soldCounts: number[];
+}
+
+/** Creates the stock rows of new listings, and logs each opening quantity above zero. */
+export const insertStockRows = definePreparedQuery(
+    (_db, param: ParamFactory<OpeningBatch>) => sql`
+        with opened as (
+            insert into stock (product_id, on_hand, sold_count, updated_at)
+            select *, ${param('createdAt')}::timestamptz
+            from unnest(${param('productIds')}::int[], ${param('quantities')}::int[], ${param('soldCounts')}::int[])
+            returning *
+        )
+        insert into stock_movements (product_id, on_hand_delta, reserved_delta, on_hand_after, kind, actor_id, created_at)
+        select product_id, on_hand, 0, on_hand, ${param('kind')}, ${param('actorId')}, updated_at
+        from opened where on_hand > 0`
+);

@@ -1,6 +1,6 @@
 import type { StockMovementKind } from '@kho-zin/contract';
 import type { Context } from '../../context';
-import { applyMovementBatch } from './stock.repository';
+import { applyMovementBatch, insertStockRows } from './stock.repository';
 
 const MAX_SKUS_PER_EVENT = 500;
 
@@ -40,4 +40,25 @@ export async function moveStock(context: Context, { kind, changes, orderId, acto
         context,
         movedRows.map((row) => row.sku)
     );
+}
+
+/** Who set a quantity, and how. `actorId` is null for a CLI command. */
+export interface StockOrigin {
+    kind: 'edit' | 'import';
+    actorId: string | null;
+}
+
+/** Gives new listings their opening stock. */
+export async function openStock(
+    context: Context,
+    openings: { productId: number; onHand: number; soldCount: number }[],
+    origin: StockOrigin
+): Promise<void> {
+    await insertStockRows(context.db, {
+        ...origin,
+        productIds: openings.map((opening) => opening.productId),
+        quantities: openings.map((opening) => opening.onHand),
+        soldCounts: openings.map((opening) => opening.soldCount),
+        createdAt: context.clock.now()
+    });
 }

@@ -1,0 +1,144 @@
+import { readFileSync } from 'node:fs';
+import { DEFAULT_LISTING_UNIT, getPartKey, type BodyStyle } from '@kho-zin/contract';
+import { parse } from 'csv-parse/sync';
+import type { SamplePart } from '../diagram-parts';
+import { SAMPLE_MODELS, type SampleModel } from '../vehicles';
+
+// The names, numbers and prices in this directory's CSV files are model-written.
+
+export interface CatalogPart {
+    partNo: string;
+    brand: string;
+    name: string;
+    /** What southern shops call the part. */
+    streetName: string;
+    unit: string;
+    /** Path under dev/art; null where no picture shows the part. */
+    image: string | null;
+    basePrice: number;
+    modelCodes: string[];
+    isWearPart: boolean;
+    /** Makers' bags carry the part number instead. */
+    hasBarcode: boolean;
+}
+
+type SharedColumn = 'bikes' | 'price' | 'unit' | 'name' | 'image' | 'brand' | 'isWearPart';
+type GoodsRow = Record<SharedColumn | 'partNo', string>;
+type ModelPartRow = Record<SharedColumn | 'prefix' | 'streetName' | 'variants', string>;
+
+const BODY_STYLES_BY_GROUP: Record<string, BodyStyle[]> = {
+    all: ['scooter', 'sport_scooter', 'underbone', 'sport_underbone'],
+    scooter: ['scooter', 'sport_scooter'],
+    manual: ['underbone', 'sport_underbone'],
+    underbone: ['underbone'],
+    sport: ['sport_underbone'],
+    cooled: ['scooter', 'sport_scooter', 'sport_underbone']
+};
+const PANEL_COLORS = ['màu đen', 'màu đỏ', 'màu trắng', 'màu xanh', 'màu bạc'];
+const DIAGRAM_WEAR_PART = /^(Bộ má phanh|Dây curoa|Tấm lọc gió|Xích tải|Bugi|Lốp|Bộ bố ba càng|Đĩa phanh|Giảm xóc sau)/;
+
+/** Numbers that the documented example searches look for. None may equal a code of the sample price lists. */
+const PART_NUMBER_OVERRIDES: Record<string, string> = {
+    '06455-KVG-V02': '06455-KVB-T01ZA',
+    '88120-K03-V02': '88120-K03-M60ZA'
+};
+const EXTRA_AIR_FILTERS = [
+    { partNo: '17210-K2C-V00', brand: 'Honda', modelCodes: ['K2C'], modelLine: 'Vision' },
+    { partNo: '17210-K44-V10', brand: 'Honda', modelCodes: ['K44'], modelLine: 'Vision' },
+    { partNo: '2ND-E4450-10', brand: 'Yamaha', modelCodes: ['2ND'], modelLine: 'Exciter' }
+];
+
+function readRows<Row>(fileName: string): Row[] {
+    return parse(readFileSync(new URL(fileName, import.meta.url)), { columns: true }) as Row[];
+}
+
+function listModels(bikeGroup: string): SampleModel[] {
+    return SAMPLE_MODELS.filter((model) => BODY_STYLES_BY_GROUP[bikeGroup]?.includes(model.bodyStyle));
+}
+
+function formatPartNumber({ maker, code }: SampleModel, row: ModelPartRow, variantIndex: number): string {
+    if (row.brand) return `${row.prefix}-${code}-G02`;
+    if (maker === 'Yamaha') return `${code}-${'WEEHFFFFF'[Number(row.prefix[0])]}${row.prefix.slice(1)}-${row.prefix[0]}1${row.variants ? `-P${variantIndex}` : ''}`;
+    const partNo = `${row.prefix}-${code}-V02${row.variants ? `Z${'ABCDE'[variantIndex]}` : ''}`;
+    return PART_NUMBER_OVERRIDES[partNo] ?? partNo;
+}
+
+function buildModelParts(row: ModelPartRow): CatalogPart[] {
+    return listModels(row.bikes).flatMap((model) =>
+        (row.variants ? PANEL_COLORS : ['']).map((color, variantIndex) => {
+            const suffix = [row.brand, model.modelLine, model.engineCc, color].filter(Boolean).join(' ');
+            return {
+                partNo: formatPartNumber(model, row, variantIndex),
+                brand: row.brand || model.maker,
+                name: `${row.name} ${suffix}`,
+                streetName: `${row.streetName} ${suffix}`,
+                unit: row.unit,
+                image: row.image ? `${row.image}.webp` : null,
+                basePrice: (Number(row.price) * model.engineCc) / 125,
+                modelCodes: [model.code],
+                isWearPart: row.isWearPart === 'yes',
+                hasBarcode: row.brand !== ''
+            };
+        })
+    );
+}
+
+function buildGoodsPart({ partNo, brand, name, unit, ...row }: GoodsRow): CatalogPart {
+    const isBikeMaker = SAMPLE_MODELS.some((model) => model.maker === brand);
+    const models = listModels(row.bikes).filter((model) => !isBikeMaker || model.maker === brand);
+    const brandedName = `${name} ${brand}`;
+    return {
+        partNo,
+        brand,
+        unit,
+        name: brandedName,
+        streetName: brandedName,
+        image: `${row.image}.webp`,
+        basePrice: Number(row.price),
+        modelCodes: models.map((model) => model.code),
+        isWearPart: row.isWearPart === 'yes',
+        hasBarcode: true
+    };
+}
+
+function buildDiagramPart({ name, image, basePrice, modelCodes, ...part }: SamplePart): CatalogPart {
+    return {
+        partNo: part.supersededBy.at(-1) ?? part.partNo,
+        brand: part.maker,
+        name,
+        streetName: name,
+        unit: name.startsWith('Bộ ') ? 'Bộ' : DEFAULT_LISTING_UNIT,
+        image,
+        basePrice,
+        modelCodes,
+        isWearPart: DIAGRAM_WEAR_PART.test(name),
+        hasBarcode: false
+    };
+}
+
+function buildAirFilter({ modelLine, ...part }: (typeof EXTRA_AIR_FILTERS)[number]): CatalogPart {
+    return {
+        ...part,
+        name: `Tấm lọc khí ${modelLine}`,
+        streetName: `Lọc gió ${modelLine}`,
+        unit: DEFAULT_LISTING_UNIT,
+        image: 'parts/air-cleaner-5.webp',
+        basePrice: 128_000,
+        isWearPart: true,
+        hasBarcode: false
+    };
+}
+
+/** Returns every part that a sample store sells, each once. */
+export function buildCatalogParts(diagramParts: SamplePart[]): CatalogPart[] {
+    const diagramPartKeys = new Set(diagramParts.flatMap((part) => [part.partNo, ...part.supersededBy]).map(getPartKey));
+    const otherParts = [
+        ...readRows<ModelPartRow>('model-parts.csv').flatMap(buildModelParts),
+        ...EXTRA_AIR_FILTERS.map(buildAirFilter),
+        ...readRows<GoodsRow>('goods.csv').map(buildGoodsPart)
+    ];
+    return [
+        ...diagramParts.filter((part) => part.availability !== 'unsold').map(buildDiagramPart),
+        ...otherParts.filter((part) => !diagramPartKeys.has(getPartKey(part.partNo)))
+    ];
+}
