@@ -1,5 +1,5 @@
 import { foldText, matchesQuery } from '../text';
-import provinceTable from './places.generated.json';
+import provinceTable from './places.generated.json' with { type: 'json' };
 
 export interface AdministrativeUnit {
     /** Official code: two digits for a province, five for a ward. */
