@@ -30,3 +30,30 @@ export const ORDER_STATUS_TONES: Record<OrderStatus, Tone> = {
     delivered: 'cyan',
     cancelled: 'red'
 };
+
+const ORDER_TRANSITIONS: Record<OrderStatus, OrderStatus[]> = {
+    pending_payment: ['awaiting_confirmation', 'cancelled'],
+    awaiting_confirmation: ['pending_payment', 'confirmed', 'cancelled'],
+    confirmed: ['shipping', 'cancelled'],
+    // An order is confirmed again when every shipped batch has been returned.
+    shipping: ['confirmed', 'delivered'],
+    // Only as an admin's return.
+    delivered: ['cancelled'],
+    cancelled: []
+};
+
+export function isLegalOrderTransition(from: OrderStatus, to: OrderStatus): boolean {
+    return ORDER_TRANSITIONS[from].includes(to);
+}
+
+export function isUnconfirmedStatus(status: OrderStatus): boolean {
+    return status === 'pending_payment' || status === 'awaiting_confirmation';
+}
+
+export function isFulfillmentStatus(status: OrderStatus): boolean {
+    return status === 'confirmed' || status === 'shipping';
+}
+
+export function isOpenOrderStatus(status: OrderStatus): boolean {
+    return isUnconfirmedStatus(status) || isFulfillmentStatus(status);
+}

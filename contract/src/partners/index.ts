@@ -1,2 +1,3 @@
 export * from './partners.errors';
 export * from './partners.routes';
+export * from './voucher-status';
