@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { getPartKey } from '@kho-zin/contract';
+import { getBarcodeKey, getPartKey } from '@kho-zin/contract';
 import type { Insertable } from 'kysely';
 import type { DevServer } from '../../../dev/server/dev-server';
 import type { Tables } from '../../src/db';
@@ -20,6 +20,7 @@ export async function createProduct(
             sku: partNo,
             partNo,
             partKey: getPartKey(partNo),
+            barcodeKey: overrides.barcode && getBarcodeKey(overrides.barcode),
             name: 'Bộ má phanh trước',
             brand: 'Honda',
             vatRate: 10,

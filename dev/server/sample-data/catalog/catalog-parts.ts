@@ -35,6 +35,7 @@ const BODY_STYLES_BY_GROUP: Record<string, BodyStyle[]> = {
     cooled: ['scooter', 'sport_scooter', 'sport_underbone']
 };
 const PANEL_COLORS = ['màu đen', 'màu đỏ', 'màu trắng', 'màu xanh', 'màu bạc'];
+const VARIANT_SUFFIX = / (màu .+|cốt \d.*|lò xo (đen|đỏ)|tiêu chuẩn|iridium)$/;
 const DIAGRAM_WEAR_PART = /^(Bộ má phanh|Dây curoa|Tấm lọc gió|Xích tải|Bugi|Lốp|Bộ bố ba càng|Đĩa phanh|Giảm xóc sau)/;
 
 /** Numbers that the documented example searches look for. None may equal a code of the sample price lists. */
@@ -58,7 +59,8 @@ function listModels(bikeGroup: string): SampleModel[] {
 
 function formatPartNumber({ maker, code }: SampleModel, row: ModelPartRow, variantIndex: number): string {
     if (row.brand) return `${row.prefix}-${code}-G02`;
-    if (maker === 'Yamaha') return `${code}-${'WEEHFFFFF'[Number(row.prefix[0])]}${row.prefix.slice(1)}-${row.prefix[0]}1${row.variants ? `-P${variantIndex}` : ''}`;
+    if (maker === 'Yamaha')
+        return `${code}-${'WEEHFFFFF'[Number(row.prefix[0])]}${row.prefix.slice(1)}-${row.prefix[0]}1${row.variants ? `-P${variantIndex}` : ''}`;
     const partNo = `${row.prefix}-${code}-V02${row.variants ? `Z${'ABCDE'[variantIndex]}` : ''}`;
     return PART_NUMBER_OVERRIDES[partNo] ?? partNo;
 }
@@ -131,7 +133,9 @@ function buildAirFilter({ modelLine, ...part }: (typeof EXTRA_AIR_FILTERS)[numbe
 
 /** Returns every part that a sample store sells, each once. */
 export function buildCatalogParts(diagramParts: SamplePart[]): CatalogPart[] {
-    const diagramPartKeys = new Set(diagramParts.flatMap((part) => [part.partNo, ...part.supersededBy]).map(getPartKey));
+    const diagramPartKeys = new Set(
+        diagramParts.flatMap((part) => [part.partNo, ...part.supersededBy]).map(getPartKey)
+    );
     const otherParts = [
         ...readRows<ModelPartRow>('model-parts.csv').flatMap(buildModelParts),
         ...EXTRA_AIR_FILTERS.map(buildAirFilter),
@@ -141,4 +145,16 @@ export function buildCatalogParts(diagramParts: SamplePart[]): CatalogPart[] {
         ...diagramParts.filter((part) => part.availability !== 'unsold').map(buildDiagramPart),
         ...otherParts.filter((part) => !diagramPartKeys.has(getPartKey(part.partNo)))
     ];
+}
+
+/** Returns the part name of each five-digit prefix. */
+export function listHondaPrefixes(diagramParts: SamplePart[]): Map<string, string> {
+    const namesByPrefix = new Map<string, string>();
+    for (const { partNo, name } of diagramParts.filter((part) => part.maker === 'Honda')) {
+        namesByPrefix.set(partNo.slice(0, 5), name.replace(VARIANT_SUFFIX, ''));
+    }
+    for (const { prefix, name, brand } of readRows<ModelPartRow>('model-parts.csv')) {
+        if (!brand) namesByPrefix.set(prefix, name);
+    }
+    return namesByPrefix;
 }

@@ -1,14 +1,29 @@
-import { getPartKey } from '@kho-zin/contract';
+import { foldText, getPartKey } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { insertListings, loadFitmentIndex } from '../../../../server/src/services/catalog';
+import { storeFile } from '../../../../server/src/services/files';
 import { buildSampleDiagrams, type SamplePart } from '../diagram-parts';
-import { storeArtImage, type SampleContext } from '../sample-context';
-import { buildCatalogParts, type CatalogPart } from './catalog-parts';
+import { readArtFile, type SampleContext } from '../sample-context';
+import { buildCatalogParts, listHondaPrefixes, type CatalogPart } from './catalog-parts';
 import { buildOffers, type SampleOffer } from './offers';
 
+const PART_IMAGE_SIZE = 480;
+
+/** The part pictures are small WebP files already; encoding them again would take half of the load time. */
 async function storePartImages(context: SampleContext, parts: CatalogPart[]): Promise<Map<string | null, string[]>> {
-    const paths = [...new Set(parts.flatMap((part) => part.image ?? []))];
-    return new Map(await Promise.all(paths.map(async (path): Promise<[string, string[]]> => [path, [await storeArtImage(context, path)]])));
+    const imageIdsByPath = new Map<string | null, string[]>();
+    for (const path of new Set(parts.flatMap((part) => part.image ?? []))) {
+        const bytes = await readArtFile(path);
+        const image = {
+            bytes,
+            thumbnailBytes: bytes,
+            contentType: 'image/webp',
+            width: PART_IMAGE_SIZE,
+            height: PART_IMAGE_SIZE
+        };
+        imageIdsByPath.set(path, [await storeFile(context, image, { isPublic: true, ownerId: null })]);
+    }
+    return imageIdsByPath;
 }
 
 async function buildAllOffers(context: SampleContext, parts: CatalogPart[]): Promise<SampleOffer[]> {
@@ -33,10 +48,21 @@ async function seedSubstitutes(context: SampleContext, diagramParts: SamplePart[
     await context.db.insertInto('partSubstitutes').values(links).execute();
 }
 
+async function seedPrefixes(context: SampleContext, diagramParts: SamplePart[]): Promise<void> {
+    const prefixes = [...listHondaPrefixes(diagramParts)].map(([prefix, name]) => ({
+        prefix,
+        name,
+        maker: 'Honda',
+        foldedName: foldText(name)
+    }));
+    await context.db.insertInto('partPrefixes').values(prefixes).execute();
+}
+
 export async function seedCatalog(context: SampleContext): Promise<void> {
     const { parts: diagramParts } = buildSampleDiagrams();
     const offers = await buildAllOffers(context, buildCatalogParts(diagramParts));
     await seedSubstitutes(context, diagramParts);
+    await seedPrefixes(context, diagramParts);
     for (const [storeIndex, store] of context.stores.entries()) {
         const drafts = offers.filter((offer) => offer.storeIndex === storeIndex).map((offer) => offer.draft);
         await insertListings(context, store, drafts, { kind: 'import', actorId: null });

@@ -34,7 +34,6 @@ create table products (
 );
 create index on products (store_id, id);
 create index on products (barcode_key) where barcode_key is not null;
-create index on products (retail_price, id);
 create index on products (id) where archived_at is not null;
 create index on products (id) where needs_service_review;
 

@@ -43,7 +43,9 @@ export async function insertListings(
     const createdListings: CreatedListing[] = [];
     let pendingDrafts = await registerBrands(context, drafts);
     for (let attempt = 0; pendingDrafts.length > 0; attempt++) {
-        const draftsBySku = new Map(pendingDrafts.map((draft) => [buildSku(draft.partNo, store.shortCode, attempt), draft]));
+        const draftsBySku = new Map(
+            pendingDrafts.map((draft) => [buildSku(draft.partNo, store.shortCode, attempt), draft])
+        );
         const idsBySku = await insertListingRecords(context.db, store.id, draftsBySku, now);
         pendingDrafts = [];
         for (const [sku, draft] of draftsBySku) {
@@ -53,16 +55,36 @@ export async function insertListings(
         }
     }
 
-    await openStock(context, createdListings.map(({ id, draft }) => ({ productId: id, onHand: draft.onHand, soldCount: draft.soldCount ?? 0 })), origin);
-    await indexProducts(context, createdListings.map((listing) => listing.id));
-    publishListingChanges(context, createdListings.map((listing) => listing.sku));
+    await openStock(
+        context,
+        createdListings.map(({ id, draft }) => ({
+            productId: id,
+            onHand: draft.onHand,
+            soldCount: draft.soldCount ?? 0
+        })),
+        origin
+    );
+    await indexProducts(
+        context,
+        createdListings.map((listing) => listing.id)
+    );
+    publishListingChanges(
+        context,
+        createdListings.map((listing) => listing.sku)
+    );
     return createdListings;
 }
 
-/** Saves everything but the stock of listings that the transaction has locked. */
+/**
+ * Saves everything but the stock of listings that the transaction has locked. The caller reindexes them after it has
+ * taken its stock locks, because checkout also locks a stock row first and its search document second.
+ */
 export async function saveListings(context: Context, listings: ListingRecord[]): Promise<void> {
+    if (listings.length === 0) return;
     await updateListingRecords(context.db, await registerBrands(context, listings), context.clock.now().toISOString());
-    await indexProducts(context, listings.map((listing) => listing.id));
-    publishListingChanges(context, listings.map((listing) => listing.sku));
+    publishListingChanges(
+        context,
+        listings.map((listing) => listing.sku)
+    );
     context.events.publish({ type: 'data.changed', topic: 'queues', audience: { admins: true } });
 }
