@@ -23,7 +23,19 @@ export const notificationSchema = z.object({
     title: z.string(),
     body: z.string(),
     target: notificationTargetSchema,
+    /** The recipient switched this kind off: it is listed and counted, but raises no alert. */
+    isSilent: z.boolean(),
     readAt: timestampSchema.nullable(),
     createdAt: timestampSchema
 });
 export type UserNotification = z.output<typeof notificationSchema>;
+
+/** The unread count stops here; badges show "99+". */
+export const MAX_UNREAD_NOTIFICATION_COUNT = 100;
+
+export const notificationSettingsSchema = z.object({
+    silentKinds: z.array(notificationKindSchema).max(NOTIFICATION_KINDS.length),
+    /** Takes effect only with a verified e-mail address. */
+    isOrderMailEnabled: z.boolean()
+});
+export type NotificationSettings = z.output<typeof notificationSettingsSchema>;

@@ -11,7 +11,7 @@ export const MAX_WATCHED_SKUS = 1000;
  * Server data that changed without an event of its own; the client refetches it.
  * `account` is the reply of GET /me, `queues` the staff and admin work queues, `catalog` the listings in the panel.
  */
-export const dataTopicSchema = z.enum(['account', 'vouchers', 'queues', 'catalog']);
+export const dataTopicSchema = z.enum(['account', 'vouchers', 'queues', 'catalog', 'notifications', 'savedReplies']);
 export type DataTopic = z.output<typeof dataTopicSchema>;
 
 export const serverEvents = {
@@ -23,11 +23,11 @@ export const serverEvents = {
 } satisfies ServerEventDefinitions;
 
 export const clientEvents = {
-    /** Replaces the set of SKUs for which this socket receives `stock.update`. */
+    /** Replaces the set of SKUs for which this socket receives `stock.update`. `offers` covers the added SKUs. */
     'stock.watch': {
         access: 'public',
         payload: z.object({ skus: z.array(skuSchema).max(MAX_WATCHED_SKUS) }),
-        response: z.object({})
+        response: z.object({ offers: z.array(listingOfferSchema) })
     },
     ...chatClientEvents
 } satisfies ClientEventDefinitions;

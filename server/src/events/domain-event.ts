@@ -15,6 +15,8 @@ export type DomainEvent =
     | { type: 'catalog.changed' }
     | { type: 'order.changed'; orderId: string; buyerId: string | null; storeId: string; status: OrderStatus }
     | { type: 'notification.created'; userId: string; notification: UserNotification }
+    /** A notification waits for its mail job to be queued. */
+    | { type: 'mail.pending' }
     | { type: 'data.changed'; topic: DataTopic; audience: Audience }
     /** The users' memberships, tier or suspension changed, so their sockets must authenticate again. */
     | { type: 'access.changed'; userIds: string[] }

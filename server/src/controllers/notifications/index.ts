@@ -1,3 +1,1 @@
-import type { RouteHandler } from '../route-handler';
-
-export const notificationsHandlers: RouteHandler[] = [];
+export { notificationsHandlers } from './notifications.user.controller';

@@ -12,7 +12,11 @@ export interface NotificationsTables {
         body: Json<LocalizedText>;
         target: Json<NotificationTarget>;
         subjectUserId: string | null;
+        conversationId: string | null;
+        isSilent: Generated<boolean>;
+        isMailPending: Generated<boolean>;
         readAt: NullableTimestamp;
         createdAt: Timestamp;
     };
+    notificationSettings: { userId: string; silentKinds: NotificationKind[]; isOrderMailEnabled: boolean };
 }

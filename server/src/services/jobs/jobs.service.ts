@@ -40,8 +40,9 @@ export async function runQueuedJob(context: ServerContext, job: QueuedJob, recor
     });
 }
 
-/** Queues a job for `recordId`. Inside a transaction, the job commits or rolls back with it. */
-export async function enqueueJob({ db, jobQueue }: Context, jobName: string, recordId: string): Promise<void> {
+/** Queues one job per record id. Inside a transaction, the jobs commit or roll back with it. */
+export async function enqueueJob({ db, jobQueue }: Context, jobName: string, ...recordIds: string[]): Promise<void> {
     const executeSql = (text: string, values: unknown[]) => db.executeQuery(CompiledQuery.raw(text, values));
-    await jobQueue.send(jobName, { id: recordId }, { db: { executeSql } });
+    const jobs = recordIds.map((id) => ({ name: jobName, data: { id } }));
+    await jobQueue.insert(jobs, { db: { executeSql } });
 }

@@ -1,6 +1,6 @@
 import type { LocalizedText, NotificationKind, NotificationTarget } from '@kho-zin/contract';
 import type { Context } from '../../context';
-import { insertNotifications } from './notifications.repository';
+import { insertNotifications } from './send-notification.repository';
 
 export interface NotificationDraft {
     /** `storeId` addresses every member of that store. */
@@ -29,16 +29,18 @@ export async function sendNotification(
         subjectUserId: subjectUserId ?? null,
         createdAt
     });
-    for (const { id, userId, language } of insertedRows) {
+    for (const { id, userId, language, isSilent, isMailPending } of insertedRows) {
         const notification = {
             id,
             kind,
             title: title[language],
             body: body[language],
             target,
+            isSilent,
             readAt: null,
             createdAt
         };
         context.events.publish({ type: 'notification.created', userId, notification });
+        if (isMailPending) context.events.publish({ type: 'mail.pending' });
     }
 }
