@@ -1,1 +1,5 @@
 export * from './BikeImage';
+export * from './ModelLineTile';
+export * from './MyBikeCard';
+export * from './PartDiagramsRow';
+export * from './PartFitment';

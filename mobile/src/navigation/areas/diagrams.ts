@@ -1,3 +1,4 @@
+import { useGuestBikeMerge } from '../../hooks/useBikeActions';
 import type { AreaDefinition } from '../types';
 
 export type DiagramsParamList = {
@@ -5,8 +6,8 @@ export type DiagramsParamList = {
     ModelCodes: { modelLine: string };
     DiagramGroups: { modelCode: string };
     Diagram: { diagramId: string; calloutNo?: number };
-    MyBikes: undefined;
+    MyBikes: { isAdding?: boolean } | undefined;
     ReferenceTables: { table?: 'prefix' | 'part' | 'model' | 'substitute'; q?: string } | undefined;
 };
 
-export const diagramsArea: AreaDefinition = { screens: [] };
+export const diagramsArea: AreaDefinition = { screens: [], useBackgroundSync: useGuestBikeMerge };
