@@ -6,12 +6,12 @@ import type { CatalogPart } from './catalog-parts';
 
 /** In the order of the sample stores. The first is the cheapest, and stocks every wear part. */
 const STORE_PROFILES = [
-    { coverage: 0.78, markup: 1, usesStreetNames: false },
-    { coverage: 0.52, markup: 1.02, usesStreetNames: true },
-    { coverage: 0.4, markup: 1.03, usesStreetNames: false },
-    { coverage: 0.28, markup: 1.05, usesStreetNames: false },
-    { coverage: 0.26, markup: 1.04, usesStreetNames: true },
-    { coverage: 0.16, markup: 1.08, usesStreetNames: true }
+    { coverage: 0.86, markup: 1, usesStreetNames: false },
+    { coverage: 0.64, markup: 1.02, usesStreetNames: true },
+    { coverage: 0.52, markup: 1.03, usesStreetNames: false },
+    { coverage: 0.42, markup: 1.05, usesStreetNames: false },
+    { coverage: 0.34, markup: 1.04, usesStreetNames: true },
+    { coverage: 0.22, markup: 1.08, usesStreetNames: true }
 ];
 const TIER_DISCOUNTS: PriceRule = { kind: 'tier_discounts', discounts: { C04: 5, C03: 8, C02: 12, C01: 16 } };
 const MIN_SERVICEABLE_PRICE = getMinServiceablePrice(DEFAULT_PLATFORM_SETTINGS.installRewardPoints);
@@ -42,7 +42,10 @@ function pickStock(random: number): number {
 
 /** Wear parts of the most common models sell best, and parts without a picture least. */
 function estimateDemand(part: CatalogPart): number {
-    const modelIndex = Math.max(0, SAMPLE_MODELS.findIndex((model) => part.modelCodes.includes(model.code)));
+    const modelIndex = Math.max(
+        0,
+        SAMPLE_MODELS.findIndex((model) => part.modelCodes.includes(model.code))
+    );
     const baseDemand = part.isWearPart ? 2000 : 150;
     return (part.image ? baseDemand : 25) / (1 + modelIndex / 12);
 }
@@ -54,7 +57,9 @@ function describePart(part: CatalogPart): string {
 /** Returns the listings of `part`, without pictures and model lines. The result is the same on every run. */
 export function buildOffers(part: CatalogPart, partIndex: number): SampleOffer[] {
     const getRandom = createRandomSource(part.partNo);
-    const sellers = STORE_PROFILES.filter(({ coverage }, index) => getRandom() < coverage || (part.isWearPart && index < 2));
+    const sellers = STORE_PROFILES.filter(
+        ({ coverage }, index) => getRandom() < coverage || (part.isWearPart && index < 2)
+    );
 
     return (sellers.length > 0 ? sellers : STORE_PROFILES.slice(0, 1)).map((profile, sellerIndex) => {
         const name = profile.usesStreetNames ? part.streetName : part.name;
