@@ -18,5 +18,6 @@ export function createNormalizedSchema(
             if (normalized !== null) return normalized;
             context.addIssue({ code: 'custom', ...createIssueOptions(errorText) });
             return z.NEVER;
-        });
+        })
+        .pipe(z.string());
 }
