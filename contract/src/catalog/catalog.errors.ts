@@ -26,6 +26,11 @@ export const catalogErrors = {
         vi: 'Có ảnh đã hết hạn. Hãy xóa ảnh đó rồi thêm lại.',
         en: 'A photo has expired. Remove it and add it again.'
     },
+    substitute_is_same_part: {
+        status: 400,
+        vi: 'Mã thay thế phải khác mã gốc.',
+        en: 'A substitute must differ from the part itself.'
+    },
     price_change_too_large: {
         status: 400,
         vi: 'Mỗi lần đổi giá tối đa {{maxCount}} sản phẩm. Hãy lọc hẹp lại.',

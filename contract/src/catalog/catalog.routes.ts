@@ -10,6 +10,7 @@ import {
     stockMovementEntrySchema,
     stockMovementQuerySchema
 } from './listing.schemas';
+import { partPrefixInputSchema, substituteLinkSchema } from './part-reference.schemas';
 import { priceChangePreviewSchema, priceChangeSchema } from './price-change';
 import { homeContentSchema, productAlternativesSchema, productSchema } from './product.schemas';
 
@@ -121,5 +122,37 @@ export const catalogRoutes = {
         summary: 'Count the listings whose free installation awaits review',
         access: 'admin',
         response: z.object({ reviewCount: z.int() })
+    }),
+    addSubstitute: defineRoute({
+        method: 'POST',
+        path: '/admin/substitutes',
+        summary: 'Record that one part number replaces another',
+        access: 'admin',
+        body: substituteLinkSchema,
+        response: 'empty'
+    }),
+    removeSubstitute: defineRoute({
+        method: 'DELETE',
+        path: '/admin/substitutes/:partNo/:substituteNo',
+        summary: 'Remove a substitution',
+        access: 'admin',
+        params: substituteLinkSchema,
+        response: 'empty'
+    }),
+    savePartPrefix: defineRoute({
+        method: 'POST',
+        path: '/admin/part-prefixes',
+        summary: 'Create or update a part number prefix',
+        access: 'admin',
+        body: partPrefixInputSchema,
+        response: 'empty'
+    }),
+    removePartPrefix: defineRoute({
+        method: 'DELETE',
+        path: '/admin/part-prefixes/:prefix',
+        summary: 'Remove a part number prefix',
+        access: 'admin',
+        params: partPrefixInputSchema.pick({ prefix: true }),
+        response: 'empty'
     })
 };

@@ -6,6 +6,7 @@ import { reportError } from '../middleware/error-report';
 import { isSecureConnection } from '../middleware/security.middleware';
 import { authenticateToken } from '../services/auth';
 import { registerAccountRealtime } from './account.realtime';
+import { registerCatalogRealtime } from './catalog.realtime';
 import { registerChatRealtime } from './chat.realtime';
 import { registerNotificationsRealtime } from './notifications.realtime';
 import { registerOrdersRealtime } from './orders.realtime';
@@ -17,6 +18,7 @@ import { registerStockRealtime } from './stock.realtime';
 const MAX_PACKET_BYTES = 128 * 1024;
 const FEATURES = [
     registerAccountRealtime,
+    registerCatalogRealtime,
     registerChatRealtime,
     registerNotificationsRealtime,
     registerOrdersRealtime,

@@ -4,7 +4,7 @@ export type CatalogParamList = {
     Home: undefined;
     Product: { sku: string };
     DealerStock: undefined;
-    ListingEditor: { sku?: string } | undefined;
+    ListingEditor: { sku?: string; barcode?: string } | undefined;
 };
 
 export const catalogArea: AreaDefinition = { screens: [] };

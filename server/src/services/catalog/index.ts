@@ -1,3 +1,18 @@
-export { loadFitmentIndex, type FitmentIndex } from './fitment.repository';
+export * from './fitment';
+export * from './fitment.repository';
+export * from './listing-edits.service';
+export { deleteUnusedListingImages, uploadListingImage } from './listing-images.service';
 export * from './listing-record';
+export {
+    findListingStore,
+    findStoreListingRecords,
+    selectListingRecords,
+    type ListingStore
+} from './listing-records.repository';
 export * from './listing-writes.service';
+export { countListingsUnderReview, findListingStoreIds } from './managed-listings.repository';
+export { getListing, listListings, listStockMovements } from './managed-listings.service';
+export { findPartPrefixes, insertSubstituteLinks, upsertPartPrefixes } from './part-references.repository';
+export { addSubstitute, removePartPrefix, removeSubstitute, savePartPrefix } from './part-references.service';
+export * from './price-changes.service';
+export * from './products.service';

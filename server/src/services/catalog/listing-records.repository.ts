@@ -118,22 +118,21 @@ export function selectListingRecords(db: Database): ListingRecordQuery {
         ]);
 }
 
-/** Locks the listings in id order. Their stock rows stay free, so checkout does not wait. */
-export function lockListingRecords(query: ListingRecordQuery): Promise<ListingRecord[]> {
-    return query.orderBy('products.id').forNoKeyUpdate('products').execute();
+/** Inside a transaction, also locks the listings, in id order. Their stock rows stay free, so checkout does not wait. */
+export function loadListingRecords(db: Database, query: ListingRecordQuery): Promise<ListingRecord[]> {
+    return (db.isTransaction ? query.forNoKeyUpdate('products') : query).orderBy('products.id').execute();
 }
 
-export async function lockListingRecord(db: Database, sku: string): Promise<ListingRecord | undefined> {
-    const [listing] = await lockListingRecords(selectListingRecords(db).where('sku', '=', sku));
+export async function findListingRecord(db: Database, sku: string): Promise<ListingRecord | undefined> {
+    const [listing] = await loadListingRecords(db, selectListingRecords(db).where('sku', '=', sku));
     return listing;
 }
 
-/** Returns the store's listings of `partKeys`. Inside a transaction it also locks them. */
 export function findStoreListingRecords(db: Database, storeId: string, partKeys: string[]): Promise<ListingRecord[]> {
     const query = selectListingRecords(db)
         .where('storeId', '=', storeId)
         .where('partKey', '=', sql<string>`any(${partKeys})`);
-    return db.isTransaction ? lockListingRecords(query) : query.execute();
+    return loadListingRecords(db, query);
 }
 
 export interface ListingStore {
