@@ -1,6 +1,6 @@
-import type { BankAccount, StoreRole, StoreStatus } from '@kho-zin/contract';
+import type { BankAccount, BankChangeStatus, StoreRole, StoreStatus } from '@kho-zin/contract';
 import type { Generated } from 'kysely';
-import type { NullableJson, Timestamp } from './column-types';
+import type { Json, NullableJson, NullableTimestamp, Timestamp } from './column-types';
 
 export interface StoresTables {
     stores: {
@@ -10,6 +10,8 @@ export interface StoresTables {
         name: string;
         foldedName: string;
         status: StoreStatus;
+        statusReason: string | null;
+        statusChangedAt: NullableTimestamp;
         isFeatured: Generated<boolean>;
         province: string;
         ward: string;
@@ -18,6 +20,7 @@ export interface StoresTables {
         taxCode: string;
         description: Generated<string>;
         openingHours: Generated<string>;
+        licenseId: string | null;
         logoId: string | null;
         coverId: string | null;
         sameProvinceFee: Generated<number>;
@@ -27,8 +30,21 @@ export interface StoresTables {
         bankAccount: NullableJson<BankAccount>;
         ratingSum: Generated<number>;
         ratingCount: Generated<number>;
+        /** Counts the edits of the application, the storefront text and the shipping fees. */
         version: Generated<number>;
         createdAt: Timestamp;
     };
     storeMembers: { userId: string; storeId: string; role: StoreRole; createdAt: Timestamp };
+    bankChanges: {
+        id: string;
+        sequenceNumber: Generated<number>;
+        storeId: string;
+        requesterId: string | null;
+        status: BankChangeStatus;
+        account: Json<BankAccount>;
+        previousAccount: NullableJson<BankAccount>;
+        rejectionReason: string | null;
+        createdAt: Timestamp;
+    };
+    invitations: { id: string; teamType: 'store' | 'partner'; teamId: string; code: string; expiresAt: Timestamp };
 }
