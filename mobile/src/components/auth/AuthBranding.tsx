@@ -1,4 +1,4 @@
-import { palette, radii, spacing } from '@kho-zin/contract';
+import { palette, radii } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -46,5 +46,12 @@ export function AccountBenefits(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    iconCircle: { padding: spacing.md, borderRadius: radii.pill, backgroundColor: palette.onBrandOverlay }
+    iconCircle: {
+        width: 44,
+        height: 44,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: palette.onBrandOverlay
+    }
 });

@@ -3,7 +3,7 @@ import type { common as vietnamese } from '../vi/common';
 
 export const common: Translation<typeof vietnamese> = {
     appName: 'Kho Zin',
-    offlineBanner: 'You are offline. Ordering and chat are paused.',
+    offlineBanner: 'Offline. Ordering and chat are paused.',
     notificationChannel: 'Orders and messages',
     callUnavailable: 'The call could not be placed here. The number is {{phone}}.',
     tabs: {

@@ -10,7 +10,7 @@ export type SessionTokens = z.output<typeof tokensSchema>;
 
 export async function loadTokens(storage: SecureStorageGateway): Promise<SessionTokens | null> {
     const json = await storage.getItem(STORAGE_KEY);
-    return json === null ? null : tokensSchema.parse(JSON.parse(json));
+    return json ? tokensSchema.parse(JSON.parse(json)) : null;
 }
 
 export function saveTokens(storage: SecureStorageGateway, tokens: SessionTokens | null): Promise<void> {
