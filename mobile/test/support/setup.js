@@ -31,3 +31,9 @@ timeoutManager.setTimeoutProvider({
     setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
     clearInterval: (timer) => clearInterval(timer)
 });
+
+// The tab navigator updates its own state from a timer after each tab change, which no test step can wrap in `act`.
+const logError = console.error;
+console.error = (format, ...values) => {
+    if (values[0] !== 'BottomTabView' || !format.includes('not wrapped in act')) logError(format, ...values);
+};
