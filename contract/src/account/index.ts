@@ -1,2 +1,4 @@
 export * from './account.errors';
 export * from './account.routes';
+export * from './address.schemas';
+export * from './profile.schemas';

@@ -1,2 +1,3 @@
 export * from './business.errors';
 export * from './business.routes';
+export * from './tier-ladder';

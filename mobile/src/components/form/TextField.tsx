@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, type TextInput } from 'react-native';
 import { fonts } from '../../constants/theme';
-import { bindField, type FieldBinding } from '../../hooks/useForm';
+import { bindField, type FieldBinding, type Form } from '../../hooks/useForm';
 import { BareInput, IconButton, Text, type BareInputProps } from '../ui';
 import { FieldContent, FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -86,12 +86,18 @@ export function Input({
     );
 }
 
-type TextFieldProps<Values> = FieldBinding<Values, string | null> &
-    Omit<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'error'>;
+type BoundInputProps = Pick<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'error'>;
+
+/** Returns the props that connect an `Input` to the form value at `path`, for a path that is built at run time. */
+export function bindInput<Values>(form: Form<Values>, path: string): BoundInputProps {
+    const { value, error, onChange, onBlur } = bindField<Values, string | null>(form, path);
+    return { value: value ?? '', error, onChangeText: onChange, onBlur };
+}
+
+type TextFieldProps<Values> = FieldBinding<Values, string | null> & Omit<InputProps, keyof BoundInputProps>;
 
 export function TextField<Values>({ form, name, ...inputProps }: TextFieldProps<Values>): ReactNode {
-    const { value, error, onChange, onBlur } = bindField<Values, string | null>(form, name);
-    return <Input value={value ?? ''} error={error} onChangeText={onChange} onBlur={onBlur} {...inputProps} />;
+    return <Input {...bindInput(form, name)} {...inputProps} />;
 }
 
 const styles = StyleSheet.create({

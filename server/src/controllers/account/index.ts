@@ -1,3 +1,4 @@
-import type { RouteHandler } from '../route-handler';
+import { addressHandlers } from './addresses.user.controller';
+import { profileHandlers } from './profile.user.controller';
 
-export const accountHandlers: RouteHandler[] = [];
+export const accountHandlers = [...profileHandlers, ...addressHandlers];

@@ -29,3 +29,8 @@ export const CODE_ATTEMPTS_PER_ADDRESS: RateLimit = {
     limit: 60,
     windowSeconds: HOUR_SECONDS
 };
+export const CODE_REQUESTS_PER_ACCOUNT: RateLimit = {
+    name: 'code-request-account',
+    limit: 10,
+    windowSeconds: HOUR_SECONDS
+};

@@ -1,6 +1,6 @@
 export { authenticateSession, authenticateToken } from './authentication.service';
+export * from './login-change.service';
 export * from './password.service';
 export * from './push-token.service';
 export * from './sessions.service';
 export * from './sign-in.service';
-export { consumeCodeRequestLimits, consumeVerificationCode, sendVerificationCode } from './verification-codes.service';

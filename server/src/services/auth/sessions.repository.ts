@@ -44,17 +44,14 @@ export function updateSession(
     return db.updateTable('sessions').set(changes).where('id', '=', sessionId).returningAll().executeTakeFirstOrThrow();
 }
 
-export type SessionFilter = { sessionId: string } | { userId: string; exceptSessionId?: string };
+export type SessionFilter = { sessionId: string; userId?: string } | { userId: string; exceptSessionId?: string };
 
 /** Returns the ids of the deleted sessions. */
 export async function deleteSessions(db: Database, filter: SessionFilter): Promise<string[]> {
     let query = db.deleteFrom('sessions').returning('id');
-    if ('sessionId' in filter) {
-        query = query.where('id', '=', filter.sessionId);
-    } else {
-        query = query.where('userId', '=', filter.userId);
-        if (filter.exceptSessionId) query = query.where('id', '!=', filter.exceptSessionId);
-    }
+    if (filter.userId !== undefined) query = query.where('userId', '=', filter.userId);
+    if ('sessionId' in filter) query = query.where('id', '=', filter.sessionId);
+    else if (filter.exceptSessionId) query = query.where('id', '!=', filter.exceptSessionId);
     return (await query.execute()).map((session) => session.id);
 }
 

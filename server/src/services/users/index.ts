@@ -1,2 +1,8 @@
-export { findUserRecord, findUserRecordByLogin, type UserChanges, type UserRecord } from './users.repository';
+export {
+    findUserRecord,
+    findUserRecordByLogin,
+    lockUserRecord,
+    type UserChanges,
+    type UserRecord
+} from './users.repository';
 export * from './users.service';

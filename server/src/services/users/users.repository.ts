@@ -28,6 +28,11 @@ export function findUserRecord(db: Database, userId: string): Promise<UserRecord
     return db.selectFrom('users').selectAll().where('id', '=', userId).executeTakeFirst();
 }
 
+/** Serializes the transactions of one account without blocking inserts that reference it. */
+export function lockUserRecord(db: Database, userId: string): Promise<UserRecord | undefined> {
+    return db.selectFrom('users').selectAll().where('id', '=', userId).forNoKeyUpdate().executeTakeFirst();
+}
+
 export function findUserRecordByLogin(db: Database, login: string): Promise<UserRecord | undefined> {
     return db.selectFrom('users').selectAll().where(getLoginKind(login), '=', login).executeTakeFirst();
 }

@@ -1,0 +1,4 @@
+export * from './AddressCard';
+export * from './AddressFields';
+export * from './initialValues';
+export * from './VatFields';

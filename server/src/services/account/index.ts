@@ -1,0 +1,2 @@
+export * from './devices.repository';
+export * from './profile.service';

@@ -1,0 +1,2 @@
+export { findAddresses } from './addresses.repository';
+export * from './addresses.service';
