@@ -1,7 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from '../components/layout/ErrorBoundary';
 import { useCurrentUserQuery } from '../hooks/useCurrentUser';
+import { useReportError } from '../hooks/useReportError';
 import { useTheme } from '../hooks/useTheme';
 import { useSessionStore } from '../stores/sessionStore';
 import { AREAS } from './areas';
@@ -23,8 +25,14 @@ function HookHost({ useHook }: { useHook: () => void }): null {
 /** Mounted once navigation is ready, so that its hooks may navigate at once. */
 function BackgroundTasks(): ReactNode {
     const signOutCount = useSessionStore((state) => state.signOutCount);
+    const reportError = useReportError();
     useSignInFlowLifecycle();
-    return BACKGROUND_HOOKS.map((useHook, index) => <HookHost key={`${signOutCount}:${index}`} useHook={useHook} />);
+
+    return BACKGROUND_HOOKS.map((useHook, index) => (
+        <ErrorBoundary key={`${signOutCount}:${index}`} onError={reportError} renderFallback={() => null}>
+            <HookHost useHook={useHook} />
+        </ErrorBoundary>
+    ));
 }
 
 function useNavigationTheme(): Theme {

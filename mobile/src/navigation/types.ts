@@ -18,7 +18,7 @@ interface ScreenOf<Name extends ScreenName> {
     component: ComponentType<ScreenProps<Name>>;
     /** Deep-link pattern, such as `products/:sku`. Params that it does not name travel in the query string. */
     path: string;
-    /** Converts the params that are not strings. An array is written with commas. */
+    /** Converts the link's params that are not strings. An array of one item also arrives as a string. */
     parse?: Record<string, (value: string) => unknown>;
 }
 

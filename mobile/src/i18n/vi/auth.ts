@@ -17,7 +17,7 @@ export const auth = {
     },
     prompt: {
         title: 'Đăng nhập để tiếp tục',
-        message: 'Có tài khoản là bạn đặt hàng, theo dõi đơn và nhắn tin với cửa hàng được ngay.'
+        message: 'Đặt hàng, theo dõi đơn và nhắn tin với cửa hàng bằng tài khoản Kho Zin.'
     },
     signIn: {
         title: 'Đăng nhập',
