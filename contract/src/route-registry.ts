@@ -5,7 +5,7 @@ import { businessRoutes } from './business';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
 import { mediaRoutes, type RouteDefinition } from './core';
-import { diagramRoutes } from './diagrams';
+import { diagramAdminRoutes, diagramRoutes, vehicleAdminRoutes, vehicleRoutes } from './diagrams';
 import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { notificationRoutes } from './notifications';
@@ -22,7 +22,8 @@ export const ROUTE_GROUPS: Record<string, Record<string, RouteDefinition>> = {
     account: accountRoutes,
     search: searchRoutes,
     catalog: catalogRoutes,
-    diagrams: diagramRoutes,
+    vehicles: { ...vehicleRoutes, ...vehicleAdminRoutes },
+    diagrams: { ...diagramRoutes, ...diagramAdminRoutes },
     stores: storeRoutes,
     orders: orderRoutes,
     points: pointsRoutes,

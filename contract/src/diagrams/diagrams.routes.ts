@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import { createPageSchema, defineRoute, idParamsSchema, searchTextSchema } from '../core';
-import { storeSummarySchema } from '../stores';
 import {
     calloutSummarySchema,
     diagramDetailSchema,
@@ -27,14 +26,6 @@ export const diagramRoutes = {
         access: 'public',
         params: idParamsSchema,
         response: diagramDetailSchema
-    }),
-    listDiagramDealers: defineRoute({
-        method: 'GET',
-        path: '/diagrams/:id/dealers',
-        summary: "List the ten stores that sell the most of a diagram's parts",
-        access: 'public',
-        params: idParamsSchema,
-        response: createPageSchema(storeSummarySchema)
     }),
     getModelGroups: defineRoute({
         method: 'GET',

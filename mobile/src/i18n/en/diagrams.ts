@@ -65,12 +65,6 @@ export const diagrams: Translation<typeof vietnamese> = {
         addSelected: 'Add {{count}} parts · {{total}}',
         addSelected_one: 'Add {{count}} part · {{total}}'
     },
-    dealers: {
-        intro: 'The dealers that sell the most parts of this group:',
-        emptyTitle: 'No dealers yet',
-        emptyMessage: 'Call a consultant for help finding it.',
-        consultants: 'Call a consultant'
-    },
     bikes: {
         title: 'My bikes',
         invitationTitle: 'What do you ride?',

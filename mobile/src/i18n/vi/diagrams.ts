@@ -59,12 +59,6 @@ export const diagrams = {
         selectHint: 'Chạm các số trên hình để chọn',
         addSelected: 'Thêm {{count}} món · {{total}}'
     },
-    dealers: {
-        intro: 'Các đại lý bán nhiều phụ tùng của nhóm này nhất:',
-        emptyTitle: 'Chưa có đại lý nào',
-        emptyMessage: 'Hãy gọi tư vấn viên để được tìm hàng giúp.',
-        consultants: 'Gọi tư vấn viên'
-    },
     bikes: {
         title: 'Xe của tôi',
         invitationTitle: 'Bạn đi xe gì?',

@@ -22,6 +22,7 @@ create table model_codes (
     code text primary key,
     model_line_id integer not null references model_lines,
     name text not null,
+    name_key text not null default '',
     year_from integer not null,
     year_to integer check (year_to >= year_from),
     engine_cc integer,
@@ -30,15 +31,16 @@ create table model_codes (
 create index on model_codes (model_line_id);
 
 create table saved_bikes (
-    id uuid primary key,
+    id uuid not null,
     user_id uuid not null references users on delete cascade,
     model_code text not null references model_codes on delete cascade,
     nickname text not null,
     year integer,
     is_primary boolean not null,
-    created_at timestamptz not null
+    created_at timestamptz not null,
+    -- The client chooses the id, so it is unique only within an account.
+    primary key (user_id, id)
 );
-create index on saved_bikes (user_id);
 create index on saved_bikes (model_code);
 create unique index on saved_bikes (user_id) where is_primary;
 `;

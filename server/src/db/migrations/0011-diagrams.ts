@@ -1,4 +1,10 @@
 export default /* sql */ `
+-- Copies share an image, and an upload precedes its save, so unused images are deleted later.
+create table diagram_images (
+    file_id uuid primary key references files on delete cascade,
+    last_used_at timestamptz not null
+);
+
 -- The author's working copy. Publishing copies it to diagrams and diagram_rows, which hold only what buyers see.
 create table diagram_drafts (
     id uuid primary key,

@@ -16,6 +16,7 @@ interface DiagramHeadingColumns {
 }
 
 export interface DiagramsTables {
+    diagramImages: { fileId: string; lastUsedAt: Timestamp };
     diagramDrafts: DiagramHeadingColumns & {
         imageId: string | null;
         spots: JSONColumnType<DiagramSpot[], string | undefined>;

@@ -17,6 +17,7 @@ export interface VehiclesTables {
         code: string;
         modelLineId: number;
         name: string;
+        nameKey: Generated<string>;
         yearFrom: number;
         yearTo: number | null;
         engineCc: number | null;

@@ -1,8 +1,8 @@
-import type { CalloutSummary } from '@kho-zin/contract';
+import { getPartKey, type CalloutSummary, type Page, type PartUsageQuery } from '@kho-zin/contract';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { selectMediaUrl, type Database, type Tables } from '../../db';
+import { fetchPage, selectMediaUrl, type Database, type Tables } from '../../db';
 
-function selectCalloutSummaries(
+export function selectCalloutSummaries(
     db: Database
 ): SelectQueryBuilder<Tables, 'diagramRows' | 'diagrams' | 'modelCodes', CalloutSummary> {
     return db
@@ -24,19 +24,6 @@ function selectCalloutSummaries(
         ]);
 }
 
-/** Describes a callout of a published diagram by its first row. */
-export function findCalloutSummary(
-    db: Database,
-    diagramId: string,
-    calloutNo: number
-): Promise<CalloutSummary | undefined> {
-    return selectCalloutSummaries(db)
-        .where('diagramRows.diagramId', '=', diagramId)
-        .where('diagramRows.calloutNo', '=', calloutNo)
-        .orderBy('diagramRows.rowIndex')
-        .executeTakeFirst();
-}
-
 /** Finds the first of `partKeys` that is on a diagram of one of `modelCodes`, preferring the newest model. */
 export function findPartOnDiagram(
     db: Database,
@@ -51,4 +38,46 @@ export function findPartOnDiagram(
         .orderBy('diagrams.sortKey')
         .limit(1)
         .executeTakeFirst();
+}
+
+/** Returns `partKey` and the keys of every part that it replaces. UNION drops repeated rows, which ends a loop. */
+async function findReplacedPartKeys(db: Database, partKey: string): Promise<string[]> {
+    const { rows } = await sql<{ key: string }>`
+        with recursive parts (key) as (
+            select ${partKey}::text collate "C"
+            union
+            select part_key from part_substitutes join parts on substitute_key = parts.key
+        )
+        select key from parts`.execute(db);
+    return rows.map(({ key }) => key);
+}
+
+export async function findPartUsagePage(
+    db: Database,
+    { partNo, preferredModelCode = '', ...pageQuery }: PartUsageQuery
+): Promise<Page<CalloutSummary> & { total: number }> {
+    const partKeys = await findReplacedPartKeys(db, getPartKey(partNo));
+    const usages = // A callout that lists both the old and the new number counts once.
+    selectCalloutSummaries(db).where('diagramRows.partKey', '=', sql<string>`any(${partKeys})`)
+        .where(sql<boolean>`not exists (
+            select from diagram_rows as earlier
+            where (earlier.diagram_id, earlier.callout_no) = (diagram_rows.diagram_id, diagram_rows.callout_no)
+                and earlier.row_index < diagram_rows.row_index and earlier.part_key = any(${partKeys})
+        )`);
+    const page = await fetchPage(usages, pageQuery, {
+        keys: [
+            sql`diagrams.model_code <> ${preferredModelCode}`,
+            'modelCodes.name',
+            sql`-model_codes.year_from`,
+            'diagrams.sortKey',
+            'diagrams.id',
+            'diagramRows.rowIndex'
+        ],
+        direction: 'asc'
+    });
+    const { total } = await usages
+        .clearSelect()
+        .select((eb) => eb.fn.countAll<number>().as('total'))
+        .executeTakeFirstOrThrow();
+    return { ...page, total };
 }

@@ -17,6 +17,8 @@ export interface EncodedImage {
     bytes: Buffer;
     thumbnailBytes: Buffer;
     contentType: string;
+    /** The format of the input, such as `png` or `svg`. */
+    sourceFormat: string;
     width: number;
     height: number;
 }
@@ -60,6 +62,7 @@ export async function encodeImage(
             bytes: data,
             thumbnailBytes,
             contentType: `image/${info.format}`,
+            sourceFormat: format,
             width: info.width,
             height: info.height
         };

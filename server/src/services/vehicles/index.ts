@@ -1,5 +1,8 @@
-export * from './line-names.service';
-export { selectModelCodes } from './model-codes.repository';
+export { findModelLineId, findOrCreateModelLines, VEHICLES_CACHE } from './line-names.service';
+export * from './makers.service';
+export { findModelCode, lockModelCode, selectModelCodes } from './model-codes.repository';
 export * from './model-codes.service';
-export { selectModelLines } from './model-lines.repository';
-export { findPrimaryBike } from './saved-bikes.repository';
+export { findManagedModelLinePage, selectModelLines } from './model-lines.repository';
+export * from './model-lines.service';
+export { findPrimaryBike, findSavedBikes } from './saved-bikes.repository';
+export * from './saved-bikes.service';

@@ -54,3 +54,11 @@ export async function findOrCreateModelLines(context: Context, names: string[]):
         })
     );
 }
+
+/** Separates a leading maker from the name of a line. */
+export async function splitLineName(
+    context: Context,
+    fullName: string
+): Promise<{ makerId: number | null; name: string }> {
+    return parseLineName(fullName, await loadNameIndex(context));
+}
