@@ -61,3 +61,14 @@ export function assertCanManageStore(actor: Actor, storeId: string): void {
 export function requireConversationParty(actor: Actor, conversation: OwnedRecord): 'buyer' | 'staff' {
     return requireParty(actor, conversation, ['buyer', 'staff']);
 }
+
+/** `ownerIds` is needed because an applicant is not staff until the store is verified. */
+export function assertCanReadStoreLicense(actor: Actor, ownerIds: string[]): void {
+    if (!actor.isAdmin && !ownerIds.includes(actor.userId))
+        throw new AppError('forbidden', "The caller must be this store's owner or an admin.");
+}
+
+/** Covers the members' contact details and the unused invitation codes. */
+export function canManageStoreTeam(actor: Actor): boolean {
+    return ACCESS_CHECKS.storeOwner(actor);
+}

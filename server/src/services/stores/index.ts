@@ -1,1 +1,11 @@
+export * from './applications.service';
+export { findBankChanges } from './bank-changes.repository';
+export * from './bank-changes.service';
+export { VIETQR_BANKS } from './banks';
+export * from './members.service';
+export * from './staff-invitations.service';
+export { getManagedStore, getOwnStore, getStorefront } from './store-details.service';
+export * from './store-settings.service';
+export * from './store-status.service';
 export * from './store-summary.repository';
+export { countStoreQueues, findManagedStores, findVerifiedStores } from './store-views.repository';
