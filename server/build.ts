@@ -6,7 +6,11 @@ await rm('dist', { recursive: true, force: true });
 
 // The contract is TypeScript source, so it is bundled; every other dependency loads from node_modules.
 await build({
-    entryPoints: { main: 'src/main.ts', cli: 'src/cli/main.ts' },
+    entryPoints: {
+        main: 'src/main.ts',
+        cli: 'src/cli/main.ts',
+        'pdf-rendering.worker': 'src/services/documents/pdf-rendering.worker.js'
+    },
     outdir: 'dist',
     bundle: true,
     splitting: true,

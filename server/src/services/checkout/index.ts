@@ -1,0 +1,2 @@
+export * from './cart-quote.service';
+export * from './checkout.service';

@@ -1,0 +1,12 @@
+export { createBatch, deleteBatch, deliverBatch, returnBatch, shipBatch, updateBatch } from './batches.service';
+export * from './handovers.service';
+export * from './order-creation.service';
+export * from './order-decisions.service';
+export * from './order-erasure.service';
+export * from './order-expiry.service';
+export { countOrderQueues } from './order-lists.repository';
+export * from './order-lists.service';
+export { sumQuantitiesBySku } from './order-record';
+export { getOrder } from './order-view.service';
+export { recordCash, recordRefund, recordTransfer } from './payments.service';
+export * from './proofs.service';

@@ -1,0 +1,34 @@
+import { MAX_MONEY_AMOUNT, normalizePhoneNumber, tokenizeText } from '@kho-zin/contract';
+import { buildContainsPattern } from '../../db';
+
+const TRIGRAM_LENGTH = 3;
+const MAX_SEARCH_TOKENS = 8;
+// Digit groups with an optional currency suffix, after folding.
+const NUMERIC_QUERY = /^(\d+)(d|vnd)?$/;
+
+export interface OrderSearch {
+    /** LIKE patterns that must all match `orders.search_text`. */
+    patterns: string[];
+    /** An order total that matches regardless of `patterns`. */
+    total?: number;
+}
+
+export function buildSearchText(values: string[]): string {
+    return [...new Set(values.flatMap(tokenizeText))].map((token) => ` ${token}`).join('');
+}
+
+/** The trigram index serves a shorter token only as a word prefix. */
+function buildTokenPattern(token: string): string {
+    return buildContainsPattern(token.length < TRIGRAM_LENGTH ? ` ${token}` : token);
+}
+
+export function parseOrderSearch(query: string): OrderSearch {
+    const tokens = tokenizeText(query).slice(0, MAX_SEARCH_TOKENS);
+    const digits = NUMERIC_QUERY.exec(tokens.join(''))?.[1];
+    if (!digits) return { patterns: tokens.map(buildTokenPattern) };
+    return {
+        // A full number can be typed with +84. Without its leading 0 it also matches the digits of an order code.
+        patterns: [buildTokenPattern(normalizePhoneNumber(query)?.replace(/^0/, '') ?? digits)],
+        total: Number(digits) <= MAX_MONEY_AMOUNT ? Number(digits) : undefined
+    };
+}

@@ -1,0 +1,3 @@
+export * from './pdf-blocks';
+export * from './pdf-document';
+export * from './pdf-table';

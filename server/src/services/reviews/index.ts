@@ -1,0 +1,2 @@
+export { clearReviewText, listManagedReviews, listStoreReviews } from './reviews.repository';
+export * from './reviews.service';
