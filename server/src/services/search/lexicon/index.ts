@@ -1,0 +1,6 @@
+// The built-in lexicon is model-written product data.
+export * from './kinds';
+export type * from './lexicon-types';
+export * from './models';
+export * from './symptoms';
+export * from './words';
