@@ -5,7 +5,11 @@ export type ProcessCaches = Map<string, Promise<unknown>>;
 
 export function createProcessCaches(events: EventBus): ProcessCaches {
     const caches: ProcessCaches = new Map();
-    events.subscribe('cache.invalidated', ({ name }) => caches.delete(name));
+    events.subscribe('cache.invalidated', ({ name }) => {
+        for (const key of caches.keys()) {
+            if (key === name || key.startsWith(`${name}/`)) caches.delete(key);
+        }
+    });
     events.subscribe('events.missed', () => caches.clear());
     return caches;
 }
@@ -25,7 +29,7 @@ export function getCachedValue<Value>(context: Context, name: string, loadValue:
     return value;
 }
 
-/** Drops the cached value in every process, after the current transaction commits. */
+/** Drops the cached value, and those named `name/…`, in every process, after the current transaction commits. */
 export function invalidateCache(context: Context, name: string): void {
     context.events.publish({ type: 'cache.invalidated', name });
 }

@@ -1,3 +1,5 @@
 import type { RouteHandler } from '../route-handler';
+import { adminLexiconHandlers } from './lexicon.admin.controller';
+import { publicSearchHandlers } from './search.public.controller';
 
-export const searchHandlers: RouteHandler[] = [];
+export const searchHandlers: RouteHandler[] = [...publicSearchHandlers, ...adminLexiconHandlers];

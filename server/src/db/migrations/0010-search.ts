@@ -46,7 +46,7 @@ create trigger update_search_rank after update on stock for each row
 create table search_terms (
     id uuid primary key,
     phrase text not null,
-    folded_phrase text not null constraint search_terms_phrase_key unique,
+    folded_phrase text not null unique,
     type text not null check (type in ('part', 'symptom', 'model')),
     targets text[] not null,
     created_at timestamptz not null

@@ -1,1 +1,7 @@
 export * from './indexing.service';
+export { invalidateSearchLexicon } from './lexicon.service';
+export { findSearchMissPage } from './misses.repository';
+export { deleteExpiredSearchMisses, dismissSearchMiss, recordSearchMiss } from './misses.service';
+export * from './search.service';
+export * from './suggestions.service';
+export * from './terms.service';

@@ -1,32 +1,41 @@
-import { tokenizeText } from '@kho-zin/contract';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import type { Context } from '../../context';
-import { invalidateCache } from '../../events/process-cache';
+import { createHash } from 'node:crypto';
+import { runInTransaction, type Context } from '../../context';
+import { analyzeListing } from './analysis';
+import { findIndexedListings, lockStaleProductIds, upsertSearchDocuments } from './documents.repository';
+import { AMBIGUOUS_NOUNS, ATTRIBUTES, FILLERS, KINDS, MAKERS, MODELS, POPULAR_KINDS } from './lexicon';
+import { loadListingVocabulary } from './lexicon.service';
+
+/** Increase it when a change to the code in analysis/ gives listings other documents. */
+const ANALYZER_VERSION = 1;
+const LEXICON_VERSION = createHash('sha256')
+    .update(JSON.stringify([ANALYZER_VERSION, KINDS, POPULAR_KINDS, MODELS, MAKERS, ATTRIBUTES, FILLERS, AMBIGUOUS_NOUNS]))
+    .digest()
+    .readUIntBE(0, 3);
+// Analysis blocks the event loop for about 50 ms a batch.
+const BATCH_SIZE = 1000;
 
 /** Makes the listings searchable. Call it last in the transaction that writes them, once their stock rows exist. */
-export async function indexProducts({ db }: Context, productIds: number[]): Promise<void> {
-    const products = await db
-        .selectFrom('products')
-        .select(['id', 'name', 'sku'])
-        .where('id', '=', sql<number>`any(${productIds})`)
-        .execute();
-    const lexemes = products.map(({ name, sku }) => tokenizeText(`${name} ${sku}`).join(' '));
-    await sql`
-        insert into search_documents (product_id, lexicon_version, rank, store_id, is_archived, kind, lexemes)
-        select id, 0, get_search_rank(id, on_hand - reserved, sold_count), store_id, archived_at is not null, '', lexemes::tsvector
-        from unnest(${products.map(({ id }) => id)}::integer[], ${lexemes}::text[]) as input (id, lexemes)
-        join products using (id) join stock on product_id = id
-        on conflict (product_id) do update set lexemes = excluded.lexemes, is_archived = excluded.is_archived`.execute(
-        db
-    );
+export async function indexProducts(context: Context, productIds: number[]): Promise<void> {
+    const vocabulary = await loadListingVocabulary(context);
+    const sortedIds = productIds.toSorted((first, second) => first - second);
+    for (let offset = 0; offset < sortedIds.length; offset += BATCH_SIZE) {
+        const listings = await findIndexedListings(context.db, sortedIds.slice(offset, offset + BATCH_SIZE));
+        const documents = listings.map((listing) => ({ id: listing.id, ...analyzeListing(listing, vocabulary) }));
+        await upsertSearchDocuments(context.db, documents, LEXICON_VERSION);
+    }
 }
 
-/** Returns a condition on `products` that holds for the listings that match `text`, archived ones included. */
-export async function buildProductTextCondition(_context: Context, text: string): Promise<Expression<SqlBool>> {
-    return sql<SqlBool>`products.id in (select product_id from search_documents where lexemes @@ ${tokenizeText(text).join(' & ')}::tsquery)`;
-}
-
-/** Call after a brand, a model line or a model code changes. */
-export async function invalidateSearchLexicon(context: Context): Promise<void> {
-    invalidateCache(context, 'search-lexicon');
+/** Rebuilds the documents that predate a change of the lexicon, and returns their number. */
+export async function reindexStaleProducts(context: Context, maxCount = Infinity): Promise<number> {
+    let totalCount = 0;
+    while (totalCount < maxCount) {
+        const batchCount = await runInTransaction(context, async (context) => {
+            const productIds = await lockStaleProductIds(context.db, LEXICON_VERSION, BATCH_SIZE);
+            if (productIds.length > 0) await indexProducts(context, productIds);
+            return productIds.length;
+        });
+        if (batchCount === 0) break;
+        totalCount += batchCount;
+    }
+    return totalCount;
 }

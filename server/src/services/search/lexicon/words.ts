@@ -30,10 +30,14 @@ export const FILLERS: PhrasePatterns = [
     '[cần|muốn|đang] (mua|tìm|kiếm|thay|đặt|lấy|đổi|sửa), cần, muốn, tìm kiếm, thay thế, bán, có bán, ship, xem',
     '[báo|xin] giá [bao nhiêu|sao|rẻ|sỉ|tốt|nhiêu|bn|cả], bao nhiêu [tiền], bao tiền, nhiêu [tiền], bn, mấy, rẻ [nhất]',
     '(có|còn) [hàng|sẵn], không, ko, k, hông, hem, chưa, được, đc, nào, gì, sao, ở đâu, bên (mình|shop|em|bạn), thế nào',
-    '[dùng|dành|xài|lắp|gắn|sử dụng] cho, dùng [chung], xài, (lắp|gắn) [vừa|được], vừa, phù hợp, của, và, hoặc, hay, là, thì, mà, nên',
+    '[dùng|dành|xài|lắp|gắn|sử dụng] cho, dùng [chung], tất cả, mọi, universal, xài, (lắp|gắn) [vừa|được], vừa, phù hợp, của, và, hoặc, hay, là, thì, mà, nên',
     '[hàng] (chính hãng|zin|xịn|chuẩn|hãng|thật|chính hiệu|nguyên bản), theo xe, hàng, loại [nào|tốt], tốt [nhất], bền, hiệu',
     'xe [máy|gắn máy|mô tô], phụ tùng, linh kiện, đồ, đời [mới|cũ], năm, dòng, mẫu, bản, phiên bản, mới, cũ, mã [số|hàng], size, cỡ',
     '[1|một|2|hai] (cái|chiếc|bộ|cặp|đôi|chai|lon|sợi|cây|cục|con), [nguyên|trọn|full] (bộ|cụm), combo, set, tấm, miếng, các, những, này, đó',
     'bị, hư, hỏng, mòn, gãy, bể, vỡ, nứt, đứt, rách, cháy, cong, trầy, xước, móp, kêu, rò, rỉ, yếu, mất, kẹt, rồi, quá, lắm, hết, đã, đang',
     'sau khi, trước khi, (có|thì|cần|không) phải, phải (thay|làm|mua|không), trước sau, trước và sau, trái phải, phải trái, (2|hai) bên'
 ].join(', ');
+
+/** Each names a part when it stands alone, but also begins the names of unrelated parts. */
+export const AMBIGUOUS_NOUNS =
+    'vỏ ruột bình dầu kính bi cam chống bánh bố bóng mâm đĩa càng khung cùm khóa pin mũ sườn thùng lòng chế phanh biên cốp';

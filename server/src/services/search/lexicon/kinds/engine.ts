@@ -21,7 +21,7 @@ export const ENGINE_KINDS = {
     crankBearing: ['Vòng bi trục khuỷu', `${BEARING} (${CRANK}|cơ|biên)`, ['bearing']],
     crankSeal: ['Phớt trục khuỷu', `${SEAL} (${CRANK}|mâm lửa|mâm điện|bên điện|vô lăng)`, ['seal']],
     balancer: ['Trục cân bằng', `(trục|cốt|nhông|bánh răng) (cân bằng|đối trọng)`],
-    crankcase: ['Thân máy', `(lốc|lóc|vách|thân|block|blốc) (máy|động cơ), các te, cạc te, carter, hộp trục khuỷu, lốc`, ['crankcaseCover']],
+    crankcase: ['Thân máy', `(lốc|lóc|vách|thân|block|blốc) (máy|động cơ), các te, cạc te, carter, hộp trục khuỷu`, ['crankcaseCover']],
     crankcaseCover: ['Nắp máy', `(${COVER}|bưởng) (máy|lốc máy|lốc|vách máy|các te|thân máy), bưởng`, ['clutchCover', 'statorCover']],
     crankcaseGasket: ['Gioăng lốc máy', `${GASKET} (lốc máy|lốc|nắp máy|vách máy|các te|bưởng|thân máy|lốc nồi|nồi|bưởng côn|nắp ly hợp|mâm lửa|mâm điện)`],
     statorCover: ['Nắp máy phát', `(${COVER}|lốc|bưởng) (máy phát|mâm lửa|mâm điện|vô lăng|điện|lửa)`, ['crankcaseCover']],

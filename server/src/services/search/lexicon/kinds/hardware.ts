@@ -4,7 +4,7 @@ import { BEARING, BUSHING, COVER, GASKET, GEAR, SWITCH } from '../synonyms';
 // prettier-ignore
 export const HARDWARE_KINDS = {
     bolt: ['Bu lông', `(bu|bù) (lông|loong|lon|long), boulon, [con] ốc, ốc vít, bl, bolt`, ['screw', 'nut']],
-    screw: ['Vít', `[đinh] vít, vis`, ['bolt']],
+    screw: ['Vít', `[đinh] vít`, ['bolt']],
     nut: ['Đai ốc', `ê cu, [con] tán, ecrou`],
     stud: ['Gu dông', `gu (dông|giông|jông|rông), goujon, (bu lông|vít) cấy`],
     washer: ['Vòng đệm', `(long|lông) (đền|đen), đệm (phẳng|vênh), rondelle`],

@@ -1,0 +1,10 @@
+export { decodeKeystrokes } from './input-methods';
+export * from './lexemes';
+export * from './listing-analyzer';
+export { PhraseIndex } from './phrase-index';
+export { findCompletions, findPhraseMatches, listIndexes } from './phrase-matcher';
+export * from './query-parser';
+export { getMeaning, segmentTokens } from './segmenter';
+export { getBuiltInSymptoms, indexSymptoms } from './symptom-matcher';
+export * from './tokenizer';
+export * from './vocabulary';

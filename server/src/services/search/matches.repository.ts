@@ -1,0 +1,134 @@
+import { TIERS, type Page, type PageQuery, type ProductSummary, type SortDirection, type Tier } from '@kho-zin/contract';
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { definePreparedQuery, fetchPage, type Database, type ParamFactory } from '../../db';
+import { IS_ON_SALE, selectProductSummaries, selectTierPrice } from '../listings';
+
+export interface RankedProduct {
+    productId: number;
+    rank: number;
+}
+
+export interface MatchParams {
+    tsquery: string;
+    excludedTsquery: string;
+    excludedIds: number[];
+    afterRank: number;
+    beforeRank: number;
+    limit: number;
+}
+
+export interface WalkParams extends MatchParams {
+    kind?: string;
+    storeId?: string;
+    /** How many documents to read at most. */
+    walkLimit: number;
+}
+
+function buildEligibleCondition(param: ParamFactory<MatchParams>) {
+    return sql`(not lexemes @@ ${param('excludedTsquery')}::tsquery and not is_archived
+        and product_id <> all(${param('excludedIds')}::integer[])
+        and store_id <> all(array(select id from stores where status <> 'verified')))`;
+}
+
+function defineWalk(scope?: 'kind' | 'storeId') {
+    return definePreparedQuery<WalkParams, RankedProduct>(
+        (_db, param) => sql`
+            select product_id, rank from (
+                select * from search_documents
+                where ${scope ? sql`${sql.ref(scope)} = ${param(scope)}` : sql`true`}
+                    and rank > ${param('afterRank')} and rank < ${param('beforeRank')}
+                order by rank limit ${param('walkLimit')}
+            ) as documents
+            where lexemes @@ ${param('tsquery')}::tsquery and ${buildEligibleCondition(param)}
+            order by rank limit ${param('limit')}`
+    );
+}
+
+const WALKS = { kind: defineWalk('kind'), store: defineWalk('storeId'), all: defineWalk() };
+
+/** Reads documents in rank order until `limit` of them match. Fast when matches are common. */
+export function walkDocuments(db: Database, params: WalkParams): Promise<RankedProduct[]> {
+    if (params.kind) return WALKS.kind(db, params);
+    return params.storeId ? WALKS.store(db, params) : WALKS.all(db, params);
+}
+
+// The CTE is materialized so that the planner does not answer its limit with a sequential scan.
+const lookUpMatches = definePreparedQuery<
+    MatchParams & { maxMatchCount: number },
+    { matchCount: number; productIds: number[] | null; ranks: number[] | null }
+>(
+    (_db, param) => sql`
+        with matches as materialized (
+            select product_id, rank,
+                rank > ${param('afterRank')} and rank < ${param('beforeRank')} and ${buildEligibleCondition(param)} as is_eligible
+            from search_documents where lexemes @@ (select ${param('tsquery')}::tsquery)
+        )
+        select count(*) as match_count,
+            (array_agg(product_id order by rank) filter (where is_eligible))[1:${param('limit')}] as product_ids,
+            (array_agg(rank::float8 order by rank) filter (where is_eligible))[1:${param('limit')}] as ranks
+        from (select * from matches limit (select ${param('maxMatchCount')}::integer)) as matches`
+);
+
+/** Finds every match in the GIN index and sorts them. Returns undefined when there are `maxMatchCount` or more. */
+export async function lookUpDocuments(db: Database, params: MatchParams, maxMatchCount: number): Promise<RankedProduct[] | undefined> {
+    const [row] = await lookUpMatches(db, { ...params, maxMatchCount });
+    if (!row || row.matchCount >= maxMatchCount) return undefined;
+    return (row.productIds ?? []).map((productId, index) => ({ productId, rank: row.ranks?.[index] ?? 0 }));
+}
+
+const findAnyMatch = definePreparedQuery<MatchParams, object>(
+    (_db, param) => sql`
+        with matches as materialized (
+            select rank from search_documents
+            where lexemes @@ (select ${param('tsquery')}::tsquery) and ${buildEligibleCondition(param)}
+        )
+        select rank from matches where rank < (select ${param('beforeRank')}::bigint) limit 1`
+);
+
+export async function hasEligibleDocument(db: Database, params: MatchParams): Promise<boolean> {
+    return (await findAnyMatch(db, params)).length > 0;
+}
+
+function defineSummaryQuery(tier: Tier) {
+    return definePreparedQuery<{ productIds: number[] }, ProductSummary>((db, param) => {
+        const summary = selectProductSummaries(db, tier).where('products.id', '=', sql<number>`input.id`);
+        return sql`
+            select summary.* from unnest((select ${param('productIds')}::integer[])) with ordinality as input (id, ordinal),
+            lateral ${summary.limit(sql.lit(1))} as summary order by ordinal`;
+    });
+}
+
+const SUMMARY_QUERIES = Object.fromEntries(TIERS.map((tier) => [tier, defineSummaryQuery(tier)])) as Record<
+    Tier,
+    ReturnType<typeof defineSummaryQuery>
+>;
+
+/** Returns the listings with their live price and stock, in the order of `productIds`. */
+export function findSummariesInOrder(db: Database, productIds: number[], tier: Tier): Promise<ProductSummary[]> {
+    return SUMMARY_QUERIES[tier](db, { productIds });
+}
+
+export function matchProductIds(productIds: number[]): Expression<SqlBool> {
+    return sql`products.id = any(${productIds})`;
+}
+
+export function findPageByPrice(
+    db: Database,
+    condition: Expression<SqlBool>,
+    { tier, direction, inStock, ...page }: PageQuery & { tier: Tier; direction: SortDirection; inStock?: boolean }
+): Promise<Page<ProductSummary>> {
+    const listings = selectProductSummaries(db, tier)
+        .where(IS_ON_SALE)
+        .where(condition)
+        .where(inStock ? sql<SqlBool>`stock.on_hand > stock.reserved` : sql.lit(true));
+    return fetchPage(listings, page, { keys: [selectTierPrice(tier), 'products.id'], direction });
+}
+
+export function findBrandsAndPartKeys(db: Database, productIds: number[]): Promise<{ brand: string; partKey: string }[]> {
+    return db
+        .selectFrom('products')
+        .select(['brand', 'partKey'])
+        .where(matchProductIds(productIds))
+        .orderBy(sql`array_position(${productIds}::integer[], id)`)
+        .execute();
+}

@@ -1,0 +1,96 @@
+import type { Page, ProductSearchQuery, ProductSummary, Tier } from '@kho-zin/contract';
+import type { Context } from '../../context';
+import { matchProductDocuments } from './documents.repository';
+import {
+    findPageByPrice, hasEligibleDocument, lookUpDocuments, matchProductIds, walkDocuments, type MatchParams, type RankedProduct
+} from './matches.repository';
+import { matchAnyStage, type Stage } from './ranking-stages';
+import { NOTHING } from './tsquery';
+
+export interface SearchPlan {
+    stages: Stage[];
+    /** Listings that come before the first stage. */
+    pinnedIds: number[];
+    storeId?: string;
+    inStock?: boolean;
+}
+
+/** The position of a result. Pinned listings are stage -1, ranked by their index. */
+export interface MatchPosition {
+    stageIndex: number;
+    rank: number;
+}
+export type Match = RankedProduct & MatchPosition;
+
+const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
+const SHORT_WALK_LIMIT = 2000;
+const MAX_LOOKUP_MATCHES = 3000;
+// get_search_rank puts every sold-out listing above this value.
+const SOLD_OUT_RANK = 64 * 2 ** 32;
+
+function createMatchParams(plan: SearchPlan, tsquery: string, limit: number): MatchParams {
+    const beforeRank = plan.inStock ? SOLD_OUT_RANK : Number.MAX_SAFE_INTEGER;
+    return { tsquery, excludedTsquery: NOTHING, excludedIds: [], afterRank: -1, beforeRank, limit };
+}
+
+/**
+ * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup. A stage with too many matches
+ * to sort is dense enough for a full walk to end early. Later stages are mostly small, so they skip the short walk.
+ */
+async function findStageMatches(
+    { db }: Context,
+    plan: SearchPlan,
+    { stageIndex, rank }: MatchPosition,
+    { limit, isFirstStage }: { limit: number; isFirstStage: boolean }
+): Promise<RankedProduct[]> {
+    const { kind, tsquery = NOTHING } = plan.stages[stageIndex] ?? {};
+    const overlappingStages = plan.stages.slice(0, stageIndex).filter((stage) => !kind || !stage.kind || stage.kind === kind);
+    const params = {
+        ...createMatchParams(plan, tsquery, limit),
+        excludedTsquery: matchAnyStage(overlappingStages),
+        excludedIds: plan.pinnedIds,
+        afterRank: rank,
+        kind,
+        storeId: plan.storeId
+    };
+    if (isFirstStage) {
+        const matches = await walkDocuments(db, { ...params, walkLimit: SHORT_WALK_LIMIT });
+        if (matches.length === limit) return matches;
+    }
+    const matches = await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
+    return matches ?? walkDocuments(db, { ...params, walkLimit: Number.MAX_SAFE_INTEGER });
+}
+
+/** Returns up to `limit` results in order of relevance, starting after the position `after`. */
+export async function findMatches(context: Context, plan: SearchPlan, limit: number, after = START_POSITION): Promise<Match[]> {
+    const matches: Match[] = plan.pinnedIds
+        .map((productId, rank) => ({ productId, stageIndex: -1, rank }))
+        .filter(({ rank }) => after.stageIndex === -1 && rank > after.rank)
+        .slice(0, limit);
+    const firstIndex = Math.max(after.stageIndex, 0);
+    for (let stageIndex = firstIndex; stageIndex < plan.stages.length && matches.length < limit; stageIndex++) {
+        const position = stageIndex === after.stageIndex ? after : { stageIndex, rank: -1 };
+        const options = { limit: limit - matches.length, isFirstStage: stageIndex === firstIndex };
+        const stageMatches = await findStageMatches(context, plan, position, options);
+        matches.push(...stageMatches.map(({ productId, rank }) => ({ productId, rank, stageIndex })));
+    }
+    return matches;
+}
+
+/** Pages through every match by the viewer's price. */
+export async function findMatchesByPrice(
+    { db }: Context,
+    plan: SearchPlan,
+    query: ProductSearchQuery,
+    tier: Tier
+): Promise<Page<ProductSummary>> {
+    const tsquery = matchAnyStage(plan.stages);
+    const matches = await lookUpDocuments(db, createMatchParams(plan, tsquery, MAX_LOOKUP_MATCHES), MAX_LOOKUP_MATCHES);
+    const condition = matches ? matchProductIds(matches.map((match) => match.productId)) : matchProductDocuments(tsquery);
+    return findPageByPrice(db, condition, { ...query, tier, direction: query.sort === 'price_desc' ? 'desc' : 'asc' });
+}
+
+export async function hasMatch({ db }: Context, plan: SearchPlan): Promise<boolean> {
+    const params = createMatchParams(plan, matchAnyStage(plan.stages), 1);
+    return plan.stages.length > 0 && hasEligibleDocument(db, params);
+}

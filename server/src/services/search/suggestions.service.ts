@@ -1,0 +1,65 @@
+import { foldText, type Page, type SearchSuggestion } from '@kho-zin/contract';
+import type { Context } from '../../context';
+import { findCompletions, getKindLabel, joinFolded, joinText, parseQuery, tokenize, type Token } from './analysis';
+import { POPULAR_KINDS, SYMPTOMS } from './lexicon';
+import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
+import { buildStages } from './ranking-stages';
+import { hasMatch } from './retrieval.service';
+import { ANYTHING } from './tsquery';
+
+const MAX_SUGGESTIONS = 8;
+const MAX_CANDIDATES = 14;
+const MAX_COMPLETED_TOKENS = 4;
+const SYMPTOM_LABELS = SYMPTOMS.map(([label]) => ({ text: label.toLowerCase(), foldedText: foldText(label) }));
+
+/** Completes the last words of the query as a part, or as a model once something precedes them. One text per meaning. */
+function listCompletions(tokens: Token[], { vocabulary }: SearchLexicon): SearchSuggestion[] {
+    const suggestions = new Map<string, SearchSuggestion>();
+    for (let start = Math.max(0, tokens.length - MAX_COMPLETED_TOKENS); start < tokens.length; start++) {
+        const typed = tokens.slice(start);
+        const phrases = vocabulary.flatMap((index) => findCompletions(typed, index));
+        const typedIds = phrases.filter(({ key }) => key === joinFolded(typed)).map(({ meaning }) => meaning.id);
+        for (const { meaning, tokens: phraseTokens } of phrases) {
+            const { type, id, label } = meaning;
+            if (suggestions.has(id) || typedIds.includes(id)) continue;
+            if (type === 'part' && start === 0) suggestions.set(id, { type, text: joinText(phraseTokens) });
+            if (type === 'model') suggestions.set(id, { type, text: `${joinText(tokens.slice(0, start))} ${label}`.trim() });
+        }
+    }
+    return [...suggestions.values()];
+}
+
+/** Offers models after a part, and popular parts for a model or an empty query. */
+function listRefinements(query: string, lexicon: SearchLexicon): SearchSuggestion[] {
+    const { terms } = parseQuery(query, lexicon);
+    if (terms.some((term) => term.isInferred)) return [];
+    if (terms.every(({ type }) => ['model', 'year', 'engineSize'].includes(type))) {
+        return POPULAR_KINDS.map((kind) => ({ type: 'part', text: `${getKindLabel(kind).toLowerCase()} ${query}`.trim() }));
+    }
+    if (!terms.every(({ type }) => ['part', 'attribute', 'brand'].includes(type))) return [];
+    const models = [...lexicon.models.values()].filter(({ lineIds }) => lineIds.length > 0);
+    return models.map(({ label }) => ({ type: 'model', text: `${query} ${label}` }));
+}
+
+/** Returns queries that continue `query`. Each of them has results. */
+export async function listSearchSuggestions(context: Context, query: string): Promise<Page<SearchSuggestion>> {
+    const lexicon = await getSearchLexicon(context);
+    const completions = listCompletions(tokenize(query), lexicon);
+    const foldedQuery = foldText(query);
+    const symptoms = SYMPTOM_LABELS.filter(({ foldedText }) => foldedQuery && foldedText.startsWith(foldedQuery));
+    const candidates: SearchSuggestion[] = [
+        ...completions.slice(0, MAX_SUGGESTIONS),
+        ...symptoms.slice(0, 3).map(({ text }): SearchSuggestion => ({ type: 'symptom', text })),
+        ...listRefinements(query, lexicon)
+    ];
+
+    const items: SearchSuggestion[] = [];
+    for (const candidate of candidates.slice(0, MAX_CANDIDATES)) {
+        if (items.length === MAX_SUGGESTIONS) break;
+        if ([query, ...items.map(({ text }) => text)].includes(candidate.text)) continue;
+        const { terms } = parseQuery(candidate.text, lexicon);
+        const stages = buildStages({ terms, lexicon }, ANYTHING).filter((stage) => !stage.isSecondary);
+        if (await hasMatch(context, { stages, pinnedIds: [] })) items.push(candidate);
+    }
+    return { items, nextCursor: null };
+}
