@@ -4,7 +4,9 @@ import { getSearchOverview, listSearchSuggestions, searchProducts } from '../../
 import { handleRoute } from '../route-handler';
 
 export const publicSearchHandlers = [
-    handleRoute(searchRoutes.searchProducts, ({ context, actor, query }) => searchProducts(context, query, getViewerTier(actor))),
+    handleRoute(searchRoutes.searchProducts, ({ context, actor, query }) =>
+        searchProducts(context, query, getViewerTier(actor))
+    ),
     handleRoute(searchRoutes.getSearchOverview, ({ context, query }) => getSearchOverview(context, query)),
     handleRoute(searchRoutes.listSearchSuggestions, ({ context, query }) => listSearchSuggestions(context, query.q))
 ];

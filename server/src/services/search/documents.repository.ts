@@ -18,7 +18,11 @@ export function findIndexedListings(db: Database, productIds: number[]): Promise
 }
 
 /** The rank is set on insert only. From then on the trigger on `stock` owns it. */
-export async function upsertSearchDocuments(db: Database, documents: SearchDocument[], lexiconVersion: number): Promise<void> {
+export async function upsertSearchDocuments(
+    db: Database,
+    documents: SearchDocument[],
+    lexiconVersion: number
+): Promise<void> {
     await sql`
         insert into search_documents as existing (product_id, lexicon_version, rank, store_id, is_archived, kind, lexemes)
         select id, ${lexiconVersion}, listing.*, kind, lexemes

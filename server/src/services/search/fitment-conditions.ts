@@ -72,12 +72,14 @@ export function listMatchingCodes(terms: QueryTerm[], lexicon: SearchLexicon): M
     );
 }
 
-export function buildFitmentConditions(terms: QueryTerm[], bike: ModelCodeRow | undefined, lexicon: SearchLexicon): FitmentConditions {
+export function buildFitmentConditions(
+    terms: QueryTerm[],
+    bike: ModelCodeRow | undefined,
+    lexicon: SearchLexicon
+): FitmentConditions {
     const modelIds = listModelIds(terms, bike, lexicon);
     const lineCodes = listLineCodes(modelIds, lexicon);
-    const generations = terms
-        .filter(isGenerationTerm)
-        .map((term) => matchGeneration(term, lineCodes));
+    const generations = terms.filter(isGenerationTerm).map((term) => matchGeneration(term, lineCodes));
     if (bike && generations.length === 0) {
         generations.push({ stated: matchCodes([bike]), unstated: matchNone(matchCodes(lineCodes)) });
     }

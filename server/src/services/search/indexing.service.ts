@@ -8,7 +8,9 @@ import { loadListingVocabulary } from './lexicon.service';
 /** Increase it when a change to the code in analysis/ gives listings other documents. */
 const ANALYZER_VERSION = 1;
 const LEXICON_VERSION = createHash('sha256')
-    .update(JSON.stringify([ANALYZER_VERSION, KINDS, POPULAR_KINDS, MODELS, MAKERS, ATTRIBUTES, FILLERS, AMBIGUOUS_NOUNS]))
+    .update(
+        JSON.stringify([ANALYZER_VERSION, KINDS, POPULAR_KINDS, MODELS, MAKERS, ATTRIBUTES, FILLERS, AMBIGUOUS_NOUNS])
+    )
     .digest()
     .readUIntBE(0, 3);
 // Analysis blocks the event loop for about 50 ms a batch.

@@ -3,7 +3,10 @@ import type { Insertable, Selectable } from 'kysely';
 import { buildContainsPattern, fetchPage, type Database, type Tables } from '../../db';
 
 export type SearchTermRow = Selectable<Tables['searchTerms']>;
-export type ModelCodeRow = Pick<Selectable<Tables['modelCodes']>, 'code' | 'modelLineId' | 'yearFrom' | 'yearTo' | 'engineCc'>;
+export type ModelCodeRow = Pick<
+    Selectable<Tables['modelCodes']>,
+    'code' | 'modelLineId' | 'yearFrom' | 'yearTo' | 'engineCc'
+>;
 
 export function findModelLineNames(db: Database): Promise<{ id: number; name: string }[]> {
     return db.selectFrom('modelLines').select(['id', 'name']).orderBy('sortOrder').orderBy('id').execute();
@@ -30,7 +33,10 @@ export function findSearchTermPage(db: Database, query: LexiconListQuery): Promi
 }
 
 /** Returns undefined when a term with the same folded phrase exists. */
-export function insertSearchTerm(db: Database, term: Insertable<Tables['searchTerms']>): Promise<SearchTermRow | undefined> {
+export function insertSearchTerm(
+    db: Database,
+    term: Insertable<Tables['searchTerms']>
+): Promise<SearchTermRow | undefined> {
     return db
         .insertInto('searchTerms')
         .values(term)

@@ -3,12 +3,29 @@ import type { Context } from '../../context';
 import { getCachedValue, invalidateCache } from '../../events';
 import { VEHICLES_CACHE } from '../vehicles';
 import {
-    findPhraseMatches, getBuiltInPhrases, getBuiltInSymptoms, getKindLabel, getMeaning, indexSymptoms, joinFolded, joinText,
-    PhraseIndex, segmentTokens, tokenize, type Meaning, type QueryLexicon, type Vocabulary
+    findPhraseMatches,
+    getBuiltInPhrases,
+    getBuiltInSymptoms,
+    getKindLabel,
+    getMeaning,
+    indexSymptoms,
+    joinFolded,
+    joinText,
+    PhraseIndex,
+    segmentTokens,
+    tokenize,
+    type Meaning,
+    type QueryLexicon,
+    type Vocabulary
 } from './analysis';
 import { MODELS, type SymptomDefinition } from './lexicon';
 import {
-    findAllSearchTerms, findBrandNames, findModelCodeRows, findModelLineNames, type ModelCodeRow, type SearchTermRow
+    findAllSearchTerms,
+    findBrandNames,
+    findModelCodeRows,
+    findModelLineNames,
+    type ModelCodeRow,
+    type SearchTermRow
 } from './lexicon.repository';
 
 export interface SearchModel {
@@ -29,7 +46,10 @@ export interface SearchLexicon extends QueryLexicon {
 const LEXICON_CACHE = `${VEHICLES_CACHE}/search-lexicon`;
 
 function addName(index: PhraseIndex<Meaning>, name: string, meaning: Meaning): void {
-    index.addPhrase(tokenize(name).map((token) => token.text), meaning);
+    index.addPhrase(
+        tokenize(name).map((token) => token.text),
+        meaning
+    );
 }
 
 /** Adds a brand or a model line, unless its name is a number or already has a meaning. */
@@ -61,7 +81,10 @@ function listLineModelIds(lineName: string): string[] {
 
 async function loadVehicles({ db }: Context): Promise<Omit<SearchLexicon, keyof QueryLexicon>> {
     const models = new Map<string, SearchModel>(
-        MODELS.map(([label, , family]) => [getNameKey(label), { label, family: family && getNameKey(family), lineIds: [] }])
+        MODELS.map(([label, , family]) => [
+            getNameKey(label),
+            { label, family: family && getNameKey(family), lineIds: [] }
+        ])
     );
     const universalLineIds: number[] = [];
     for (const line of await findModelLineNames(db)) {

@@ -1,4 +1,11 @@
-import { TIERS, type Page, type PageQuery, type ProductSummary, type SortDirection, type Tier } from '@kho-zin/contract';
+import {
+    TIERS,
+    type Page,
+    type PageQuery,
+    type ProductSummary,
+    type SortDirection,
+    type Tier
+} from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { definePreparedQuery, fetchPage, type Database, type ParamFactory } from '../../db';
 import { IS_ON_SALE, selectProductSummaries, selectTierPrice } from '../listings';
@@ -70,7 +77,11 @@ const lookUpMatches = definePreparedQuery<
 );
 
 /** Finds every match in the GIN index and sorts them. Returns undefined when there are `maxMatchCount` or more. */
-export async function lookUpDocuments(db: Database, params: MatchParams, maxMatchCount: number): Promise<RankedProduct[] | undefined> {
+export async function lookUpDocuments(
+    db: Database,
+    params: MatchParams,
+    maxMatchCount: number
+): Promise<RankedProduct[] | undefined> {
     const [row] = await lookUpMatches(db, { ...params, maxMatchCount });
     if (!row || row.matchCount >= maxMatchCount) return undefined;
     return (row.productIds ?? []).map((productId, index) => ({ productId, rank: row.ranks?.[index] ?? 0 }));
@@ -124,7 +135,10 @@ export function findPageByPrice(
     return fetchPage(listings, page, { keys: [selectTierPrice(tier), 'products.id'], direction });
 }
 
-export function findBrandsAndPartKeys(db: Database, productIds: number[]): Promise<{ brand: string; partKey: string }[]> {
+export function findBrandsAndPartKeys(
+    db: Database,
+    productIds: number[]
+): Promise<{ brand: string; partKey: string }[]> {
     return db
         .selectFrom('products')
         .select(['brand', 'partKey'])

@@ -8,7 +8,9 @@ export async function upsertSearchMiss(db: Database, miss: Insertable<Tables['se
         .insertInto('searchMisses')
         .values(miss)
         .onConflict((conflict) =>
-            conflict.column('foldedQuery').doUpdateSet({ ignoredWords, lastSearchedAt, searchCount: sql`search_misses.search_count + 1` })
+            conflict
+                .column('foldedQuery')
+                .doUpdateSet({ ignoredWords, lastSearchedAt, searchCount: sql`search_misses.search_count + 1` })
         )
         .execute();
 }

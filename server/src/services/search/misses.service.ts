@@ -22,13 +22,25 @@ export async function recordSearchMiss({ db, clock }: Context, query: string, ig
     const characters = [...foldedQuery];
     const prefixes = characters.map((_, length) => characters.slice(0, length).join(''));
     await deleteRecentSingleMisses(db, prefixes, subSeconds(now, TYPING_WINDOW_SECONDS));
-    await upsertSearchMiss(db, { id: createId(), query, foldedQuery, ignoredWords, searchCount: 1, lastSearchedAt: now });
+    await upsertSearchMiss(db, {
+        id: createId(),
+        query,
+        foldedQuery,
+        ignoredWords,
+        searchCount: 1,
+        lastSearchedAt: now
+    });
 }
 
 export function dismissSearchMiss(context: Context, actor: Actor, id: string): Promise<void> {
     return runInTransaction(context, async (context) => {
         const { query } = requireFound(await deleteSearchMiss(context.db, id), `Search miss ${id}`);
-        await recordAudit(context, { actorId: actor.userId, action: 'search_miss.dismiss', entityId: id, entityLabel: query });
+        await recordAudit(context, {
+            actorId: actor.userId,
+            action: 'search_miss.dismiss',
+            entityId: id,
+            entityLabel: query
+        });
     });
 }
 

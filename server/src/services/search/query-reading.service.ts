@@ -2,7 +2,14 @@ import { getPartKey } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { getPartOffers } from '../listings';
 import {
-    createToken, getAccentedLexeme, hasDigit, LEXEMES, listIndexes, parseQuery, type ParsedQuery, type QueryTerm
+    createToken,
+    getAccentedLexeme,
+    hasDigit,
+    LEXEMES,
+    listIndexes,
+    parseQuery,
+    type ParsedQuery,
+    type QueryTerm
 } from './analysis';
 import type { SearchLexicon } from './lexicon.service';
 import { hasMatch } from './retrieval.service';
@@ -42,7 +49,11 @@ function isCatalogWording(context: Context, { type, tokens, ids }: QueryTerm): P
 }
 
 /** Returns the readings of a query, likeliest first. Words that the catalog uses are taken literally before they are corrected. */
-export async function listQueryReadings(context: Context, query: string, lexicon: SearchLexicon): Promise<[ParsedQuery, ...ParsedQuery[]]> {
+export async function listQueryReadings(
+    context: Context,
+    query: string,
+    lexicon: SearchLexicon
+): Promise<[ParsedQuery, ...ParsedQuery[]]> {
     const partNumberReading = await readAsPartNumber(context, query);
     if (partNumberReading) return [partNumberReading];
 

@@ -1,5 +1,12 @@
 import {
-    decomposePhrase, FLAGS, getAccentedLexeme, getKindLabel, getRelatedKinds, LEXEMES, tokenize, type QueryTerm
+    decomposePhrase,
+    FLAGS,
+    getAccentedLexeme,
+    getKindLabel,
+    getRelatedKinds,
+    LEXEMES,
+    tokenize,
+    type QueryTerm
 } from './analysis';
 import { buildFitmentConditions, type FitmentConditions } from './fitment-conditions';
 import type { ModelCodeRow } from './lexicon.repository';
@@ -50,14 +57,24 @@ function matchScatteredPhrase(term: QueryTerm, { vocabulary }: SearchLexicon): s
         .filter((tokens) => tokens.length > 1)
         .map((tokens) =>
             decomposePhrase(tokens, vocabulary).map((piece, index) => {
-                if (piece.type === 'part') return matchAny(...piece.ids.map(index === 0 ? LEXEMES.kind : LEXEMES.mention));
-                return matchAll(...piece.tokens.map((token) => (index === 0 ? LEXEMES.firstWord(token.folded) : getAccentedLexeme(token))));
+                if (piece.type === 'part')
+                    return matchAny(...piece.ids.map(index === 0 ? LEXEMES.kind : LEXEMES.mention));
+                return matchAll(
+                    ...piece.tokens.map((token) =>
+                        index === 0 ? LEXEMES.firstWord(token.folded) : getAccentedLexeme(token)
+                    )
+                );
             })
         );
     return matchAny(...conditions.map((pieces) => matchAll(...pieces)));
 }
 
-function buildPartStages(term: QueryTerm, fitment: FitmentConditions, preferred: string, lexicon: SearchLexicon): Stage[] {
+function buildPartStages(
+    term: QueryTerm,
+    fitment: FitmentConditions,
+    preferred: string,
+    lexicon: SearchLexicon
+): Stage[] {
     const anyFit = matchAny(fitment.sameLine, fitment.universal);
     return [
         ...buildKindStages(term.ids, fitment, preferred),
@@ -99,7 +116,8 @@ export function buildStages({ terms, bike, lexicon }: StageInput, filter: string
     );
 
     let stages: Stage[];
-    if (subject?.type === 'symptom') stages = subject.ids.flatMap((kind) => buildKindStages([kind], fitment, preferred));
+    if (subject?.type === 'symptom')
+        stages = subject.ids.flatMap((kind) => buildKindStages([kind], fitment, preferred));
     else if (subject) stages = buildPartStages(subject, fitment, preferred, lexicon);
     else if (partNumber) stages = buildPartNumberStages(partNumber);
     else stages = buildWordStages(terms, fitment, preferred);

@@ -2,7 +2,13 @@ import type { Page, ProductSearchQuery, ProductSummary, Tier } from '@kho-zin/co
 import type { Context } from '../../context';
 import { matchProductDocuments } from './documents.repository';
 import {
-    findPageByPrice, hasEligibleDocument, lookUpDocuments, matchProductIds, walkDocuments, type MatchParams, type RankedProduct
+    findPageByPrice,
+    hasEligibleDocument,
+    lookUpDocuments,
+    matchProductIds,
+    walkDocuments,
+    type MatchParams,
+    type RankedProduct
 } from './matches.repository';
 import { matchAnyStage, type Stage } from './ranking-stages';
 import { NOTHING } from './tsquery';
@@ -44,7 +50,9 @@ async function findStageMatches(
     { limit, isFirstStage }: { limit: number; isFirstStage: boolean }
 ): Promise<RankedProduct[]> {
     const { kind, tsquery = NOTHING } = plan.stages[stageIndex] ?? {};
-    const overlappingStages = plan.stages.slice(0, stageIndex).filter((stage) => !kind || !stage.kind || stage.kind === kind);
+    const overlappingStages = plan.stages
+        .slice(0, stageIndex)
+        .filter((stage) => !kind || !stage.kind || stage.kind === kind);
     const params = {
         ...createMatchParams(plan, tsquery, limit),
         excludedTsquery: matchAnyStage(overlappingStages),
@@ -62,7 +70,12 @@ async function findStageMatches(
 }
 
 /** Returns up to `limit` results in order of relevance, starting after the position `after`. */
-export async function findMatches(context: Context, plan: SearchPlan, limit: number, after = START_POSITION): Promise<Match[]> {
+export async function findMatches(
+    context: Context,
+    plan: SearchPlan,
+    limit: number,
+    after = START_POSITION
+): Promise<Match[]> {
     const matches: Match[] = plan.pinnedIds
         .map((productId, rank) => ({ productId, stageIndex: -1, rank }))
         .filter(({ rank }) => after.stageIndex === -1 && rank > after.rank)
@@ -86,7 +99,9 @@ export async function findMatchesByPrice(
 ): Promise<Page<ProductSummary>> {
     const tsquery = matchAnyStage(plan.stages);
     const matches = await lookUpDocuments(db, createMatchParams(plan, tsquery, MAX_LOOKUP_MATCHES), MAX_LOOKUP_MATCHES);
-    const condition = matches ? matchProductIds(matches.map((match) => match.productId)) : matchProductDocuments(tsquery);
+    const condition = matches
+        ? matchProductIds(matches.map((match) => match.productId))
+        : matchProductDocuments(tsquery);
     return findPageByPrice(db, condition, { ...query, tier, direction: query.sort === 'price_desc' ? 'desc' : 'asc' });
 }
 

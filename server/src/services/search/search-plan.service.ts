@@ -20,11 +20,24 @@ interface SearchScope extends Pick<SearchPlan, 'storeId' | 'inStock'> {
 }
 
 // When nothing matches every term, terms are kept in this order for as long as something matches.
-const TERM_PRIORITY: QueryTerm['type'][] = ['partNumber', 'symptom', 'part', 'model', 'size', 'brand', 'attribute', 'year', 'engineSize', 'word'];
+const TERM_PRIORITY: QueryTerm['type'][] = [
+    'partNumber',
+    'symptom',
+    'part',
+    'model',
+    'size',
+    'brand',
+    'attribute',
+    'year',
+    'engineSize',
+    'word'
+];
 
 async function matchModelLine(context: Context, name: string, { models }: SearchLexicon): Promise<string> {
     const lineId = await findModelLineId(context, name);
-    const modelIds = [...models].filter(([id, { lineIds }]) => (lineId ? lineIds.includes(lineId) : id === getNameKey(name)));
+    const modelIds = [...models].filter(([id, { lineIds }]) =>
+        lineId ? lineIds.includes(lineId) : id === getNameKey(name)
+    );
     const isNamedOnly = matchAll(FLAGS.noFittedLine, matchAny(...modelIds.map(([id]) => LEXEMES.namedModel(id))));
     return matchAny(lineId ? LEXEMES.fittedLine(lineId) : NOTHING, isNamedOnly);
 }
@@ -41,7 +54,11 @@ function matchModelCode(code: string, lexicon: SearchLexicon): string {
     return matchAny(LEXEMES.fittedCode(getNameKey(code)), fitsWholeLine);
 }
 
-async function buildScope(context: Context, criteria: ProductSearchCriteria, lexicon: SearchLexicon): Promise<SearchScope> {
+async function buildScope(
+    context: Context,
+    criteria: ProductSearchCriteria,
+    lexicon: SearchLexicon
+): Promise<SearchScope> {
     const { brand, modelLine, modelCode, storeId, inStock } = criteria;
     const conditions: string[] = [];
     if (brand) conditions.push(getNameKey(brand) ? LEXEMES.brand(getNameKey(brand)) : NOTHING);
@@ -68,7 +85,11 @@ async function findSymptomLeads(context: Context, input: StageInput, scope: Sear
 }
 
 /** Returns as many of the terms as match together, or undefined when what is left would answer another question. */
-async function dropUnmatchedTerms(context: Context, input: StageInput, scope: SearchScope): Promise<QueryTerm[] | undefined> {
+async function dropUnmatchedTerms(
+    context: Context,
+    input: StageInput,
+    scope: SearchScope
+): Promise<QueryTerm[] | undefined> {
     const getPriority = (term: QueryTerm) => TERM_PRIORITY.indexOf(term.type);
     let keptTerms: QueryTerm[] = [];
     for (const candidate of input.terms.toSorted((first, second) => getPriority(first) - getPriority(second))) {
@@ -85,16 +106,29 @@ async function dropUnmatchedTerms(context: Context, input: StageInput, scope: Se
 }
 
 /** Finds the first reading of the criteria that has results, giving up the buyer's bike and then words if it must. */
-export async function resolveSearch(context: Context, criteria: ProductSearchCriteria, limit: number): Promise<ResolvedSearch> {
+export async function resolveSearch(
+    context: Context,
+    criteria: ProductSearchCriteria,
+    limit: number
+): Promise<ResolvedSearch> {
     const lexicon = await getSearchLexicon(context);
     const scope = await buildScope(context, criteria, lexicon);
     const readings = await listQueryReadings(context, criteria.q ?? '', lexicon);
     const [firstReading] = readings;
-    const emptySearch = { reading: firstReading, terms: firstReading.terms, lexicon, plan: { stages: [], pinnedIds: [] }, matches: [] };
+    const emptySearch = {
+        reading: firstReading,
+        terms: firstReading.terms,
+        lexicon,
+        plan: { stages: [], pinnedIds: [] },
+        matches: []
+    };
     if (criteria.q && firstReading.terms.length === 0) return emptySearch;
 
     async function searchTerms(reading: ParsedQuery, terms: QueryTerm[]): Promise<ResolvedSearch | undefined> {
-        const hasOwnFitment = criteria.modelLine || criteria.modelCode || reading.terms.some(({ type }) => type === 'model' || type === 'partNumber');
+        const hasOwnFitment =
+            criteria.modelLine ||
+            criteria.modelCode ||
+            reading.terms.some(({ type }) => type === 'model' || type === 'partNumber');
         const buyerBike = hasOwnFitment ? undefined : findModelCode(criteria.bike, lexicon);
         for (const bike of new Set([buyerBike, undefined])) {
             const input = { terms, bike, lexicon };

@@ -1,6 +1,14 @@
 import {
-    getPartKey, MAX_SEARCH_COUNT, type Page, type ProductSearchCriteria, type ProductSearchPage, type ProductSearchQuery,
-    type ProductSummary, type SearchChip, type SearchOverview, type Tier
+    getPartKey,
+    MAX_SEARCH_COUNT,
+    type Page,
+    type ProductSearchCriteria,
+    type ProductSearchPage,
+    type ProductSearchQuery,
+    type ProductSummary,
+    type SearchChip,
+    type SearchOverview,
+    type Tier
 } from '@kho-zin/contract';
 import type { Expression, SqlBool } from 'kysely';
 import { z } from 'zod';
@@ -37,7 +45,9 @@ async function fetchRelevancePage(
     { limit, cursor }: ProductSearchQuery,
     tier: Tier
 ): Promise<Page<ProductSummary>> {
-    const matches = cursor ? await findMatches(context, search.plan, limit + 1, decodeCursor(cursor, positionSchema)) : search.matches;
+    const matches = cursor
+        ? await findMatches(context, search.plan, limit + 1, decodeCursor(cursor, positionSchema))
+        : search.matches;
     const productIds = matches.slice(0, limit).map((match) => match.productId);
     const lastMatch = matches.length > limit ? matches[limit - 1] : undefined;
     return {
@@ -58,11 +68,17 @@ function fetchPricePage(
     return findMatchesByPrice(context, { ...plan, stages }, query, tier);
 }
 
-export async function searchProducts(context: Context, query: ProductSearchQuery, tier: Tier): Promise<ProductSearchPage> {
+export async function searchProducts(
+    context: Context,
+    query: ProductSearchQuery,
+    tier: Tier
+): Promise<ProductSearchPage> {
     const isByRelevance = query.sort === 'relevance';
     const search = await resolveSearch(context, query, isByRelevance && !query.cursor ? query.limit + 1 : 1);
     const page = await (isByRelevance ? fetchRelevancePage : fetchPricePage)(context, search, query, tier);
-    const ignoredWords = search.reading.terms.filter((term) => !search.terms.includes(term)).map((term) => joinText(term.tokens));
+    const ignoredWords = search.reading.terms
+        .filter((term) => !search.terms.includes(term))
+        .map((term) => joinText(term.tokens));
 
     const isFiltered = query.brand || query.modelLine || query.modelCode || query.storeId || query.inStock;
     if (query.q && !query.cursor && !isFiltered && (page.items.length === 0 || ignoredWords.length > 0)) {
@@ -78,7 +94,11 @@ function listByFrequency(values: string[]): string[] {
 }
 
 /** Returns the model codes that the search is about; none when it names no bike. */
-async function listSearchedCodes(context: Context, criteria: ProductSearchCriteria, search: ResolvedSearch): Promise<string[]> {
+async function listSearchedCodes(
+    context: Context,
+    criteria: ProductSearchCriteria,
+    search: ResolvedSearch
+): Promise<string[]> {
     const code = criteria.modelCode || search.bike?.code;
     if (code) return [code.toUpperCase()];
     const lineId = criteria.modelLine && (await findModelLineId(context, criteria.modelLine));
@@ -90,9 +110,14 @@ async function listSearchedCodes(context: Context, criteria: ProductSearchCriter
 
 export async function getSearchOverview(context: Context, criteria: ProductSearchCriteria): Promise<SearchOverview> {
     const search = await resolveSearch(context, criteria, MAX_SEARCH_COUNT + 1);
-    const listings = await findBrandsAndPartKeys(context.db, search.matches.map((match) => match.productId));
+    const listings = await findBrandsAndPartKeys(
+        context.db,
+        search.matches.map((match) => match.productId)
+    );
     const partKeys = listings.slice(0, DIAGRAM_CANDIDATE_COUNT).map((listing) => listing.partKey);
-    const modelCodes = search.terms.some(({ type }) => type === 'part') ? await listSearchedCodes(context, criteria, search) : [];
+    const modelCodes = search.terms.some(({ type }) => type === 'part')
+        ? await listSearchedCodes(context, criteria, search)
+        : [];
     return {
         count: Math.min(listings.length, MAX_SEARCH_COUNT),
         hasMore: listings.length > MAX_SEARCH_COUNT,
@@ -105,7 +130,9 @@ export async function getSearchOverview(context: Context, criteria: ProductSearc
 export async function buildProductTextCondition(context: Context, text: string): Promise<Expression<SqlBool>> {
     const lexicon = await getSearchLexicon(context);
     const readings = await listQueryReadings(context, text, lexicon);
-    const stages = readings.flatMap(({ terms }) => buildStages({ terms, lexicon }, terms.length > 0 ? ANYTHING : NOTHING));
+    const stages = readings.flatMap(({ terms }) =>
+        buildStages({ terms, lexicon }, terms.length > 0 ? ANYTHING : NOTHING)
+    );
     // The readings follow the listings on sale, so an archived one is also matched by its own words and number.
     const words = matchPhrase(tokenize(text).map((token) => LEXEMES.word(token.folded)));
     const number = getPartKey(text) ? LEXEMES.partKey(getPartKey(text)) : NOTHING;

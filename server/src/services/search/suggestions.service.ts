@@ -23,7 +23,8 @@ function listCompletions(tokens: Token[], { vocabulary }: SearchLexicon): Search
             const { type, id, label } = meaning;
             if (suggestions.has(id) || typedIds.includes(id)) continue;
             if (type === 'part' && start === 0) suggestions.set(id, { type, text: joinText(phraseTokens) });
-            if (type === 'model') suggestions.set(id, { type, text: `${joinText(tokens.slice(0, start))} ${label}`.trim() });
+            if (type === 'model')
+                suggestions.set(id, { type, text: `${joinText(tokens.slice(0, start))} ${label}`.trim() });
         }
     }
     return [...suggestions.values()];
@@ -34,7 +35,10 @@ function listRefinements(query: string, lexicon: SearchLexicon): SearchSuggestio
     const { terms } = parseQuery(query, lexicon);
     if (terms.some((term) => term.isInferred)) return [];
     if (terms.every(({ type }) => ['model', 'year', 'engineSize'].includes(type))) {
-        return POPULAR_KINDS.map((kind) => ({ type: 'part', text: `${getKindLabel(kind).toLowerCase()} ${query}`.trim() }));
+        return POPULAR_KINDS.map((kind) => ({
+            type: 'part',
+            text: `${getKindLabel(kind).toLowerCase()} ${query}`.trim()
+        }));
     }
     if (!terms.every(({ type }) => ['part', 'attribute', 'brand'].includes(type))) return [];
     const models = [...lexicon.models.values()].filter(({ lineIds }) => lineIds.length > 0);

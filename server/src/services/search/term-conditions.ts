@@ -1,5 +1,13 @@
 import { getBarcodeKey, getNameKey, getPartKey } from '@kho-zin/contract';
-import { decodeKeystrokes, getAccentedLexeme, hasDigit, LEXEMES, tokenize, type QueryTerm, type Token } from './analysis';
+import {
+    decodeKeystrokes,
+    getAccentedLexeme,
+    hasDigit,
+    LEXEMES,
+    tokenize,
+    type QueryTerm,
+    type Token
+} from './analysis';
 import { ATTRIBUTES, MAKERS } from './lexicon';
 import { ANYTHING, matchAll, matchAny, matchNone, matchPhrase, matchPrefix } from './tsquery';
 
@@ -61,7 +69,10 @@ export function buildTermCondition(term: QueryTerm, terms: QueryTerm[]): TermCon
         case 'attribute': {
             const opposite = ATTRIBUTES[id]?.[2];
             const preferred = LEXEMES.attribute(id);
-            return { required: opposite ? matchAny(preferred, matchNone(LEXEMES.attribute(opposite))) : ANYTHING, preferred };
+            return {
+                required: opposite ? matchAny(preferred, matchNone(LEXEMES.attribute(opposite))) : ANYTHING,
+                preferred
+            };
         }
         case 'brand': {
             const words = matchPhrase(tokenize(term.label).map((token) => LEXEMES.word(token.folded)));

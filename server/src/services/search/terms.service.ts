@@ -1,5 +1,12 @@
 import {
-    foldText, MAX_SEARCH_TERM_COUNT, MAX_SEARCH_TERM_WORDS, type LexiconListQuery, type Page, type SearchTargets, type SearchTerm, type SearchTermInput
+    foldText,
+    MAX_SEARCH_TERM_COUNT,
+    MAX_SEARCH_TERM_WORDS,
+    type LexiconListQuery,
+    type Page,
+    type SearchTargets,
+    type SearchTerm,
+    type SearchTermInput
 } from '@kho-zin/contract';
 import { runInTransaction, type Context } from '../../context';
 import { createId } from '../../db';
@@ -10,7 +17,13 @@ import { findPhraseMatches, getBuiltInPhrases, getKindLabel, joinFolded, LEXEMES
 import { markDocumentsStale } from './documents.repository';
 import { reindexStaleProducts } from './indexing.service';
 import { KINDS, SYMPTOMS } from './lexicon';
-import { deleteSearchTermRow, findAllSearchTerms, findSearchTermPage, insertSearchTerm, type SearchTermRow } from './lexicon.repository';
+import {
+    deleteSearchTermRow,
+    findAllSearchTerms,
+    findSearchTermPage,
+    insertSearchTerm,
+    type SearchTermRow
+} from './lexicon.repository';
 import { getSearchLexicon, invalidateSearchLexicon, type SearchLexicon } from './lexicon.service';
 import { deleteMissesWithPhrase } from './misses.repository';
 import { matchAny, matchPhrase } from './tsquery';
@@ -19,18 +32,27 @@ import { matchAny, matchPhrase } from './tsquery';
 const MAX_INLINE_REINDEX_COUNT = 10_000;
 
 function formatTerm({ id, phrase, type, targets, createdAt }: SearchTermRow, { models }: SearchLexicon): SearchTerm {
-    const getLabel = (target: string) => (type === 'model' ? (models.get(target)?.label ?? target) : getKindLabel(target));
+    const getLabel = (target: string) =>
+        type === 'model' ? (models.get(target)?.label ?? target) : getKindLabel(target);
     return { id, phrase, type, createdAt, targets: targets.map((target) => ({ id: target, label: getLabel(target) })) };
 }
 
 function assertValidTerm({ phrase, type, targets }: SearchTermInput, { models }: SearchLexicon): void {
-    const unknownTarget = targets.find((target) => !(type === 'model' ? models.has(target) : Object.hasOwn(KINDS, target)));
+    const unknownTarget = targets.find(
+        (target) => !(type === 'model' ? models.has(target) : Object.hasOwn(KINDS, target))
+    );
     if (unknownTarget !== undefined || (type !== 'symptom' && targets.length > 1)) {
-        throw new AppError('validation_failed', `targets [${targets.join(', ')}] are not valid for a term of type ${type}.`);
+        throw new AppError(
+            'validation_failed',
+            `targets [${targets.join(', ')}] are not valid for a term of type ${type}.`
+        );
     }
     const tokens = tokenize(phrase);
     if (tokens.length === 0 || tokens.length > MAX_SEARCH_TERM_WORDS) {
-        throw new AppError('search_term_invalid', `phrase has ${tokens.length} words; expected 1 to ${MAX_SEARCH_TERM_WORDS}.`);
+        throw new AppError(
+            'search_term_invalid',
+            `phrase has ${tokens.length} words; expected 1 to ${MAX_SEARCH_TERM_WORDS}.`
+        );
     }
     const builtInMatch = findPhraseMatches(tokens, [getBuiltInPhrases()]).find(
         (match) => match.end - match.start === tokens.length && match.cost === 0
@@ -65,7 +87,10 @@ export async function createSearchTerm(context: Context, actor: Actor, input: Se
     assertValidTerm(input, lexicon);
     const createdTerm = await changeTerm(context, actor, 'search_term.create', async ({ db, clock }) => {
         if ((await findAllSearchTerms(db)).length >= MAX_SEARCH_TERM_COUNT) {
-            throw new AppError('search_term_limit_reached', `The lexicon already has ${MAX_SEARCH_TERM_COUNT} added terms.`);
+            throw new AppError(
+                'search_term_limit_reached',
+                `The lexicon already has ${MAX_SEARCH_TERM_COUNT} added terms.`
+            );
         }
         const foldedPhrase = foldText(input.phrase);
         const term = await insertSearchTerm(db, { ...input, id: createId(), foldedPhrase, createdAt: clock.now() });

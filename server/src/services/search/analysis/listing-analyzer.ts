@@ -33,7 +33,11 @@ const KINDS_BY_SIZE: [RegExp, KindId][] = [
 ];
 
 /** Returns the first part in the name, which is what the listing is: "Nắp bơm xăng" is a cover and not a pump. */
-function classifyName(tokens: Token[], segments: Segment[], brandTokens: Token[]): { kind: string; isCompound: boolean } {
+function classifyName(
+    tokens: Token[],
+    segments: Segment[],
+    brandTokens: Token[]
+): { kind: string; isCompound: boolean } {
     const headIndex = segments.findIndex((segment) => getMeaning(segment)?.type === 'part');
     const head = segments[headIndex];
     const kind = getMeaning(head)?.id;
@@ -48,7 +52,8 @@ function classifyName(tokens: Token[], segments: Segment[], brandTokens: Token[]
     }
     const next = segments[headIndex + 1];
     const nextMeaning = getMeaning(next);
-    const isBeforeOtherPart = nextMeaning?.type === 'part' && ![kind, ...getRelatedKinds(kind)].includes(nextMeaning.id);
+    const isBeforeOtherPart =
+        nextMeaning?.type === 'part' && ![kind, ...getRelatedKinds(kind)].includes(nextMeaning.id);
     const isCompound =
         segments.slice(0, headIndex).some(isUnknownWord) ||
         (isBeforeOtherPart && !isHardwareKind(kind)) ||

@@ -87,21 +87,30 @@ export function findCompletions<Meaning>(typed: Token[], index: PhraseIndex<Mean
     return index
         .findByPrefix(typed)
         .filter(({ tokens }) => completeTokens.every((token, offset) => token.folded === tokens[offset]?.folded))
-        .filter(({ tokens }) => typed.every((token, offset) => !hasExtraMarks([token], tokens.slice(offset, offset + 1))));
+        .filter(({ tokens }) =>
+            typed.every((token, offset) => !hasExtraMarks([token], tokens.slice(offset, offset + 1)))
+        );
 }
 
-function findSpanCorrections<Meaning>(tokens: Token[], span: Span, index: PhraseIndex<Meaning>): PhraseMatch<Meaning>[] {
+function findSpanCorrections<Meaning>(
+    tokens: Token[],
+    span: Span,
+    index: PhraseIndex<Meaning>
+): PhraseMatch<Meaning>[] {
     const typed = tokens.slice(span.start, span.end);
     const key = joinFolded(typed);
     if (hasDigit(key)) return [];
     const createMatches = (phrases: Phrase<Meaning>[], cost: number) =>
         phrases.map((phrase) => {
             // Among equally close phrases, prefer one that has the typed accents and as many words.
-            const mismatchCount = Number(hasExtraMarks(typed, phrase.tokens)) + Number(phrase.tokens.length < typed.length);
+            const mismatchCount =
+                Number(hasExtraMarks(typed, phrase.tokens)) + Number(phrase.tokens.length < typed.length);
             return { ...span, phrase, cost: cost + mismatchCount * 0.05, isCorrection: true };
         });
 
-    const regionalPhrases = index.findBySound(typed).filter((phrase) => phrase.key !== key && !hasExtraMarks(typed, phrase.tokens));
+    const regionalPhrases = index
+        .findBySound(typed)
+        .filter((phrase) => phrase.key !== key && !hasExtraMarks(typed, phrase.tokens));
     const completions = key.length < MIN_PREFIX_LENGTH ? [] : findCompletions(typed, index);
     const editedPhrases = key.length < MIN_EDITED_LENGTH ? [] : index.findByOneEdit(typed);
     return [
@@ -110,7 +119,9 @@ function findSpanCorrections<Meaning>(tokens: Token[], span: Span, index: Phrase
         ...createMatches(completions.slice(0, 1), span.end === tokens.length ? COSTS.finalPrefix : COSTS.innerPrefix),
         // An edit that deletes a whole one-letter word is no correction.
         ...createMatches(
-            editedPhrases.filter((phrase) => phrase.tokens.length >= typed.length || typed.every(({ folded }) => folded.length > 1)),
+            editedPhrases.filter(
+                (phrase) => phrase.tokens.length >= typed.length || typed.every(({ folded }) => folded.length > 1)
+            ),
             COSTS.oneEdit
         )
     ];

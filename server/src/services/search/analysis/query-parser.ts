@@ -87,17 +87,26 @@ function listSuspectIndexes(segments: Segment[]): number[] {
 }
 
 /** Reads a query as terms. Nothing is inferred from the tokens at `literalIndexes`. */
-export function parseQuery(query: string, { vocabulary, symptoms }: QueryLexicon, literalIndexes: number[] = []): ParsedQuery {
+export function parseQuery(
+    query: string,
+    { vocabulary, symptoms }: QueryLexicon,
+    literalIndexes: number[] = []
+): ParsedQuery {
     const tokens = tokenizeQuery(query, vocabulary, symptoms).slice(0, MAX_QUERY_TOKENS);
     const matches = findPhraseMatches(tokens, vocabulary);
     const segments = segmentTokens(tokens.length, matches);
     const symptom = literalIndexes.length === 0 && findSymptom(tokens, segments, symptoms);
     if (symptom) {
-        return { tokens, terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom).slice(0, MAX_QUERY_TERMS) };
+        return {
+            tokens,
+            terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom).slice(0, MAX_QUERY_TERMS)
+        };
     }
 
     const suspectIndexes = listSuspectIndexes(segments).filter((index) => !literalIndexes.includes(index));
-    const corrections = findCorrections(tokens, suspectIndexes, vocabulary).filter(({ phrase }) => phrase.meaning.type !== 'filler');
+    const corrections = findCorrections(tokens, suspectIndexes, vocabulary).filter(
+        ({ phrase }) => phrase.meaning.type !== 'filler'
+    );
     const terms = createTerms(tokens, segmentTokens(tokens.length, [...matches, ...corrections]));
     // Fillers, attributes and years only qualify something else; on their own they are plain words.
     const hasSubject = terms.some(({ type }) => !['attribute', 'year', 'engineSize'].includes(type));

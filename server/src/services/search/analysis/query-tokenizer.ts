@@ -27,7 +27,9 @@ function isYearOrSize(token: Token): boolean {
 
 /** Splits "ab125" or "locgiovision" into known phrases. Returns undefined when the word is not made of them. */
 function splitJoinedWord(token: Token, vocabulary: Vocabulary, maxPieceCount = 3): Token[] | undefined {
-    const isName = vocabulary.some((index) => index.findByKey(token.folded)?.some(({ meaning }) => meaning.type !== 'filler'));
+    const isName = vocabulary.some((index) =>
+        index.findByKey(token.folded)?.some(({ meaning }) => meaning.type !== 'filler')
+    );
     if (isName || isYearOrSize(token)) return [token];
     for (let length = token.text.length - 2; length >= 2 && maxPieceCount > 1; length--) {
         const head = splitJoinedWord(createToken(token.text.slice(0, length)), vocabulary, 1);
@@ -73,7 +75,9 @@ function decodeToken(token: Token, wordIndexes: PhraseIndex<unknown>[]): Token {
 
 export function tokenizeQuery(query: string, vocabulary: Vocabulary, symptoms: PhraseIndex<unknown>[]): QueryToken[] {
     const tokenizeWords = (words: string[]) =>
-        tokenize(words.join(' ')).flatMap((token) => splitToken(decodeToken(token, [...vocabulary, ...symptoms]), vocabulary));
+        tokenize(words.join(' ')).flatMap((token) =>
+            splitToken(decodeToken(token, [...vocabulary, ...symptoms]), vocabulary)
+        );
 
     const chunks = query.split(/[\s,;:?!()"*#]+/);
     for (let start = 0; start < chunks.length; start++) {

@@ -45,7 +45,7 @@ function findBestSegments(tokenCount: number, matches: PhraseMatch<Meaning>[]): 
     }
 
     const segments: Segment[] = [];
-    for (let start = 0; start < tokenCount; ) {
+    for (let start = 0; start < tokenCount;) {
         const { end = start + 1, cost = -1, isCorrection = false } = bestMatches[start] ?? {};
         const phrases = matches
             .filter((match) => match.start === start && match.end === end && match.cost < cost + SCORE_TOLERANCE)
@@ -78,9 +78,14 @@ function resolveHardwareReadings(segments: Segment[]): void {
         const nextMeaning = getMeaning(segments[index + 1]);
         const isBeforeOtherPart =
             nextMeaning?.type === 'part' && !segment.phrases.some(({ meaning }) => meaning === nextMeaning);
-        const preferredPhrases = segment.phrases.filter(({ meaning }) => isHardwareKind(meaning.id) === isBeforeOtherPart);
+        const preferredPhrases = segment.phrases.filter(
+            ({ meaning }) => isHardwareKind(meaning.id) === isBeforeOtherPart
+        );
         const preferredTexts = preferredPhrases.map((phrase) => joinText(phrase.tokens));
-        segment.phrases = [...preferredPhrases, ...segment.phrases.filter((phrase) => !preferredTexts.includes(joinText(phrase.tokens)))];
+        segment.phrases = [
+            ...preferredPhrases,
+            ...segment.phrases.filter((phrase) => !preferredTexts.includes(joinText(phrase.tokens)))
+        ];
     }
 }
 

@@ -42,7 +42,8 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     if (segment.end - segment.start > length) return false;
 
     const { symptom, groupIndex } = match.phrase.meaning;
-    if (type === 'filler') return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
+    if (type === 'filler')
+        return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
     // The last group is the complaint, which a part's or a model's name cannot be.
     return groupIndex < symptom[1].length - 1 || (length === 1 && type === 'part');
 }
@@ -52,7 +53,8 @@ export function findSymptom(tokens: Token[], segments: Segment[], indexes: Sympt
     const matchesBySymptom = new Map<SymptomDefinition, PhraseMatch<Keyword>[]>();
     for (const match of findPhraseMatches(tokens, indexes)) {
         const { symptom } = match.phrase.meaning;
-        if (isKeyword(match, segments)) matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
+        if (isKeyword(match, segments))
+            matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
     }
 
     let bestMatch: SymptomMatch | undefined;

@@ -8,7 +8,17 @@ export interface Token {
     marks: number;
 }
 
-export const MARKS = { acute: 1, grave: 2, hook: 4, tilde: 8, dot: 16, circumflex: 32, horn: 64, breve: 128, stroke: 256 };
+export const MARKS = {
+    acute: 1,
+    grave: 2,
+    hook: 4,
+    tilde: 8,
+    dot: 16,
+    circumflex: 32,
+    horn: 64,
+    breve: 128,
+    stroke: 256
+};
 // In the bit order of MARKS.
 const MARK_PATTERNS = [/\u0301/, /\u0300/, /\u0309/, /\u0303/, /\u0323/, /\u0302/, /\u031b/, /\u0306/, /[đðɖ]/];
 
@@ -37,7 +47,10 @@ export function createToken(text: string): Token {
     return {
         text,
         folded: foldText(text).replace(INTERCHANGEABLE_Y, 'i'),
-        marks: MARK_PATTERNS.reduce((marks, pattern, bit) => (pattern.test(decomposedText) ? marks | (1 << bit) : marks), 0)
+        marks: MARK_PATTERNS.reduce(
+            (marks, pattern, bit) => (pattern.test(decomposedText) ? marks | (1 << bit) : marks),
+            0
+        )
     };
 }
 

@@ -1,5 +1,14 @@
 import { getNameKey } from '@kho-zin/contract';
-import { ATTRIBUTES, FILLERS, KINDS, MAKERS, MODELS, POPULAR_KINDS, type KindDefinitions, type KindId } from '../lexicon';
+import {
+    ATTRIBUTES,
+    FILLERS,
+    KINDS,
+    MAKERS,
+    MODELS,
+    POPULAR_KINDS,
+    type KindDefinitions,
+    type KindId
+} from '../lexicon';
 import { PhraseIndex } from './phrase-index';
 import { joinText, tokenize } from './tokenizer';
 
@@ -25,7 +34,8 @@ export function getRelatedKinds(kind: string): string[] {
 
 function indexBuiltInPhrases(): PhraseIndex<Meaning> {
     const index = new PhraseIndex<Meaning>();
-    const addNames = (meaning: Meaning, names = '') => index.addPatterns(`${joinText(tokenize(meaning.label))}, ${names}`, meaning);
+    const addNames = (meaning: Meaning, names = '') =>
+        index.addPatterns(`${joinText(tokenize(meaning.label))}, ${names}`, meaning);
     const addKind = (id: KindId) => addNames({ type: 'part', id, label: KINDS[id][0] }, KINDS[id][1]);
 
     POPULAR_KINDS.forEach(addKind);

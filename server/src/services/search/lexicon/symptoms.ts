@@ -3,7 +3,8 @@ import type { SymptomDefinition } from './lexicon-types';
 import { BRAKE, CHAIN, CLUTCH, EXHAUST, FORK, HORN, METER, MIRROR, OIL, SIGNAL } from './synonyms';
 
 const NOT = '(không|ko|k|chẳng|hông|chả|kg|hổng)';
-const NOISE = 'kêu, tiếng, ồn, hú, rít, gõ, khua, (lạch cạch|lọc cọc|lục cục|két két|ken két|lách cách|cạch cạch|rè rè|cót két)';
+const NOISE =
+    'kêu, tiếng, ồn, hú, rít, gõ, khua, (lạch cạch|lọc cọc|lục cục|két két|ken két|lách cách|cạch cạch|rè rè|cót két)';
 const LEAK = 'chảy [dầu|nhớt|xăng|nước], rò, rỉ, xì, thấm, rịn, nhỏ giọt, nhiễu, ướt, tràn, rỏ';
 const BROKEN = 'hư, hỏng, gãy, bể, vỡ, nứt, cong, móp, rớt, rơi, trầy, xước';
 const STIFF = 'nặng, cứng, kẹt, rít, sượng, dính';

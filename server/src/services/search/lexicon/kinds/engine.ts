@@ -1,5 +1,19 @@
 import type { KindDefinitions } from '../lexicon-types';
-import { BEARING, BOLT, BRACKET, COVER, CRANK, CYLINDER, ELECTRIC_MOTOR, EXHAUST, GASKET, HEAD, OIL, PISTON, SEAL } from '../synonyms';
+import {
+    BEARING,
+    BOLT,
+    BRACKET,
+    COVER,
+    CRANK,
+    CYLINDER,
+    ELECTRIC_MOTOR,
+    EXHAUST,
+    GASKET,
+    HEAD,
+    OIL,
+    PISTON,
+    SEAL
+} from '../synonyms';
 
 // prettier-ignore
 export const ENGINE_KINDS = {
