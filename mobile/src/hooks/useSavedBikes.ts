@@ -20,3 +20,7 @@ export function useSavedBikes(): SavedBikesQuery {
 export function usePrimaryBike(): SavedBike | null {
     return useSavedBikes().data?.find((bike) => bike.isPrimary) ?? null;
 }
+
+export function useSavedModelCodes(): string[] {
+    return useSavedBikes().data?.map((bike) => bike.model.code) ?? [];
+}

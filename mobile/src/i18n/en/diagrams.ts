@@ -3,7 +3,6 @@ import type { diagrams as vietnamese } from '../vi/diagrams';
 
 export const diagrams: Translation<typeof vietnamese> = {
     findParts: 'Find parts',
-    clearSearch: 'Clear the search',
     modelCaption: '{{years}} · Model code {{code}}',
     calloutNo: 'No. {{no}}',
     partCount: '{{count}} parts',
@@ -22,6 +21,7 @@ export const diagrams: Translation<typeof vietnamese> = {
         subtitle: 'Choose the generation',
         yearPrompt: 'Only know the year? Pick it here',
         allYears: 'Any year',
+        findParts: 'Find {{modelLine}} parts',
         several: '{{count}} versions were made in {{year}}. Compare the engine size on the registration card.',
         engine: '{{cc}} cc',
         mine: 'My bike',
@@ -39,6 +39,7 @@ export const diagrams: Translation<typeof vietnamese> = {
         zoomIn: 'Zoom in',
         zoomOut: 'Zoom out',
         fullScreen: 'Full screen',
+        exitFullScreen: 'Exit full screen',
         callout: 'No. {{no}}: {{name}}',
         locate: 'Show no. {{no}} on the drawing',
         imageFailed: 'The drawing did not load',
@@ -76,7 +77,6 @@ export const diagrams: Translation<typeof vietnamese> = {
         viewDiagrams: '{{count}} diagrams',
         viewDiagrams_one: '{{count}} diagram',
         chooseModel: 'Choose a bike',
-        changeModel: 'Change',
         details: 'Bike details',
         nickname: 'Nickname',
         nicknamePlaceholder: 'For example: Work bike',
