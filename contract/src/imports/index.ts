@@ -1,2 +1,4 @@
+export * from './import-columns';
 export * from './imports.errors';
 export * from './imports.routes';
+export * from './imports.schemas';

@@ -1,6 +1,6 @@
 import { foldText, getPartKey } from '@kho-zin/contract';
 import { sql } from 'kysely';
-import { insertListings, loadFitmentIndex } from '../../../../server/src/services/catalog';
+import { insertListings, loadFitmentIndex, mergeFitment } from '../../../../server/src/services/catalog';
 import { storeFile } from '../../../../server/src/services/files';
 import { buildSampleDiagrams, type SamplePart } from '../diagram-parts';
 import { readArtFile, type SampleContext } from '../sample-context';
@@ -28,12 +28,12 @@ async function storePartImages(context: SampleContext, parts: CatalogPart[]): Pr
 
 async function buildAllOffers(context: SampleContext, parts: CatalogPart[]): Promise<SampleOffer[]> {
     const imageIdsByPath = await storePartImages(context, parts);
-    const { lineIdsByModelCode } = await loadFitmentIndex(context.db);
+    const fitmentIndex = await loadFitmentIndex(context.db);
     return parts.flatMap((part, partIndex) => {
         const imageIds = imageIdsByPath.get(part.image) ?? [];
-        const modelLineIds = [...new Set(part.modelCodes.flatMap((code) => lineIdsByModelCode.get(code) ?? []))];
+        const fitment = mergeFitment({ modelLineIds: [], modelCodes: [] }, { modelCodes: part.modelCodes }, fitmentIndex);
         const offers = buildOffers(part, partIndex);
-        for (const offer of offers) Object.assign(offer.draft, { imageIds, modelLineIds });
+        for (const offer of offers) Object.assign(offer.draft, { imageIds, ...fitment });
         return offers;
     });
 }

@@ -54,7 +54,7 @@ function describePart(part: CatalogPart): string {
     return `Hàng chính hãng ${part.brand}, mới nguyên bao bì. Hãy đối chiếu mã ${part.partNo} hoặc nhắn cho cửa hàng đời xe của bạn trước khi đặt.`;
 }
 
-/** Returns the listings of `part`, without pictures and model lines. The result is the same on every run. */
+/** Returns the listings of `part`, without pictures and fitment. The result is the same on every run. */
 export function buildOffers(part: CatalogPart, partIndex: number): SampleOffer[] {
     const getRandom = createRandomSource(part.partNo);
     const sellers = STORE_PROFILES.filter(
@@ -75,7 +75,6 @@ export function buildOffers(part: CatalogPart, partIndex: number): SampleOffer[]
                 unit: part.unit,
                 description: describePart(part),
                 barcode: part.hasBarcode && isMainSeller ? createEan13(partIndex) : '',
-                modelCodes: part.modelCodes.toSorted(),
                 isRetailServiceable: part.isWearPart && retailPrice >= MIN_SERVICEABLE_PRICE,
                 onHand: pickStock(getRandom()) + (isMainSeller ? 400 : 0),
                 soldCount: Math.floor(estimateDemand(part) * profile.coverage * (0.3 + getRandom()))

@@ -1,3 +1,1 @@
-import type { RouteHandler } from '../route-handler';
-
-export const importsHandlers: RouteHandler[] = [];
+export { importsHandlers } from './imports.admin.controller';

@@ -4,9 +4,8 @@ export * from './listing-edits.service';
 export { deleteUnusedListingImages, uploadListingImage } from './listing-images.service';
 export * from './listing-record';
 export {
-    findListingStore,
+    findActiveListingRecordPage, findListingStore,
     findStoreListingRecords,
-    selectListingRecords,
     type ListingStore
 } from './listing-records.repository';
 export * from './listing-writes.service';

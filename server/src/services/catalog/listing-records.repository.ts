@@ -1,6 +1,6 @@
-import { getBarcodeKey, getPartKey } from '@kho-zin/contract';
+import { getBarcodeKey, getPartKey, type Page, type PageQuery } from '@kho-zin/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import type { Database, Tables } from '../../db';
+import { fetchPage, type Database, type Tables } from '../../db';
 import { IS_ARCHIVED, TIER_PRICES } from './listing-columns';
 import type { ListingDraft, ListingRecord, ListingValues } from './listing-record';
 
@@ -133,6 +133,11 @@ export function findStoreListingRecords(db: Database, storeId: string, partKeys:
         .where('storeId', '=', storeId)
         .where('partKey', '=', sql<string>`any(${partKeys})`);
     return loadListingRecords(db, query);
+}
+
+export function findActiveListingRecordPage(db: Database, storeId: string, page: PageQuery): Promise<Page<ListingRecord>> {
+    const query = selectListingRecords(db).where('storeId', '=', storeId).where('archivedAt', 'is', null);
+    return fetchPage(query, page, { keys: ['products.id'], direction: 'asc' });
 }
 
 export interface ListingStore {

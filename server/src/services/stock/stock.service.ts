@@ -3,6 +3,8 @@ import type { Context } from '../../context';
 import { applyMovementBatch, insertStockRows } from './stock.repository';
 
 const MAX_SKUS_PER_EVENT = 500;
+/** Transactions that already announce a change of the whole catalog. */
+const bulkTransactions = new WeakSet<object>();
 
 export interface StockChange {
     productId: number;
@@ -19,9 +21,11 @@ export interface StockMovement {
 }
 
 /** Tells open screens that the price, stock or availability of `skus` changed. */
-export function publishListingChanges(context: Context, skus: string[]): void {
-    if (skus.length > MAX_SKUS_PER_EVENT) context.events.publish({ type: 'catalog.changed' });
-    else if (skus.length > 0) context.events.publish({ type: 'listings.changed', skus });
+export function publishListingChanges({ events, transaction }: Context, skus: string[]): void {
+    if (skus.length === 0 || (transaction && bulkTransactions.has(transaction))) return;
+    if (skus.length <= MAX_SKUS_PER_EVENT) return events.publish({ type: 'listings.changed', skus });
+    if (transaction) bulkTransactions.add(transaction);
+    events.publish({ type: 'catalog.changed' });
 }
 
 /** Changes stock and logs each change. The caller's transaction must already hold the rows through `lockStockRows`. */
