@@ -30,7 +30,9 @@ function explainFileError(error: unknown): never {
 
 async function importFile(context: Context, filePath: string, { store, dryRun }: ImportOptions): Promise<object> {
     const options = { storeId: parseInput(idSchema, store, '--store'), isDryRun: dryRun };
-    const { ignoredColumns, ...report } = await importPriceList(context, await readPriceList(filePath), options).catch(explainFileError);
+    const { ignoredColumns, ...report } = await importPriceList(context, await readPriceList(filePath), options).catch(
+        explainFileError
+    );
     if (ignoredColumns.length > 0) console.error(`Ignored columns: ${ignoredColumns.join(', ')}`);
     return report;
 }
@@ -40,4 +42,6 @@ export const importCatalogCommand = new Command('import-catalog')
     .argument('<file>', 'a CSV, TSV or XLSX file')
     .requiredOption('--store <id>', 'the id of the store')
     .option('--dry-run', 'report the result without changing anything')
-    .action((filePath: string, options: ImportOptions) => runCommand((context) => importFile(context, filePath, options)));
+    .action((filePath: string, options: ImportOptions) =>
+        runCommand((context) => importFile(context, filePath, options))
+    );

@@ -9,5 +9,10 @@ async function deleteOldCatalogUploads(context: Context): Promise<number> {
 
 export const importsJobs: JobDefinition[] = [
     { name: IMPORT_JOB_NAME, title: 'Kiểm tra và nhập tệp danh mục', run: runImportJob },
-    { name: 'delete-catalog-uploads', title: 'Dọn tệp nhập cũ và ảnh sản phẩm chưa dùng', cron: '40 3 * * *', run: deleteOldCatalogUploads }
+    {
+        name: 'delete-catalog-uploads',
+        title: 'Dọn tệp nhập cũ và ảnh sản phẩm chưa dùng',
+        cron: '40 3 * * *',
+        run: deleteOldCatalogUploads
+    }
 ];

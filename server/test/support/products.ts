@@ -4,6 +4,7 @@ import type { Insertable } from 'kysely';
 import type { DevServer } from '../../../dev/server/dev-server';
 import type { Tables } from '../../src/db';
 import { indexProducts } from '../../src/services/search';
+import { moveStock } from '../../src/services/stock';
 
 /** Creates a listing at 100,000 with 10 on hand, and returns its `products` row. */
 export async function createProduct(
@@ -33,4 +34,11 @@ export async function createProduct(
     await db.insertInto('stock').values({ productId: product.id, onHand, updatedAt: clock.now() }).execute();
     await indexProducts(server.context, [product.id]);
     return product;
+}
+
+/** Moves stock as an order does: `reserve` holds units, and `ship` takes reserved units out. */
+export function moveProductStock(server: DevServer, productId: number, kind: 'reserve' | 'ship', qty: number) {
+    const change =
+        kind === 'reserve' ? { onHandDelta: 0, reservedDelta: qty } : { onHandDelta: -qty, reservedDelta: -qty };
+    return moveStock(server.context, { kind, changes: [{ productId, ...change }] });
 }

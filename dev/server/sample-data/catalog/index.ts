@@ -31,7 +31,11 @@ async function buildAllOffers(context: SampleContext, parts: CatalogPart[]): Pro
     const fitmentIndex = await loadFitmentIndex(context.db);
     return parts.flatMap((part, partIndex) => {
         const imageIds = imageIdsByPath.get(part.image) ?? [];
-        const fitment = mergeFitment({ modelLineIds: [], modelCodes: [] }, { modelCodes: part.modelCodes }, fitmentIndex);
+        const fitment = mergeFitment(
+            { modelLineIds: [], modelCodes: [] },
+            { modelCodes: part.modelCodes },
+            fitmentIndex
+        );
         const offers = buildOffers(part, partIndex);
         for (const offer of offers) Object.assign(offer.draft, { imageIds, ...fitment });
         return offers;

@@ -14,9 +14,13 @@ import { handleRoute } from '../route-handler';
 
 export const importsHandlers = [
     handleRoute(importRoutes.listImports, ({ context, query }) => findImportPage(context.db, query)),
-    handleRoute(importRoutes.uploadImport, ({ context, actor, body, file }) => uploadImport(context, actor, body, file)),
+    handleRoute(importRoutes.uploadImport, ({ context, actor, body, file }) =>
+        uploadImport(context, actor, body, file)
+    ),
     handleRoute(importRoutes.getImport, ({ context, params }) => getImport(context, params.id)),
-    handleRoute(importRoutes.previewImport, ({ context, actor, params, body }) => startImportPreview(context, actor, params.id, body.layouts)),
+    handleRoute(importRoutes.previewImport, ({ context, actor, params, body }) =>
+        startImportPreview(context, actor, params.id, body.layouts)
+    ),
     handleRoute(importRoutes.applyImport, ({ context, actor, params }) => startImportApply(context, actor, params.id)),
     handleRoute(importRoutes.listImportRows, ({ context, params, query }) => listImportRows(context, params.id, query)),
     handleRoute(importRoutes.downloadImportErrors, ({ context, params }) => exportImportErrors(context, params.id)),

@@ -1,4 +1,12 @@
-import type { ImportCounts, ImportKind, ImportOutcome, ImportRow, ImportSheet, ImportStatus, SheetLayout } from '@kho-zin/contract';
+import type {
+    ImportCounts,
+    ImportKind,
+    ImportOutcome,
+    ImportRow,
+    ImportSheet,
+    ImportStatus,
+    SheetLayout
+} from '@kho-zin/contract';
 import type { Generated } from 'kysely';
 import type { Json, NullableJson, Timestamp } from './column-types';
 

@@ -4,7 +4,8 @@ export * from './listing-edits.service';
 export { deleteUnusedListingImages, uploadListingImage } from './listing-images.service';
 export * from './listing-record';
 export {
-    findActiveListingRecordPage, findListingStore,
+    findActiveListingRecordPage,
+    findListingStore,
     findStoreListingRecords,
     type ListingStore
 } from './listing-records.repository';

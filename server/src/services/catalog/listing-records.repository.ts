@@ -135,7 +135,11 @@ export function findStoreListingRecords(db: Database, storeId: string, partKeys:
     return loadListingRecords(db, query);
 }
 
-export function findActiveListingRecordPage(db: Database, storeId: string, page: PageQuery): Promise<Page<ListingRecord>> {
+export function findActiveListingRecordPage(
+    db: Database,
+    storeId: string,
+    page: PageQuery
+): Promise<Page<ListingRecord>> {
     const query = selectListingRecords(db).where('storeId', '=', storeId).where('archivedAt', 'is', null);
     return fetchPage(query, page, { keys: ['products.id'], direction: 'asc' });
 }

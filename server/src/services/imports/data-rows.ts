@@ -1,7 +1,20 @@
-import { foldText, listImportColumns, MAX_SPREADSHEET_ROWS, type ImportKind, type SheetLayout } from '@kho-zin/contract';
+import {
+    foldText,
+    listImportColumns,
+    MAX_SPREADSHEET_ROWS,
+    type ImportKind,
+    type SheetLayout
+} from '@kho-zin/contract';
 import { iterateBatches } from '../../batches';
 import { AppError } from '../../errors';
-import { createRowLimitError, getCellText, getHeaderTexts, MAX_TITLE_ROWS, type Sheet, type SheetRow } from '../spreadsheets';
+import {
+    createRowLimitError,
+    getCellText,
+    getHeaderTexts,
+    MAX_TITLE_ROWS,
+    type Sheet,
+    type SheetRow
+} from '../spreadsheets';
 import { getKeyField } from './layouts';
 import { RowReader, type TableColumns } from './row-reader';
 
@@ -13,7 +26,12 @@ function describeColumns(kind: ImportKind, sheet: Sheet, layout: SheetLayout, sh
     return {
         sheetName,
         indexesByField: new Map(layout.fields.flatMap((field, index) => (field ? [[field, index]] : []))),
-        headersByField: new Map(listImportColumns(kind).map(({ field, header }) => [field, headerTexts[layout.fields.indexOf(field)] || header]))
+        headersByField: new Map(
+            listImportColumns(kind).map(({ field, header }) => [
+                field,
+                headerTexts[layout.fields.indexOf(field)] || header
+            ])
+        )
     };
 }
 
@@ -31,8 +49,15 @@ function isAnnotation({ cells }: SheetRow, keyIndex: number, keyHeader: string |
 function assertPricesInDong(sheet: Sheet, { headerRow }: SheetLayout): void {
     const note = sheet.rows
         .slice(0, MAX_TITLE_ROWS)
-        .find(({ number, cells }) => number <= headerRow && cells.some((cell) => THOUSANDS_NOTE.test(foldText(getCellText(cell).slice(0, 100)))));
-    if (note) throw new AppError('import_prices_in_thousands', `Row ${note.number} declares prices in thousands.`, { row: note.number });
+        .find(
+            ({ number, cells }) =>
+                number <= headerRow &&
+                cells.some((cell) => THOUSANDS_NOTE.test(foldText(getCellText(cell).slice(0, 100))))
+        );
+    if (note)
+        throw new AppError('import_prices_in_thousands', `Row ${note.number} declares prices in thousands.`, {
+            row: note.number
+        });
 }
 
 /** Returns a check for a row of delimited text whose cells were shifted by an unquoted delimiter. */
@@ -40,7 +65,7 @@ function createAlignmentCheck(sheet: Sheet, { fields }: SheetLayout): (row: Shee
     if (sheet.name !== '') return () => true;
     const cellCounts = Uint8Array.from(sheet.rows, (row) => row.cells.length).sort();
     // Some programs end every row with a delimiter, so the median row can be longer than the header.
-    const maxCellCount = Math.max(fields.length, cellCounts[Math.floor(cellCounts.length / 2)] ?? 0);
+    const maxCellCount = Math.max(fields.length, cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0);
     return ({ cells }) => cells.length <= maxCellCount && cells.slice(fields.length).every((cell) => cell === '');
 }
 
@@ -63,7 +88,10 @@ export async function listDataRows(kind: ImportKind, sheets: Sheet[], layouts: S
                 if (isAnnotation(row, keyIndex, columns.headersByField.get(keyField))) continue;
                 const reader = new RowReader(row, columns);
                 if (!isAligned(row)) {
-                    reader.reject(keyField, 'Dòng có nhiều ô hơn dòng tiêu đề. Hãy đặt tên hoặc số có dấu phân cách trong ngoặc kép');
+                    reader.reject(
+                        keyField,
+                        'Dòng có nhiều ô hơn dòng tiêu đề. Hãy đặt tên hoặc số có dấu phân cách trong ngoặc kép'
+                    );
                 }
                 readers.push(reader);
             }

@@ -20,7 +20,15 @@ type ExportRow<Field extends string = string> = Record<Field, string | number | 
 
 const NUMBER_FIELDS = ['retailPrice', 'C04', 'C03', 'C02', 'C01', 'onHand', 'vatRate', 'stockVersion', 'engineCc'];
 const UNGROUPED_NUMBER_FIELDS = ['yearFrom', 'yearTo', 'row'];
-const COLUMN_WIDTHS: Record<string, number> = { partNo: 22, substituteNo: 22, code: 22, name: 46, modelLines: 26, description: 60, message: 80 };
+const COLUMN_WIDTHS: Record<string, number> = {
+    partNo: 22,
+    substituteNo: 22,
+    code: 22,
+    name: 46,
+    modelLines: 26,
+    description: 60,
+    message: 80
+};
 const ERROR_COLUMNS = [
     { field: 'row', header: 'Dòng' },
     { field: 'code', header: 'Mã' },
@@ -43,7 +51,10 @@ function buildFileName(...words: string[]): string {
     return `${words.flatMap(tokenizeText).join('-')}.xlsx`;
 }
 
-async function* iterateListingRows({ db }: Context, storeId: string): AsyncGenerator<ExportRow<ImportField<'listings'>>> {
+async function* iterateListingRows(
+    { db }: Context,
+    storeId: string
+): AsyncGenerator<ExportRow<ImportField<'listings'>>> {
     const { lineNamesById } = await loadFitmentIndex(db);
     for await (const listing of iteratePages((page) => findActiveListingRecordPage(db, storeId, page))) {
         yield {
@@ -64,7 +75,9 @@ async function* iterateErrorRows({ db }: Context, importId: string): AsyncGenera
 
 export function createImportTemplate(kind: ImportKind): FileContent {
     const name = IMPORT_KIND_LABELS[kind];
-    const columns = listImportColumns(kind).filter(({ field }) => field !== 'stockVersion').map(toXlsxColumn);
+    const columns = listImportColumns(kind)
+        .filter(({ field }) => field !== 'stockVersion')
+        .map(toXlsxColumn);
     return createXlsxFile(buildFileName('mẫu', name), { name, columns, rows: [] });
 }
 
@@ -76,7 +89,10 @@ export async function exportCatalog(context: Context, { kind, storeId }: ImportT
         return createXlsxFile(buildFileName(sheet.name, date), { ...sheet, rows });
     }
     const store = await getImportStore(context, storeId);
-    return createXlsxFile(buildFileName(sheet.name, store.name, date), { ...sheet, rows: iterateListingRows(context, store.id) });
+    return createXlsxFile(buildFileName(sheet.name, store.name, date), {
+        ...sheet,
+        rows: iterateListingRows(context, store.id)
+    });
 }
 
 export async function exportImportErrors(context: Context, importId: string): Promise<FileContent> {

@@ -31,9 +31,13 @@ export async function importPriceList(
     const errors = rows
         .filter((row) => row.outcome === 'faulty')
         .map((row) => row.toResult())
-        .flatMap(({ sheet, row, problems }) => problems.map((problem) => ({ sheet: sheet ?? undefined, row, ...problem })));
+        .flatMap(({ sheet, row, problems }) =>
+            problems.map((problem) => ({ sheet: sheet ?? undefined, row, ...problem }))
+        );
     const ignoredColumns = layouts.flatMap(({ isIncluded, headerRow, fields }, sheetIndex) =>
-        getHeaderTexts(sheets[sheetIndex]?.rows ?? [], headerRow).filter((header, index) => isIncluded && header && !fields[index])
+        getHeaderTexts(sheets[sheetIndex]?.rows ?? [], headerRow).filter(
+            (header, index) => isIncluded && header && !fields[index]
+        )
     );
     return { ...counts, errors, ignoredColumns };
 }

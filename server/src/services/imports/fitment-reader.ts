@@ -13,7 +13,12 @@ export interface RowFitment extends Fitment {
 }
 
 function readList(row: ListingRow, field: 'modelLines' | 'modelCodes'): string[] | undefined {
-    const entries = row.isCleared(field) ? [] : row.readText(field)?.split(/[,;|\n]/).filter((entry) => /[a-z\d]/i.test(entry));
+    const entries = row.isCleared(field)
+        ? []
+        : row
+              .readText(field)
+              ?.split(/[,;|\n]/)
+              .filter((entry) => /[a-z\d]/i.test(entry));
     return row.validate(field, listingFieldsSchema.shape[field], entries);
 }
 
@@ -53,7 +58,10 @@ export class FitmentReader {
 
     private async lookUpLine(row: ListingRow, name: string): Promise<void> {
         if (this.newLineKeys.size >= MAX_NEW_MODEL_LINES) {
-            return row.reject('modelLines', `Mỗi tệp chỉ thêm được ${MAX_NEW_MODEL_LINES} dòng xe mới. Hãy kiểm tra lại cột này`);
+            return row.reject(
+                'modelLines',
+                `Mỗi tệp chỉ thêm được ${MAX_NEW_MODEL_LINES} dòng xe mới. Hãy kiểm tra lại cột này`
+            );
         }
         const lineId = await findModelLineId(this.context, name);
         this.lineIdsByName.set(name, lineId);

@@ -1,4 +1,10 @@
-import { formatErrorText, IMPORT_COLUMNS, IMPORT_OUTCOMES, type ImportOutcome, type ImportStatus } from '@kho-zin/contract';
+import {
+    formatErrorText,
+    IMPORT_COLUMNS,
+    IMPORT_OUTCOMES,
+    type ImportOutcome,
+    type ImportStatus
+} from '@kho-zin/contract';
 import { subDays } from 'date-fns/subDays';
 import { iterateBatches } from '../../batches';
 import { runInTransaction, type Context } from '../../context';
@@ -7,7 +13,14 @@ import { deleteFiles, readPrivateFile } from '../files';
 import { readSpreadsheet } from '../spreadsheets';
 import { listDataRows } from './data-rows';
 import { commitImport, countOutcomes, planImport, runExclusively } from './import-run.service';
-import { deleteImportRows, deleteImportsBefore, findImportRecord, insertImportRows, updateImport, type ImportRecord } from './imports.repository';
+import {
+    deleteImportRows,
+    deleteImportsBefore,
+    findImportRecord,
+    insertImportRows,
+    updateImport,
+    type ImportRecord
+} from './imports.repository';
 import type { RowReader } from './row-reader';
 
 export const IMPORT_JOB_NAME = 'run-import';
@@ -17,20 +30,39 @@ const RETENTION_DAYS = 30;
 /** Reading the file comes before this range, and storing the results after it. */
 const ROW_PROGRESS_PERCENT = { start: 10, span: 80 };
 
-async function storeResults({ db }: Context, id: string, status: ImportStatus, rows: RowReader[], outcomes: readonly ImportOutcome[]): Promise<void> {
+async function storeResults(
+    { db }: Context,
+    id: string,
+    status: ImportStatus,
+    rows: RowReader[],
+    outcomes: readonly ImportOutcome[]
+): Promise<void> {
     await deleteImportRows(db, id, outcomes);
     let storedCount = 0;
     for await (const batch of iterateBatches(rows.filter((row) => outcomes.includes(row.outcome)))) {
-        await insertImportRows(db, id, batch.map((row) => row.toResult()), storedCount);
+        await insertImportRows(
+            db,
+            id,
+            batch.map((row) => row.toResult()),
+            storedCount
+        );
         storedCount += batch.length;
     }
-    await updateImport(db, id, RUNNING_STATUSES, { status, progressPercent: 100, counts: JSON.stringify(countOutcomes(rows)) });
+    await updateImport(db, id, RUNNING_STATUSES, {
+        status,
+        progressPercent: 100,
+        counts: JSON.stringify(countOutcomes(rows))
+    });
 }
 
 async function runStep(context: Context, record: ImportRecord): Promise<void> {
     const { id, kind } = record;
     const file = await readPrivateFile(context, record.fileId);
-    const rows = await listDataRows(kind, await readSpreadsheet(file.content, { aliases: IMPORT_COLUMNS[kind] }), record.layouts);
+    const rows = await listDataRows(
+        kind,
+        await readSpreadsheet(file.content, { aliases: IMPORT_COLUMNS[kind] }),
+        record.layouts
+    );
 
     // Progress is written outside the import's transaction, so that the panel can see it.
     async function onProgress(fraction: number): Promise<void> {
@@ -58,7 +90,10 @@ export function runImportJob(context: Context, id: string): Promise<void> {
             await runStep(context, record);
         } catch (error) {
             const { code = 'internal_error', details } = error instanceof AppError ? error : {};
-            await updateImport(context.db, id, RUNNING_STATUSES, { status: 'failed', failureText: formatErrorText(code, details, 'vi') });
+            await updateImport(context.db, id, RUNNING_STATUSES, {
+                status: 'failed',
+                failureText: formatErrorText(code, details, 'vi')
+            });
             if (!(error instanceof AppError)) throw error;
         }
     });
@@ -68,7 +103,10 @@ export function deleteOldImports(context: Context): Promise<number> {
     return runInTransaction(context, async (context) => {
         const imports = await deleteImportsBefore(context.db, subDays(context.clock.now(), RETENTION_DAYS));
         for (const { id } of imports) await deleteImportRows(context.db, id, IMPORT_OUTCOMES);
-        await deleteFiles(context, imports.map((record) => record.fileId));
+        await deleteFiles(
+            context,
+            imports.map((record) => record.fileId)
+        );
         return imports.length;
     });
 }

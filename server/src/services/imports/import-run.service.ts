@@ -40,7 +40,11 @@ export function countOutcomes(rows: RowReader[]): ImportCounts {
     return counts;
 }
 
-export async function planImport(context: Context, { kind, storeId, rows }: ImportRun, onProgress: ProgressListener = () => undefined): Promise<ImportPlan> {
+export async function planImport(
+    context: Context,
+    { kind, storeId, rows }: ImportRun,
+    onProgress: ProgressListener = () => undefined
+): Promise<ImportPlan> {
     if (kind !== 'listings') return planReferenceImport(context, kind, rows, onProgress);
     return planListingImport(context, await getImportStore(context, storeId), rows, onProgress);
 }
@@ -51,11 +55,19 @@ interface CommitOptions {
 }
 
 /** Plans and writes in one transaction, so an interrupted import leaves nothing behind. */
-export async function commitImport(context: Context, run: ImportRun, { onProgress, beforeCommit }: CommitOptions = {}): Promise<void> {
+export async function commitImport(
+    context: Context,
+    run: ImportRun,
+    { onProgress, beforeCommit }: CommitOptions = {}
+): Promise<void> {
     const { kind, storeId, fileName, actorId, rows } = run;
     await runInTransaction(context, async (context) => {
-        const writeRows = await planImport(context, run, (fraction) => onProgress?.(fraction * PLANNING_PROGRESS_SHARE));
-        await writeRows(context, actorId, (fraction) => onProgress?.(PLANNING_PROGRESS_SHARE + fraction * (1 - PLANNING_PROGRESS_SHARE)));
+        const writeRows = await planImport(context, run, (fraction) =>
+            onProgress?.(fraction * PLANNING_PROGRESS_SHARE)
+        );
+        await writeRows(context, actorId, (fraction) =>
+            onProgress?.(PLANNING_PROGRESS_SHARE + fraction * (1 - PLANNING_PROGRESS_SHARE))
+        );
         await recordAudit(context, {
             actorId,
             action: 'import.apply',

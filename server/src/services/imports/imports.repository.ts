@@ -1,4 +1,13 @@
-import type { ImportDetail, ImportOutcome, ImportRow, ImportRowQuery, ImportStatus, ImportSummary, Page, PageQuery } from '@kho-zin/contract';
+import type {
+    ImportDetail,
+    ImportOutcome,
+    ImportRow,
+    ImportRowQuery,
+    ImportStatus,
+    ImportSummary,
+    Page,
+    PageQuery
+} from '@kho-zin/contract';
 import { sql, type Insertable, type Selectable, type SelectQueryBuilder, type Updateable } from 'kysely';
 import { fetchPage, type Database, type Tables } from '../../db';
 
@@ -7,7 +16,17 @@ export type ImportRecord = Selectable<Tables['imports']>;
 function selectImportSummaries(db: Database): SelectQueryBuilder<Tables, 'imports', ImportSummary> {
     return db
         .selectFrom('imports')
-        .select(['id', 'kind', 'storeId', 'fileName', 'status', 'progressPercent', 'counts', 'failureText', 'createdAt'])
+        .select([
+            'id',
+            'kind',
+            'storeId',
+            'fileName',
+            'status',
+            'progressPercent',
+            'counts',
+            'failureText',
+            'createdAt'
+        ])
         .select((eb) => [
             eb.selectFrom('stores').select('name').whereRef('stores.id', '=', 'imports.storeId').as('storeName'),
             eb.selectFrom('users').select('displayName').whereRef('users.id', '=', 'imports.actorId').as('actorName')
@@ -31,8 +50,18 @@ export async function insertImport(db: Database, record: Insertable<Tables['impo
 }
 
 /** Returns false when the import is in none of `expectedStatuses`. */
-export async function updateImport(db: Database, id: string, expectedStatuses: ImportStatus[], changes: Updateable<Tables['imports']>): Promise<boolean> {
-    const { numUpdatedRows } = await db.updateTable('imports').set(changes).where('id', '=', id).where('status', 'in', expectedStatuses).executeTakeFirstOrThrow();
+export async function updateImport(
+    db: Database,
+    id: string,
+    expectedStatuses: ImportStatus[],
+    changes: Updateable<Tables['imports']>
+): Promise<boolean> {
+    const { numUpdatedRows } = await db
+        .updateTable('imports')
+        .set(changes)
+        .where('id', '=', id)
+        .where('status', 'in', expectedStatuses)
+        .executeTakeFirstOrThrow();
     return numUpdatedRows > 0;
 }
 
@@ -40,19 +69,36 @@ export function deleteImportsBefore(db: Database, cutoff: Date): Promise<{ id: s
     return db.deleteFrom('imports').where('createdAt', '<', cutoff.toISOString()).returning(['id', 'fileId']).execute();
 }
 
-export async function deleteImportRows(db: Database, importId: string, outcomes: readonly ImportOutcome[]): Promise<void> {
+export async function deleteImportRows(
+    db: Database,
+    importId: string,
+    outcomes: readonly ImportOutcome[]
+): Promise<void> {
     await db.deleteFrom('importRows').where('importId', '=', importId).where('outcome', 'in', outcomes).execute();
 }
 
-export async function insertImportRows(db: Database, importId: string, results: ImportRow[], previousPosition: number): Promise<void> {
+export async function insertImportRows(
+    db: Database,
+    importId: string,
+    results: ImportRow[],
+    previousPosition: number
+): Promise<void> {
     await sql`
         insert into import_rows (import_id, outcome, position, result)
         select ${importId}, value ->> 'outcome', ordinality + ${previousPosition}, value
         from jsonb_array_elements(${JSON.stringify(results)}) with ordinality`.execute(db);
 }
 
-export async function findImportRowPage(db: Database, importId: string, { outcome, ...page }: ImportRowQuery): Promise<Page<ImportRow & { position: number }>> {
-    const query = db.selectFrom('importRows').select(['position', 'result']).where('importId', '=', importId).where('outcome', '=', outcome);
+export async function findImportRowPage(
+    db: Database,
+    importId: string,
+    { outcome, ...page }: ImportRowQuery
+): Promise<Page<ImportRow & { position: number }>> {
+    const query = db
+        .selectFrom('importRows')
+        .select(['position', 'result'])
+        .where('importId', '=', importId)
+        .where('outcome', '=', outcome);
     const { items, nextCursor } = await fetchPage(query, page, { keys: ['position'], direction: 'asc' });
     return { items: items.map(({ position, result }) => ({ ...result, position })), nextCursor };
 }

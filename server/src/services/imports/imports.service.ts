@@ -26,7 +26,9 @@ import { truncateText } from './row-reader';
 const UPLOAD_LIMIT: RateLimit = { name: 'import-upload', limit: 120, windowSeconds: 3600 };
 
 function describeSheet({ name, rows }: Sheet): ImportSheet {
-    const topRows = rows.slice(0, MAX_TITLE_ROWS).map(({ number, cells }) => ({ number, cells: cells.map(getCellText).map(truncateText) }));
+    const topRows = rows
+        .slice(0, MAX_TITLE_ROWS)
+        .map(({ number, cells }) => ({ number, cells: cells.map(getCellText).map(truncateText) }));
     return { name, rowCount: rows.length, topRows };
 }
 
@@ -34,12 +36,21 @@ export async function getImport({ db }: Context, id: string): Promise<ImportDeta
     return requireFound(await findImportDetail(db, id), `Import ${id}`);
 }
 
-export async function listImportRows(context: Context, id: string, query: ImportRowQuery): Promise<Page<ImportRow & { position: number }>> {
+export async function listImportRows(
+    context: Context,
+    id: string,
+    query: ImportRowQuery
+): Promise<Page<ImportRow & { position: number }>> {
     await getImport(context, id);
     return findImportRowPage(context.db, id, query);
 }
 
-export async function uploadImport(context: Context, actor: Actor, { kind, storeId }: ImportTarget, file: UploadedFile): Promise<ImportDetail> {
+export async function uploadImport(
+    context: Context,
+    actor: Actor,
+    { kind, storeId }: ImportTarget,
+    file: UploadedFile
+): Promise<ImportDetail> {
     await consumeRateLimit(context, UPLOAD_LIMIT, actor.userId);
     const store = kind === 'listings' ? await getImportStore(context, storeId) : undefined;
     const sheets = await readSpreadsheet(file.bytes, { aliases: IMPORT_COLUMNS[kind] });
@@ -70,19 +81,37 @@ function startStep(
     changes: { status: ImportStatus; actorId: string; layouts?: string }
 ): Promise<ImportDetail> {
     return runInTransaction(context, async (context) => {
-        const isStarted = await updateImport(context.db, id, expectedStatuses, { ...changes, progressPercent: 0, failureText: null });
+        const isStarted = await updateImport(context.db, id, expectedStatuses, {
+            ...changes,
+            progressPercent: 0,
+            failureText: null
+        });
         const detail = await getImport(context, id);
-        if (!isStarted) throw new AppError('import_status_conflict', `Import ${id} is ${detail.status}, not ${expectedStatuses.join(' or ')}.`);
+        if (!isStarted)
+            throw new AppError(
+                'import_status_conflict',
+                `Import ${id} is ${detail.status}, not ${expectedStatuses.join(' or ')}.`
+            );
         await enqueueJob(context, IMPORT_JOB_NAME, id);
         return detail;
     });
 }
 
-export async function startImportPreview(context: Context, actor: Actor, id: string, layouts: SheetLayout[]): Promise<ImportDetail> {
+export async function startImportPreview(
+    context: Context,
+    actor: Actor,
+    id: string,
+    layouts: SheetLayout[]
+): Promise<ImportDetail> {
     const { kind, sheets } = await getImport(context, id);
-    if (layouts.length !== sheets.length) throw new AppError('validation_failed', `layouts must have ${sheets.length} entries, one per sheet.`);
+    if (layouts.length !== sheets.length)
+        throw new AppError('validation_failed', `layouts must have ${sheets.length} entries, one per sheet.`);
     assertValidLayouts(kind, layouts);
-    return startStep(context, id, ['uploaded', 'previewed', 'failed'], { status: 'checking', actorId: actor.userId, layouts: JSON.stringify(layouts) });
+    return startStep(context, id, ['uploaded', 'previewed', 'failed'], {
+        status: 'checking',
+        actorId: actor.userId,
+        layouts: JSON.stringify(layouts)
+    });
 }
 
 export function startImportApply(context: Context, actor: Actor, id: string): Promise<ImportDetail> {

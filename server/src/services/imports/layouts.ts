@@ -23,15 +23,21 @@ export function assertValidLayouts(kind: ImportKind, layouts: SheetLayout[]): vo
     const includedLayouts = layouts.filter((layout) => layout.isIncluded);
     if (includedLayouts.length === 0 || includedLayouts.some(({ fields }) => !isReadable(kind, fields))) {
         const headers = columns.map((column) => column.header);
-        throw new AppError('import_header_missing', `Each included sheet needs the field ${getKeyField(kind)} and one other.`, {
-            column: headers[0],
-            template: headers.slice(0, 6).join(', ')
-        });
+        throw new AppError(
+            'import_header_missing',
+            `Each included sheet needs the field ${getKeyField(kind)} and one other.`,
+            {
+                column: headers[0],
+                template: headers.slice(0, 6).join(', ')
+            }
+        );
     }
     for (const { fields } of includedLayouts) {
         const repeatedColumn = columns.find(({ field }) => fields.indexOf(field) !== fields.lastIndexOf(field));
         if (repeatedColumn) {
-            throw new AppError('import_column_repeated', `Two columns map to the field ${repeatedColumn.field}.`, { column: repeatedColumn.header });
+            throw new AppError('import_column_repeated', `Two columns map to the field ${repeatedColumn.field}.`, {
+                column: repeatedColumn.header
+            });
         }
         const unknownField = fields.find((field) => field !== null && !Object.hasOwn(IMPORT_COLUMNS[kind], field));
         if (unknownField) throw new AppError('validation_failed', `${unknownField} is not a field of ${kind}.`);

@@ -1,7 +1,13 @@
 import { getPartKey, listingPartNoSchema } from '@kho-zin/contract';
 import { iterateBatches } from '../../batches';
 import type { Context } from '../../context';
-import { createListingDraft, findStoreListingRecords, loadFitmentIndex, reviewPriceCut, type ListingStore } from '../catalog';
+import {
+    createListingDraft,
+    findStoreListingRecords,
+    loadFitmentIndex,
+    reviewPriceCut,
+    type ListingStore
+} from '../catalog';
 import { getSettings } from '../settings';
 import { FitmentReader } from './fitment-reader';
 import type { ImportPlan, ProgressListener } from './import-plan';
@@ -16,7 +22,12 @@ function identifyRow(row: ListingRow) {
 }
 
 /** Compares each row with the store's listing of the same part. A code is never matched approximately. */
-export async function planListingImport(context: Context, store: ListingStore, rows: ListingRow[], onProgress: ProgressListener): Promise<ImportPlan> {
+export async function planListingImport(
+    context: Context,
+    store: ListingStore,
+    rows: ListingRow[],
+    onProgress: ProgressListener
+): Promise<ImportPlan> {
     const settings = await getSettings(context);
     const fitmentReader = new FitmentReader(context, await loadFitmentIndex(context.db));
     const checkRepeat = createRepeatCheck('partNo');
@@ -25,7 +36,11 @@ export async function planListingImport(context: Context, store: ListingStore, r
 
     for await (const batch of iterateBatches(rows)) {
         const identifiedRows = batch.map(identifyRow);
-        const records = await findStoreListingRecords(context.db, store.id, identifiedRows.map((entry) => entry.partKey));
+        const records = await findStoreListingRecords(
+            context.db,
+            store.id,
+            identifiedRows.map((entry) => entry.partKey)
+        );
         const recordsByPartKey = new Map(records.map((record) => [record.partKey, record]));
 
         for (const { row, partNo, partKey } of identifiedRows) {

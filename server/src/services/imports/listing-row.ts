@@ -28,7 +28,9 @@ function readPrice(row: ListingRow, field: ImportField<'listings'>, currentPrice
 }
 
 function readPrices(row: ListingRow, current: PriceLadder): PriceLadder {
-    const retailPrice = row.getText('retailPrice') ? readPrice(row, 'retailPrice', current.retailPrice) : current.retailPrice;
+    const retailPrice = row.getText('retailPrice')
+        ? readPrice(row, 'retailPrice', current.retailPrice)
+        : current.retailPrice;
     const tierPrices = buildTierPrices((tier) =>
         row.isCleared(tier) ? null : (readPrice(row, tier, current.tierPrices[tier]) ?? current.tierPrices[tier])
     );
@@ -37,11 +39,16 @@ function readPrices(row: ListingRow, current: PriceLadder): PriceLadder {
         return current;
     }
     const tier = findMisorderedTier({ retailPrice, tierPrices });
-    if (tier) row.reject(row.getText(tier) ? tier : 'retailPrice', formatErrorText('tier_price_misordered', { tier }, 'vi'));
+    if (tier)
+        row.reject(row.getText(tier) ? tier : 'retailPrice', formatErrorText('tier_price_misordered', { tier }, 'vi'));
     return { retailPrice, tierPrices };
 }
 
-function readTextField(row: ListingRow, field: 'name' | 'unit' | 'brand' | 'barcode' | 'description', current: ListingDraft): string {
+function readTextField(
+    row: ListingRow,
+    field: 'name' | 'unit' | 'brand' | 'barcode' | 'description',
+    current: ListingDraft
+): string {
     return row.validate(field, FIELD_SCHEMAS[field], row.isCleared(field) ? '' : row.readText(field)) ?? current[field];
 }
 
@@ -77,12 +84,18 @@ export function readListingValues<Draft extends ListingDraft>(row: ListingRow, c
 }
 
 export function recordValueChanges(row: ListingRow, current: ListingDraft, edited: ListingDraft): void {
-    for (const field of ['name', 'brand', 'unit', 'retailPrice'] as const) row.recordChange(field, current[field], edited[field]);
+    for (const field of ['name', 'brand', 'unit', 'retailPrice'] as const)
+        row.recordChange(field, current[field], edited[field]);
     for (const tier of DEALER_TIERS) row.recordChange(tier, current.tierPrices[tier], edited.tierPrices[tier]);
-    for (const field of ['onHand', 'barcode', 'vatRate', 'description'] as const) row.recordChange(field, current[field], edited[field]);
+    for (const field of ['onHand', 'barcode', 'vatRate', 'description'] as const)
+        row.recordChange(field, current[field], edited[field]);
 }
 
-export function checkStockChange(row: ListingRow, onHand: number, stock: Pick<ListingRecord, 'onHand' | 'reserved' | 'stockVersion'>): void {
+export function checkStockChange(
+    row: ListingRow,
+    onHand: number,
+    stock: Pick<ListingRecord, 'onHand' | 'reserved' | 'stockVersion'>
+): void {
     if (onHand === stock.onHand) return;
     const exportedVersion = row.readWholeNumber('stockVersion');
     if (exportedVersion !== undefined && exportedVersion !== stock.stockVersion) {

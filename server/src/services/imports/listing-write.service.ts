@@ -30,10 +30,16 @@ export interface ListingWrites {
 async function createNewModelLines(context: Context, plannedListings: PlannedCreation[]): Promise<void> {
     const listingsWithNewLines = plannedListings.filter(({ newLineNames }) => newLineNames.length > 0);
     if (listingsWithNewLines.length === 0) return;
-    const lineIdsByName = await findOrCreateModelLines(context, listingsWithNewLines.flatMap((listing) => listing.newLineNames));
+    const lineIdsByName = await findOrCreateModelLines(
+        context,
+        listingsWithNewLines.flatMap((listing) => listing.newLineNames)
+    );
     await invalidateSearchLexicon(context);
     for (const { draft, newLineNames } of listingsWithNewLines) {
-        const lineIds = new Set([...draft.modelLineIds, ...newLineNames.flatMap((name) => lineIdsByName.get(name) ?? [])]);
+        const lineIds = new Set([
+            ...draft.modelLineIds,
+            ...newLineNames.flatMap((name) => lineIdsByName.get(name) ?? [])
+        ]);
         draft.modelLineIds = [...lineIds].sort((first, second) => first - second);
     }
 }
@@ -41,7 +47,9 @@ async function createNewModelLines(context: Context, plannedListings: PlannedCre
 /** Checks each quantity again under the lock, because orders went on meanwhile. A row that fails now is undone. */
 async function writeStock(context: Context, updates: PlannedUpdate[], actorId: string | null): Promise<void> {
     const updatesByProductId = new Map(
-        updates.filter(({ draft, record }) => draft.onHand !== record.onHand).map((update) => [update.record.id, update])
+        updates
+            .filter(({ draft, record }) => draft.onHand !== record.onHand)
+            .map((update) => [update.record.id, update])
     );
     const changes: StockChange[] = [];
     const rejectedRecords: ListingRecord[] = [];
@@ -73,20 +81,30 @@ export async function writeListingImport(
     onProgress: ProgressListener
 ): Promise<void> {
     let writtenCount = 0;
-    const reportBatch = (batch: unknown[]) => onProgress((writtenCount += batch.length) / (creations.length + updates.length));
+    const reportBatch = (batch: unknown[]) =>
+        onProgress((writtenCount += batch.length) / (creations.length + updates.length));
 
     await createNewModelLines(context, [...creations, ...updates]);
     for await (const batch of iterateBatches(creations, WRITE_BATCH_SIZE)) {
-        await insertListings(context, store, batch.map((creation) => creation.draft), { kind: 'import', actorId });
+        await insertListings(
+            context,
+            store,
+            batch.map((creation) => creation.draft),
+            { kind: 'import', actorId }
+        );
         await reportBatch(batch);
     }
     const reindexedIds: number[] = [];
     for await (const batch of iterateBatches(updates, WRITE_BATCH_SIZE)) {
-        await saveListings(context, batch.filter(hasListingChanges).map(({ record, draft }) => ({ ...record, ...draft })));
+        await saveListings(
+            context,
+            batch.filter(hasListingChanges).map(({ record, draft }) => ({ ...record, ...draft }))
+        );
         reindexedIds.push(...batch.filter(hasSearchableChanges).map((update) => update.record.id));
         await reportBatch(batch);
     }
 
     await writeStock(context, updates, actorId);
-    for await (const productIds of iterateBatches(reindexedIds, WRITE_BATCH_SIZE)) await indexProducts(context, productIds);
+    for await (const productIds of iterateBatches(reindexedIds, WRITE_BATCH_SIZE))
+        await indexProducts(context, productIds);
 }

@@ -10,14 +10,21 @@ import { createRepeatCheck, type RowReader } from './row-reader';
 function readFilledCells(row: RowReader, kind: ReferenceKind): ReferenceEntry {
     const values: ReferenceEntry = {};
     for (const field of Object.keys(IMPORT_COLUMNS[kind])) {
-        const value = REFERENCE_TABLES[kind].numberFields.includes(field) ? row.readWholeNumber(field) : row.readText(field);
+        const value = REFERENCE_TABLES[kind].numberFields.includes(field)
+            ? row.readWholeNumber(field)
+            : row.readText(field);
         if (value !== undefined) values[field] = value;
     }
     return values;
 }
 
 /** Returns the entry as it would be saved, and records the row's problems and changes. */
-function mergeEntry(table: ReferenceTable, row: RowReader, values: ReferenceEntry, current?: ReferenceEntry): ReferenceEntry | undefined {
+function mergeEntry(
+    table: ReferenceTable,
+    row: RowReader,
+    values: ReferenceEntry,
+    current?: ReferenceEntry
+): ReferenceEntry | undefined {
     const emptyEntry = Object.fromEntries(table.numberFields.map((field) => [field, null]));
     const { data: entry, error } = table.schema.safeParse({ ...emptyEntry, ...current, ...values });
     for (const issue of error?.issues ?? []) row.reject(String(issue.path[0]), formatIssue(issue, 'vi'));
@@ -31,10 +38,16 @@ function mergeEntry(table: ReferenceTable, row: RowReader, values: ReferenceEntr
     return entry;
 }
 
-export async function planReferenceImport({ db }: Context, kind: ReferenceKind, rows: RowReader[], onProgress: ProgressListener): Promise<ImportPlan> {
+export async function planReferenceImport(
+    { db }: Context,
+    kind: ReferenceKind,
+    rows: RowReader[],
+    onProgress: ProgressListener
+): Promise<ImportPlan> {
     const table = REFERENCE_TABLES[kind];
     const currentEntries = new Map<string, ReferenceEntry>();
-    for await (const entry of iteratePages((page) => table.loadPage(db, page))) currentEntries.set(table.getKey(entry), entry);
+    for await (const entry of iteratePages((page) => table.loadPage(db, page)))
+        currentEntries.set(table.getKey(entry), entry);
 
     const keyField = getKeyField(kind);
     const checkRepeat = createRepeatCheck(keyField);

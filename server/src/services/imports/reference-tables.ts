@@ -60,7 +60,10 @@ const modelCodes: ReferenceTable<NewModelCode> = {
     },
     loadPage: findModelCodePage,
     async save(context, entries) {
-        const lineIdsByName = await findOrCreateModelLines(context, entries.map((entry) => entry.modelLine));
+        const lineIdsByName = await findOrCreateModelLines(
+            context,
+            entries.map((entry) => entry.modelLine)
+        );
         const records = entries.map(({ modelLine, ...entry }) => ({
             ...entry,
             modelLineId: requireFound(lineIdsByName.get(modelLine), `Model line ${modelLine}`)
@@ -79,4 +82,8 @@ const prefixes: ReferenceTable<PartPrefixInput> = {
     save: ({ db }, entries) => upsertPartPrefixes(db, entries)
 };
 
-export const REFERENCE_TABLES: Record<ReferenceKind, ReferenceTable> = { substitutes, model_codes: modelCodes, prefixes };
+export const REFERENCE_TABLES: Record<ReferenceKind, ReferenceTable> = {
+    substitutes,
+    model_codes: modelCodes,
+    prefixes
+};

@@ -1,6 +1,13 @@
 import { foldText, formatIssue, formatNumber, type ImportOutcome, type ImportRow } from '@kho-zin/contract';
 import type { z } from 'zod';
-import { getCellText, isPlaceholderText, isScientificNotation, parseNumberCell, type Cell, type SheetRow } from '../spreadsheets';
+import {
+    getCellText,
+    isPlaceholderText,
+    isScientificNotation,
+    parseNumberCell,
+    type Cell,
+    type SheetRow
+} from '../spreadsheets';
 
 /** A blank cell keeps the stored value, so removing one takes this word. */
 const CLEAR_KEYWORD = 'xoa';
@@ -55,7 +62,8 @@ export class RowReader<Field extends string = string> {
     readText(field: Field): string | undefined {
         const text = this.getText(field);
         if (text === '' || isPlaceholderText(text)) return undefined;
-        if (isScientificNotation(text)) return this.reject(field, `Excel đã rút gọn số thành “${text}”. Hãy đặt cột ở dạng Text rồi nhập lại`);
+        if (isScientificNotation(text))
+            return this.reject(field, `Excel đã rút gọn số thành “${text}”. Hãy đặt cột ở dạng Text rồi nhập lại`);
         return text;
     }
 
@@ -64,7 +72,9 @@ export class RowReader<Field extends string = string> {
         if (text === undefined) return undefined;
         const parsed = parseNumberCell(this.getCell(field));
         if ('value' in parsed) return parsed.value;
-        return parsed.problem === 'ambiguous' ? this.rejectAmbiguousNumber(field) : this.reject(field, `“${truncateText(text)}” không phải là số`);
+        return parsed.problem === 'ambiguous'
+            ? this.rejectAmbiguousNumber(field)
+            : this.reject(field, `“${truncateText(text)}” không phải là số`);
     }
 
     readWholeNumber(field: Field): number | undefined {
@@ -85,11 +95,15 @@ export class RowReader<Field extends string = string> {
     }
 
     rejectAmbiguousNumber(field: Field): undefined {
-        return this.reject(field, `Không rõ “${truncateText(this.getText(field))}” là bao nhiêu. Hãy ghi số nguyên đầy đủ, ví dụ 185000`);
+        return this.reject(
+            field,
+            `Không rõ “${truncateText(this.getText(field))}” là bao nhiêu. Hãy ghi số nguyên đầy đủ, ví dụ 185000`
+        );
     }
 
     recordChange(field: Field, from: string | number | null, to: string | number | null): void {
-        if (from !== to) this.changes.push({ column: this.getHeader(field), from: formatValue(from), to: formatValue(to) });
+        if (from !== to)
+            this.changes.push({ column: this.getHeader(field), from: formatValue(from), to: formatValue(to) });
     }
 
     toResult(): ImportRow {

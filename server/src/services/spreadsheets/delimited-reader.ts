@@ -30,7 +30,7 @@ function detectDelimiter(text: string, aliases: ColumnAliases<string>): string {
     const sample = text.slice(0, CHUNK_BYTES);
     const scores = DELIMITERS.map((delimiter) => {
         const options = { ...getParserOptions(delimiter), to: SAMPLE_ROW_COUNT, skip_records_with_error: true };
-        const rows = parseSync(sample, options).map(toSheetRow).filter((row) => !isEmptyRow(row.cells));
+        const rows = parseSync(sample, options).map(toSheetRow);
         const splitRowCount = rows.filter((row) => row.cells.length > 1).length;
         return countFields(detectHeader(rows, aliases)) * SAMPLE_ROW_COUNT + splitRowCount;
     });
@@ -41,7 +41,8 @@ function detectDelimiter(text: string, aliases: ColumnAliases<string>): string {
 function assertLineLimits(text: string, maxRows: number): void {
     let lineCount = 0;
     for (const [line] of text.matchAll(/[^\r\n]+/g)) {
-        if (line.length > MAX_LINE_LENGTH) throw new AppError('spreadsheet_unreadable', `A line exceeds ${MAX_LINE_LENGTH} characters.`);
+        if (line.length > MAX_LINE_LENGTH)
+            throw new AppError('spreadsheet_unreadable', `A line exceeds ${MAX_LINE_LENGTH} characters.`);
         if (/[^\s,;|"]/.test(line)) assertRowLimit(++lineCount, maxRows);
     }
 }
@@ -53,7 +54,11 @@ async function* iterateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
     }
 }
 
-export async function readDelimitedRows(text: string, aliases: ColumnAliases<string>, maxRows: number): Promise<SheetRow[]> {
+export async function readDelimitedRows(
+    text: string,
+    aliases: ColumnAliases<string>,
+    maxRows: number
+): Promise<SheetRow[]> {
     assertLineLimits(text, maxRows);
     const rows: SheetRow[] = [];
     let recordCount = 0;

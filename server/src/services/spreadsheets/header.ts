@@ -27,7 +27,9 @@ export function getHeaderTexts(rows: SheetRow[], headerRow: number): string[] {
     );
     const fallbackCells = upperCells.filter((cell) => cell !== '').length > 1 ? upperCells : [];
     return Array.from({ length: Math.max(cells.length, fallbackCells.length) }, (_, index) =>
-        getCellText(cells[index] || fallbackCells[index]).replace(/\s+/g, ' ').slice(0, MAX_HEADER_LENGTH)
+        getCellText(cells[index] || fallbackCells[index])
+            .replace(/\s+/g, ' ')
+            .slice(0, MAX_HEADER_LENGTH)
     );
 }
 
@@ -35,7 +37,10 @@ function matchColumns<Field extends string>(headerTexts: string[], aliases: Colu
     const headerKeys = headerTexts.map(getHeaderKey);
     const fieldsByKey = new Map<string | undefined, Field>();
     for (const field in aliases) {
-        fieldsByKey.set(aliases[field].map(getHeaderKey).find((key) => headerKeys.includes(key)), field);
+        fieldsByKey.set(
+            aliases[field].map(getHeaderKey).find((key) => headerKeys.includes(key)),
+            field
+        );
     }
     return headerKeys.map((key) => fieldsByKey.get(key) ?? null);
 }
@@ -45,7 +50,10 @@ export function countFields(header: Header<string> | undefined): number {
 }
 
 /** Returns the row near the top that names the most fields, or undefined when no row names any. */
-export function detectHeader<Field extends string>(rows: SheetRow[], aliases: ColumnAliases<Field>): Header<Field> | undefined {
+export function detectHeader<Field extends string>(
+    rows: SheetRow[],
+    aliases: ColumnAliases<Field>
+): Header<Field> | undefined {
     let bestHeader: Header<Field> | undefined;
     for (const { number } of rows.slice(0, MAX_TITLE_ROWS)) {
         const header = { headerRow: number, fields: matchColumns(getHeaderTexts(rows, number), aliases) };

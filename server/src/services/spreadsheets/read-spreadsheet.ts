@@ -28,8 +28,10 @@ export function assertSpreadsheetSize(byteCount: number): void {
 function decodeText(bytes: Buffer): string {
     const encoding = bytes.toString('hex', 0, 2) === UTF_16_BYTE_ORDER_MARK ? 'utf-16le' : 'utf-8';
     const text = new TextDecoder(encoding).decode(bytes);
-    if (NON_TABULAR_TEXT.test(text)) throw new AppError('spreadsheet_unreadable', 'The file is neither XLSX nor delimited text.');
-    if (text.includes('\ufffd')) throw new AppError('spreadsheet_not_unicode', `The file is not valid ${encoding} text.`);
+    if (NON_TABULAR_TEXT.test(text))
+        throw new AppError('spreadsheet_unreadable', 'The file is neither XLSX nor delimited text.');
+    if (text.includes('\ufffd'))
+        throw new AppError('spreadsheet_not_unicode', `The file is not valid ${encoding} text.`);
     return text;
 }
 
@@ -38,15 +40,21 @@ async function readWorkbook(bytes: Buffer, maxRows: number): Promise<Sheet[]> {
     try {
         return await readXlsxSheets(bytes, maxRows);
     } catch (error) {
-        throw error instanceof AppError ? error : new AppError('spreadsheet_unreadable', 'The file is not a complete XLSX workbook.');
+        throw error instanceof AppError
+            ? error
+            : new AppError('spreadsheet_unreadable', 'The file is not a complete XLSX workbook.');
     }
 }
 
 /** Returns the non-empty sheets of an XLSX, CSV or TSV file, or of pasted text. The content decides the format. */
-export async function readSpreadsheet(bytes: Buffer, { aliases, maxRows = MAX_SPREADSHEET_ROWS }: ReadOptions): Promise<Sheet[]> {
+export async function readSpreadsheet(
+    bytes: Buffer,
+    { aliases, maxRows = MAX_SPREADSHEET_ROWS }: ReadOptions
+): Promise<Sheet[]> {
     assertSpreadsheetSize(bytes.length);
     const signature = bytes.toString('hex', 0, 4);
-    if (signature === COMPOUND_FILE_SIGNATURE) throw new AppError('spreadsheet_legacy_format', 'The file is an XLS or encrypted workbook.');
+    if (signature === COMPOUND_FILE_SIGNATURE)
+        throw new AppError('spreadsheet_legacy_format', 'The file is an XLS or encrypted workbook.');
 
     const sheets =
         signature === ZIP_SIGNATURE

@@ -27,7 +27,7 @@ function removePrefix(name: string): string {
 }
 
 async function parseXml(chunks: AsyncIterable<string>, visitor: XmlVisitor): Promise<void> {
-    const parser = new SaxesParser({ position: false });
+    const parser = new SaxesParser({ position: false, xmlns: false });
     let text = '';
     parser.on('opentag', (tag) => {
         text = '';
@@ -51,7 +51,9 @@ async function* iterateEntries(zipFile: yauzl.ZipFile): AsyncGenerator<yauzl.Ent
 
 /** Checks the declared sizes before unpacking anything; yauzl fails an entry that outgrows its declaration. */
 export async function openXlsxArchive(bytes: Buffer): Promise<XlsxArchive> {
-    const zipFile = await promisify<Buffer, yauzl.Options, yauzl.ZipFile>(yauzl.fromBuffer)(bytes, { lazyEntries: true });
+    const zipFile = await promisify<Buffer, yauzl.Options, yauzl.ZipFile>(yauzl.fromBuffer)(bytes, {
+        lazyEntries: true
+    });
     const openEntry = promisify<yauzl.Entry, Readable>(zipFile.openReadStream.bind(zipFile));
     const maxUnpackedBytes = Math.min(MAX_UNPACKED_BYTES, bytes.length * MAX_COMPRESSION_RATIO);
     const entriesByPath = new Map<string, yauzl.Entry>();
@@ -60,7 +62,10 @@ export async function openXlsxArchive(bytes: Buffer): Promise<XlsxArchive> {
         entriesByPath.set(entry.fileName, entry);
         unpackedBytes += entry.uncompressedSize;
         if (unpackedBytes > maxUnpackedBytes || zipFile.entryCount > MAX_ENTRY_COUNT) {
-            throw new AppError('spreadsheet_too_complex', `The workbook unpacks to more than ${maxUnpackedBytes} bytes or ${MAX_ENTRY_COUNT} entries.`);
+            throw new AppError(
+                'spreadsheet_too_complex',
+                `The workbook unpacks to more than ${maxUnpackedBytes} bytes or ${MAX_ENTRY_COUNT} entries.`
+            );
         }
     }
 

@@ -28,7 +28,8 @@ async function readWorkbookParts(archive: XlsxArchive): Promise<WorkbookParts> {
     await archive.visitXml('xl/workbook.xml', {
         onOpen(name, { 'r:id': id, name: sheetName = '', state = 'visible' }) {
             const path = pathsById.get(id);
-            if (name === 'sheet' && path && state === 'visible') parts.sheets.push({ name: cleanCellText(sheetName), path });
+            if (name === 'sheet' && path && state === 'visible')
+                parts.sheets.push({ name: cleanCellText(sheetName), path });
         }
     });
     return parts;
@@ -36,7 +37,9 @@ async function readWorkbookParts(archive: XlsxArchive): Promise<WorkbookParts> {
 
 /** XLSX writes a carriage return as "_x000D_". */
 function decodeText(text: string): string {
-    return cleanCellText(text.replace(/_x([0-9A-F]{4})_/g, (_match, hex: string) => String.fromCharCode(parseInt(hex, 16))));
+    return cleanCellText(
+        text.replace(/_x([0-9A-F]{4})_/g, (_match, hex: string) => String.fromCharCode(parseInt(hex, 16)))
+    );
 }
 
 async function readSharedStrings(archive: XlsxArchive, path: string): Promise<string[]> {
@@ -98,7 +101,12 @@ function fillMergedCells(rows: SheetRow[], mergedRanges: string[]): void {
     }
 }
 
-async function readRows(archive: XlsxArchive, path: string, sharedStrings: string[], countRow: () => void): Promise<SheetRow[]> {
+async function readRows(
+    archive: XlsxArchive,
+    path: string,
+    sharedStrings: string[],
+    countRow: () => void
+): Promise<SheetRow[]> {
     const rows: SheetRow[] = [];
     const mergedRanges: string[] = [];
     let row: SheetRow = { number: 0, cells: [] };
@@ -118,7 +126,8 @@ async function readRows(archive: XlsxArchive, path: string, sharedStrings: strin
         },
         onClose(name, text) {
             if (name === 'v' || name === 't') cell.value += text;
-            else if (name === 'c') setCell(row.cells, cell.columnIndex, decodeCell(cell.type, cell.value, cell.hasFormula, sharedStrings));
+            else if (name === 'c')
+                setCell(row.cells, cell.columnIndex, decodeCell(cell.type, cell.value, cell.hasFormula, sharedStrings));
             else if (name === 'row' && !isEmptyRow(row.cells)) {
                 countRow();
                 rows.push(row);
@@ -140,7 +149,10 @@ export async function readXlsxSheets(bytes: Buffer, maxRows: number): Promise<Sh
     const sheets: Sheet[] = [];
     let rowCount = 0;
     for (const { name, path } of sheetParts) {
-        sheets.push({ name, rows: await readRows(archive, path, sharedStrings, () => assertRowLimit(++rowCount, maxRows)) });
+        sheets.push({
+            name,
+            rows: await readRows(archive, path, sharedStrings, () => assertRowLimit(++rowCount, maxRows))
+        });
     }
     return sheets;
 }

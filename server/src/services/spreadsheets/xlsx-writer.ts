@@ -39,7 +39,11 @@ async function writeWorkbook<Row>(stream: PassThrough, sheets: XlsxSheet<Row>[])
     const workbook = new excel.stream.xlsx.WorkbookWriter({ stream, useStyles: true });
     for (const { name, columns, rows } of sheets) {
         const worksheet = workbook.addWorksheet(name, { views: [{ state: 'frozen', ySplit: 1 }] });
-        worksheet.columns = columns.map(({ header, format = 'text', width = 16 }) => ({ header, width, style: { numFmt: NUMBER_FORMATS[format] } }));
+        worksheet.columns = columns.map(({ header, format = 'text', width = 16 }) => ({
+            header,
+            width,
+            style: { numFmt: NUMBER_FORMATS[format] }
+        }));
         worksheet.getRow(1).font = { bold: true };
 
         let rowCount = 0;
@@ -54,7 +58,10 @@ async function writeWorkbook<Row>(stream: PassThrough, sheets: XlsxSheet<Row>[])
 }
 
 /** Returns a download that is written while the sheets' rows are being read. */
-export function createXlsxFile<Rows extends unknown[]>(fileName: string, ...sheets: { [Index in keyof Rows]: XlsxSheet<Rows[Index]> }): FileContent {
+export function createXlsxFile<Rows extends unknown[]>(
+    fileName: string,
+    ...sheets: { [Index in keyof Rows]: XlsxSheet<Rows[Index]> }
+): FileContent {
     const stream = new PassThrough();
     writeWorkbook(stream, sheets).catch((error: Error) => stream.destroy(error));
     return { content: stream, contentType: XLSX_CONTENT_TYPE, name: fileName };
