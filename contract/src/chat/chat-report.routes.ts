@@ -33,12 +33,12 @@ export const chatReportRoutes = {
         query: pageQuerySchema.extend({ status: chatReportStatusSchema.optional() }),
         response: createPageSchema(chatReportSchema)
     }),
-    getChatReportCounts: defineRoute({
+    getOpenReportCounts: defineRoute({
         method: 'GET',
-        path: '/admin/chat-report-counts',
-        summary: 'Count the reports that wait for an admin',
+        path: '/admin/open-report-counts',
+        summary: 'Count the reported conversations and reviews that wait for an admin',
         access: 'admin',
-        response: z.object({ openCount: z.int() })
+        response: z.object({ chatCount: z.int(), reviewCount: z.int() })
     }),
     getChatReport: defineRoute({
         method: 'GET',

@@ -9,7 +9,7 @@ export type NotificationKind = z.output<typeof notificationKindSchema>;
 /** The screen that a tap on the notification opens. */
 export const notificationTargetSchema = z.discriminatedUnion('type', [
     z.object({ type: z.enum(['order', 'dealerOrder']), orderId: idSchema }),
-    z.object({ type: z.literal('conversation'), conversationId: idSchema }),
+    z.object({ type: z.enum(['conversation', 'dealerConversation']), conversationId: idSchema }),
     z.object({
         type: z.enum(['vouchers', 'points', 'tier', 'storeApplication', 'storeSettings', 'partnerApplication'])
     })

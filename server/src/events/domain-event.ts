@@ -22,9 +22,11 @@ export type DomainEvent =
     | { type: 'access.changed'; userIds: string[] }
     | { type: 'sessions.ended'; sessionIds: string[] }
     | { type: 'cache.invalidated'; name: string }
-    /** This process was cut off from the others and may have missed events. */
+    /** This process may have missed events: it was cut off from the others, or one of them died. */
     | { type: 'events.missed' }
-    | ChatEvent;
+    /** Every store that has a member connected to that process. */
+    | { type: 'presence.announced'; processId: string; storeIds: string[] }
+    | (ChatEvent & { audience: Audience });
 
 export type DomainEventOf<Type extends DomainEvent['type']> = Extract<DomainEvent, { type: Type }>;
 

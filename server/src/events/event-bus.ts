@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { Server } from 'socket.io';
 import type { DomainEvent, EventBus } from './domain-event';
+import { HEARTBEAT_INTERVAL_MS, PeerMonitor, type BatchHeader } from './peer-monitor';
 import { attachPostgresAdapter } from './postgres-adapter';
 
 const CLUSTER_EVENT_NAME = 'domain-events';
@@ -19,17 +21,35 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
     const adapter = await attachPostgresAdapter(io, databaseUrl, logger, () =>
         dispatchEvent({ type: 'events.missed' })
     );
-    io.on(CLUSTER_EVENT_NAME, (events: DomainEvent[]) => events.forEach(dispatchEvent));
+    const peerMonitor = new PeerMonitor();
+    io.on(CLUSTER_EVENT_NAME, (header: BatchHeader, events: DomainEvent[]) => {
+        peerMonitor.recordBatch(header);
+        events.forEach(dispatchEvent);
+    });
 
+    const processId = randomUUID();
     const pendingEvents: DomainEvent[] = [];
+    let batchNumber = 0;
+    let isClosed = false;
 
-    function flushPendingEvents(): void {
-        if (pendingEvents.length > 0) io.serverSideEmit(CLUSTER_EVENT_NAME, pendingEvents.splice(0));
+    /** An empty batch is a heartbeat. */
+    function sendBatch(isFinal = false): void {
+        if (isClosed) return;
+        isClosed = isFinal;
+        batchNumber += 1;
+        const header: BatchHeader = { processId, batchNumber, isFinal };
+        io.serverSideEmit(CLUSTER_EVENT_NAME, header, pendingEvents.splice(0));
     }
+
+    sendBatch();
+    const heartbeatTimer = setInterval(() => {
+        sendBatch();
+        if (peerMonitor.detectLoss()) dispatchEvent({ type: 'events.missed' });
+    }, HEARTBEAT_INTERVAL_MS).unref();
 
     return {
         publish(event) {
-            if (pendingEvents.length === 0) setTimeout(flushPendingEvents, BATCH_INTERVAL_MS);
+            if (pendingEvents.length === 0) setTimeout(sendBatch, BATCH_INTERVAL_MS);
             pendingEvents.push(event);
             dispatchEvent(event);
         },
@@ -43,7 +63,8 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
             });
         },
         async close() {
-            flushPendingEvents();
+            clearInterval(heartbeatTimer);
+            sendBatch(true);
             await adapter.close();
         }
     };

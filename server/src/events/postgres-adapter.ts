@@ -10,6 +10,8 @@ const CONNECTION_COUNT = 2;
 // The adapter listens again within three seconds of the database being reachable.
 const RECONNECT_SETTLE_MS = 3500;
 const DRAIN_POLL_MS = 5;
+// NOTIFY refuses a payload of exactly 8000 bytes, which the adapter's default threshold lets through.
+const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 
 /** Connects `io` to the other processes. `onReconnect` runs after the listening connection was lost and restored. */
 export async function attachPostgresAdapter(
@@ -38,7 +40,10 @@ export async function attachPostgresAdapter(
     // Fails fast on an unreachable database, where the adapter would retry in silence.
     await pool.query('select 1');
     io.adapter(
-        createAdapter(pool, { errorHandler: (error) => logger.warn({ error }, 'Cluster event was not delivered') })
+        createAdapter(pool, {
+            payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
+            errorHandler: (error) => logger.warn({ error }, 'Cluster event was not delivered')
+        })
     );
     await pool.query('select 1');
 

@@ -1,3 +1,6 @@
+import { deleteUnsentPhotos } from '../services/chat';
 import type { JobDefinition } from '../services/jobs';
 
-export const chatJobs: JobDefinition[] = [];
+export const chatJobs: JobDefinition[] = [
+    { name: 'delete-unsent-photos', title: 'Dọn ảnh trò chuyện chưa gửi', cron: '30 3 * * *', run: deleteUnsentPhotos }
+];

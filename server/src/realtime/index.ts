@@ -4,12 +4,13 @@ import type { Server } from 'socket.io';
 import type { ServerContext } from '../context';
 import { reportError } from '../middleware/error-report';
 import { isSecureConnection } from '../middleware/security.middleware';
-import { authenticateToken } from '../services/auth';
 import { registerAccountRealtime } from './account.realtime';
 import { registerCatalogRealtime } from './catalog.realtime';
 import { registerChatRealtime } from './chat.realtime';
+import { createHandshakeAuthenticator } from './handshake';
 import { registerNotificationsRealtime } from './notifications.realtime';
 import { registerOrdersRealtime } from './orders.realtime';
+import { registerPresenceRealtime } from './presence.realtime';
 import { getActorRooms } from './rooms';
 import { createSocketDispatcher } from './socket-dispatcher';
 import type { ClientSocket } from './socket-handler';
@@ -22,6 +23,7 @@ const FEATURES = [
     registerChatRealtime,
     registerNotificationsRealtime,
     registerOrdersRealtime,
+    registerPresenceRealtime,
     registerStockRealtime
 ];
 
@@ -35,10 +37,11 @@ export function attachRealtime(context: ServerContext, io: Server, httpServer: h
             respond('HTTPS is required.', !config.requireHttps || isSecureConnection(config, request))
     });
 
+    const authenticateHandshake = createHandshakeAuthenticator(context);
     io.use(async (socket: ClientSocket, next) => {
         try {
             const token: unknown = socket.handshake.auth.token;
-            socket.data.actor = token ? await authenticateToken(context, typeof token === 'string' ? token : '') : null;
+            socket.data.actor = token ? await authenticateHandshake(typeof token === 'string' ? token : '') : null;
             next();
         } catch (error) {
             const { body } = reportError(logger, error, randomUUID());

@@ -2,6 +2,7 @@ import type { ServerEventName, ServerEventPayload } from '@kho-zin/contract';
 import type { Server } from 'socket.io';
 import type { Audience } from '../events';
 import type { Actor } from '../services/access';
+import type { ClientSocket } from './socket-handler';
 
 const ADMINS_ROOM = 'admins';
 
@@ -34,6 +35,12 @@ export function emitToAudience<Name extends ServerEventName>(
     const occupiedRooms = getAudienceRooms(audience).filter((room) => io.sockets.adapter.rooms.has(room));
     // Socket.IO treats an empty room list as "everyone".
     if (occupiedRooms.length > 0) io.local.to(occupiedRooms).emit<string>(name, payload);
+}
+
+/** Returns this process's sockets in `audience`, for an event whose payload differs by recipient. */
+export function getAudienceSockets(io: Server, audience: Audience): ClientSocket[] {
+    const socketIds = getAudienceRooms(audience).flatMap((room) => [...(io.sockets.adapter.rooms.get(room) ?? [])]);
+    return [...new Set(socketIds)].flatMap((socketId) => io.sockets.sockets.get(socketId) ?? []);
 }
 
 export function disconnectRooms(io: Server, rooms: string[]): void {

@@ -1,3 +1,6 @@
 import type { RouteHandler } from '../route-handler';
+import { conversationHandlers } from './conversations.user.controller';
+import { inboxHandlers } from './inbox.staff.controller';
+import { reportHandlers } from './reports.admin.controller';
 
-export const chatHandlers: RouteHandler[] = [];
+export const chatHandlers: RouteHandler[] = [...conversationHandlers, ...inboxHandlers, ...reportHandlers];

@@ -14,7 +14,7 @@ create table notifications (
     read_at timestamptz,
     created_at timestamptz not null
 );
-create index on notifications (user_id, sequence_number);
+create index on notifications (user_id, created_at, sequence_number);
 create index on notifications (user_id) where read_at is null;
 create index on notifications (subject_user_id) where subject_user_id is not null;
 create index on notifications (sequence_number) where is_mail_pending;

@@ -21,7 +21,7 @@ export function findNotifications(db: Database, userId: string, page: PageQuery)
         .select(['notifications.id', 'kind', 'target', 'isSilent', 'readAt', 'notifications.createdAt'])
         .select(LOCALIZED_COLUMNS)
         .where('userId', '=', userId);
-    return fetchPage(query, page, { keys: ['sequenceNumber'], direction: 'desc' });
+    return fetchPage(query, page, { keys: ['notifications.createdAt', 'sequenceNumber'], direction: 'desc' });
 }
 
 export function countUnreadNotifications(db: Database, userId: string): Promise<{ unreadCount: number }> {

@@ -40,14 +40,14 @@ export const insertNotifications = definePreparedQuery(
 
 /**
  * Builds the part of a message's statement that moves the conversation's entry to the top of each recipient's inbox.
- * The relation `sourceName` has user_id, conversation_id, title (text), body (jsonb), sender_id and created_at.
+ * `sourceName` is a relation of user_id, conversation_id, target_type, title, body (jsonb), sender_id and created_at.
  */
 export function buildConversationNotificationUpsert(sourceName: string): RawBuilder<StoredNotification> {
     return sql`
         insert into notifications
             (user_id, conversation_id, kind, title, body, target, subject_user_id, created_at, is_silent)
         select user_id, conversation_id, 'chat', jsonb_build_object('vi', title, 'en', title), body,
-            jsonb_build_object('type', 'conversation', 'conversationId', conversation_id), sender_id, created_at,
+            jsonb_build_object('type', target_type, 'conversationId', conversation_id), sender_id, created_at,
             coalesce(
                 (select 'chat' = any(silent_kinds) from notification_settings where user_id = source.user_id), false
             )
