@@ -1,3 +1,10 @@
+import { useNeedsReplyCount, useUnreadMessageCount } from '../../hooks/chat/useChatCounts';
+import { useChatSync } from '../../hooks/chat/useChatSync';
+import { useOutboxDelivery } from '../../hooks/chat/useOutboxDelivery';
+import { useLiveStock } from '../../hooks/useLiveStock';
+import { ChatThreadScreen } from '../../screens/chat/ChatThreadScreen';
+import { ConversationsScreen } from '../../screens/chat/ConversationsScreen';
+import { DealerInboxScreen } from '../../screens/chat/DealerInboxScreen';
 import type { AreaDefinition } from '../types';
 
 export type ChatParamList = {
@@ -13,4 +20,41 @@ export type ChatParamList = {
     };
 };
 
-export const chatArea: AreaDefinition = { screens: [] };
+function useBackgroundSync(): void {
+    useChatSync();
+    useOutboxDelivery();
+    useLiveStock();
+}
+
+export const chatArea: AreaDefinition = {
+    screens: [
+        {
+            name: 'ChatThread',
+            component: ChatThreadScreen,
+            path: 'chat/:conversationId?',
+            parse: { calloutNo: Number },
+            requiresSignIn: true
+        }
+    ],
+    tabs: [
+        {
+            name: 'Conversations',
+            component: ConversationsScreen,
+            path: 'chats',
+            mode: 'buyer',
+            order: 4,
+            icon: 'chatbubble-ellipses',
+            useBadgeCount: useUnreadMessageCount
+        },
+        {
+            name: 'DealerInbox',
+            component: DealerInboxScreen,
+            path: 'dealer/chats',
+            mode: 'dealer',
+            order: 4,
+            icon: 'chatbubble-ellipses',
+            useBadgeCount: useNeedsReplyCount
+        }
+    ],
+    useBackgroundSync
+};

@@ -1,3 +1,6 @@
+import { useNotificationSync } from '../../hooks/notifications/useNotificationSync';
+import { NotificationSettingsScreen } from '../../screens/notifications/NotificationSettingsScreen';
+import { NotificationsScreen } from '../../screens/notifications/NotificationsScreen';
 import type { AreaDefinition } from '../types';
 
 export type NotificationsParamList = {
@@ -5,4 +8,15 @@ export type NotificationsParamList = {
     NotificationSettings: undefined;
 };
 
-export const notificationsArea: AreaDefinition = { screens: [] };
+export const notificationsArea: AreaDefinition = {
+    screens: [
+        { name: 'Notifications', component: NotificationsScreen, path: 'notifications', requiresSignIn: true },
+        {
+            name: 'NotificationSettings',
+            component: NotificationSettingsScreen,
+            path: 'notifications/settings',
+            requiresSignIn: true
+        }
+    ],
+    useBackgroundSync: useNotificationSync
+};
