@@ -8,6 +8,7 @@ import {
 } from '@kho-zin/contract';
 import { addHours } from 'date-fns/addHours';
 import { createInvitation } from '../../src/services/invitations';
+import { releaseStoreMembership } from '../../src/services/stores';
 import { updateUser } from '../../src/services/users';
 import {
     connectSocket,
@@ -20,7 +21,8 @@ import {
     type TestStore,
     type TestUser
 } from '../support';
-import { listNotifications } from './store-queries';
+import { createStoreApplication } from '../support/store-applications';
+import { getOwnStore, listNotifications } from './store-queries';
 
 const server = setUpTestServer({ rateLimitFactor: 1 });
 let store: TestStore;
@@ -214,5 +216,23 @@ describe('members', () => {
         expect(await admin.call(storeRoutes.listManagedStoreMembers, { params: { id: store.id } })).toMatchObject({
             members: [{ userId: member.id, role: 'owner' }]
         });
+    });
+});
+
+describe("releasing an erased user's membership", () => {
+    test('an application is deleted', async () => {
+        const { applicant, params } = await createStoreApplication(server);
+        await releaseStoreMembership(server.context, applicant.id);
+        const admin = await createAdmin(server);
+        expect(await admin.callExpectingError(storeRoutes.getManagedStore, { params })).toMatchObject({ status: 404 });
+    });
+
+    test.each([
+        ['staff', 'suspended'],
+        ['owner', 'verified']
+    ] as const)('a store left with one %s member is %s', async (role, status) => {
+        const member = await createStoreMember(server, store.id, role);
+        await releaseStoreMembership(server.context, owner.id);
+        expect(await getOwnStore(member)).toMatchObject({ status });
     });
 });

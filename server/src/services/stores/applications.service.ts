@@ -144,7 +144,11 @@ export async function replaceStoreLicense(context: Context, actor: Actor, licens
         const licenseId = await storeFile(context, license, LICENSE_ATTRIBUTES);
         await updateStoreRecord(context.db, store.id, { licenseId, version: store.version + 1 });
         if (store.licenseId) await deleteFiles(context, [store.licenseId]);
-        await recordStoreAudit(context, store, { actorId: actor.userId, action: 'store.replace_license' });
+        await recordStoreAudit(context, store, {
+            actorId: actor.userId,
+            action: 'store.replace_license',
+            subjectUserId: actor.userId
+        });
         return getManagedStore(context, store.id);
     });
 }
@@ -156,7 +160,11 @@ export function withdrawStoreApplication(context: Context, applicant: Pick<Actor
         // Listings are never deleted, so a store into which an admin has already imported stays, as declined.
         await updateStoreRecord(context.db, store.id, { status: 'declined', statusChangedAt: context.clock.now() });
         await deleteStoreWithoutListings(context.db, store.id);
-        await recordStoreAudit(context, store, { actorId: applicant.userId, action: 'store.withdraw' });
+        await recordStoreAudit(context, store, {
+            actorId: applicant.userId,
+            action: 'store.withdraw',
+            subjectUserId: applicant.userId
+        });
     });
 }
 

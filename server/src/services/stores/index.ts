@@ -5,6 +5,7 @@ export { VIETQR_BANKS } from './banks';
 export * from './members.service';
 export * from './staff-invitations.service';
 export { getManagedStore, getOwnStore, getStorefront } from './store-details.service';
+export * from './store-erasure.service';
 export * from './store-settings.service';
 export * from './store-status.service';
 export * from './store-summary.repository';

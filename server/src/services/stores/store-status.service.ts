@@ -41,9 +41,10 @@ function buildNotification(store: StoreRecord, change: StatusChange): StoreNotif
     }
 }
 
+/** `admin` is null when a job makes the change. */
 export function changeStoreStatus(
     context: Context,
-    admin: Actor,
+    admin: Actor | null,
     storeId: string,
     change: StatusChange
 ): Promise<ManagedStore> {
@@ -54,20 +55,22 @@ export function changeStoreStatus(
         assertStatus(store, from);
         if ('version' in change) assertStoreVersion(store, change.version);
 
+        const ownerIds = await findOwnerIds(context, storeId);
         await updateStoreRecord(context.db, storeId, {
             status: to,
             statusReason: reason ?? null,
             statusChangedAt: context.clock.now()
         });
         await recordStoreAudit(context, store, {
-            actorId: admin.userId,
+            actorId: admin?.userId ?? null,
             action: `store.${action}`,
+            // A declined application is erased with its applicant.
+            subjectUserId: action === 'decline' ? ownerIds[0] : undefined,
             after: { status: to },
             reason
         });
         await sendNotification(context, { recipients: { storeId }, ...buildNotification(store, change) });
-        if (from === 'submitted')
-            context.events.publish({ type: 'access.changed', userIds: await findOwnerIds(context, storeId) });
+        if (from === 'submitted') context.events.publish({ type: 'access.changed', userIds: ownerIds });
         if (action !== 'decline') context.events.publish({ type: 'catalog.changed' });
         return getManagedStore(context, storeId);
     });
