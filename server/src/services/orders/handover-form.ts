@@ -10,16 +10,7 @@ import {
     type OrderAddress,
     type StreetLocation
 } from '@kho-zin/contract';
-import {
-    createPdf,
-    drawFields,
-    drawHeader,
-    drawParagraph,
-    drawParties,
-    drawSignatures,
-    drawTable,
-    type PdfTable
-} from '../pdf';
+import { createPdf, drawFields, drawHeader, drawParties, drawSignatures, drawTable, type PdfTable } from '../pdf';
 import { getBatchLines, type BatchRecord, type LineRecord, type OrderRecord } from './order-record';
 
 const BLANK_FIELD = '.'.repeat(60);
@@ -40,12 +31,12 @@ function buildItemTable(lines: LineRecord[]): PdfTable {
     return {
         columns: [
             { title: 'STT', weight: 7, align: 'center' },
-            { title: 'Mã phụ tùng', weight: 23 },
-            { title: 'Tên hàng', weight: 29 },
+            { title: 'Mã phụ tùng', weight: 21 },
+            { title: 'Tên hàng', weight: 35 },
             { title: 'ĐVT', weight: 8 },
-            { title: 'SL', weight: 10, align: 'right' },
+            { title: 'SL', weight: 9, align: 'right' },
             { title: 'Đơn giá', weight: 14, align: 'right' },
-            { title: 'Thành tiền (₫)', weight: 19, align: 'right' }
+            { title: 'Thành tiền (₫)', weight: 18, align: 'right' }
         ],
         rows: lines.map(({ partNo, name, unit, qty, unitPrice }, index) => [
             String(index + 1),
@@ -83,7 +74,6 @@ export function createHandoverForm({ order, batch, recipient, storeLocation, dat
             { label: 'Tiền thu hộ (COD)', value: batch.codAmount > 0 ? formatMoney(batch.codAmount) : 'Không thu tiền' }
         ]);
         drawTable(pdf, buildItemTable(getBatchLines(order, batch)));
-        drawParagraph(pdf, DECLARATION);
-        drawSignatures(pdf, ['Bên giao', 'Người vận chuyển', 'Bên nhận']);
+        drawSignatures(pdf, DECLARATION, ['Bên giao', 'Người vận chuyển', 'Bên nhận']);
     });
 }

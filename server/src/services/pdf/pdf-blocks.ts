@@ -68,8 +68,11 @@ export function drawParagraph(pdf: Pdf, text: string, style: TextStyle = 'body')
     pdf.y += BLOCK_GAP;
 }
 
-export function drawSignatures(pdf: Pdf, signerRoles: string[]): void {
-    ensureVerticalSpace(pdf, SIGNATURE_HEIGHT);
+/** Draws `declaration` and the signature spaces on one page, so that nobody signs an otherwise empty page. */
+export function drawSignatures(pdf: Pdf, declaration: string, signerRoles: string[]): void {
+    const declarationHeight = applyTextStyle(pdf, 'body').heightOfString(declaration, { width: CONTENT_WIDTH });
+    ensureVerticalSpace(pdf, declarationHeight + BLOCK_GAP + SIGNATURE_HEIGHT);
+    drawParagraph(pdf, declaration);
     const top = pdf.y;
     drawColumns(pdf, signerRoles, (signerRole, width) => {
         applyTextStyle(pdf, 'strong').text(signerRole, { width, align: 'center' });

@@ -9,7 +9,7 @@ import {
     type Pdf
 } from './pdf-document';
 
-const CELL_PADDING = 5;
+const CELL_PADDING = 4;
 
 interface PdfColumn {
     title: string;
