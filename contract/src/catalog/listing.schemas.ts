@@ -11,6 +11,7 @@ import {
 } from '../core';
 import {
     findMisorderedTier,
+    getPartKey,
     MAX_STOCK_QUANTITY,
     MAX_UNIT_PRICE,
     skuSchema,
@@ -24,6 +25,7 @@ export const MAX_LISTING_IMAGES = 6;
 export const DEFAULT_LISTING_UNIT = 'Cái';
 /** Leaves room in a SKU for the store's short code. */
 const MAX_LISTING_PART_NO_LENGTH = 48;
+const PART_NO_PATTERN = /^[\p{L}\d][\p{L}\d ._/+()#*,-]*$/u;
 const MAX_FITMENT_COUNT = 100;
 const MAX_SUBSTITUTE_COUNT = 20;
 
@@ -35,8 +37,11 @@ export const listingPartNoSchema = createLineSchema(MAX_LISTING_PART_NO_LENGTH)
     .toUpperCase()
     .overwrite((text) => text.replace(/[\u2010-\u2015\u2212]/g, '-'))
     .refine(
-        (text) => /[A-Z0-9]/.test(text),
-        createIssueOptions({ vi: 'Mã cần có chữ hoặc số', en: 'A code needs a letter or a digit' })
+        (text) => PART_NO_PATTERN.test(text) && getPartKey(text) !== '',
+        createIssueOptions({
+            vi: 'Mã chỉ gồm chữ, số và các dấu - . / _ + ( )',
+            en: 'Use only letters, digits and - . / _ + ( )'
+        })
     );
 
 const priceSchema = z.int().min(1).max(MAX_UNIT_PRICE);

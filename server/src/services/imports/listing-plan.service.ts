@@ -17,6 +17,7 @@ import { createRepeatCheck } from './row-reader';
 
 function identifyRow(row: ListingRow) {
     const partNo = row.validate('partNo', listingPartNoSchema, row.readText('partNo')) ?? '';
+    if (row.getText('partNo').includes('\n')) row.reject('partNo', 'Ô có nhiều dòng. Mỗi dòng chỉ ghi một mã');
     if (!partNo) row.reject('partNo', 'Thiếu mã hàng');
     return { row, partNo, partKey: getPartKey(partNo) };
 }

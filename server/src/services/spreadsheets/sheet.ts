@@ -32,8 +32,8 @@ export function assertRowLimit(rowCount: number, maxRows: number): void {
     if (rowCount > maxRows + MAX_TITLE_ROWS) throw createRowLimitError(maxRows);
 }
 
-// Control and zero-width characters; PostgreSQL also refuses NUL and unpaired surrogates.
-const INVISIBLE_CHARACTERS = /(?![\t\n])[\p{Cc}\p{Cf}\p{Cs}]/gu;
+// Control characters, unpaired surrogates, and zero-width characters other than the joiner inside an emoji.
+const INVISIBLE_CHARACTERS = /(?![\t\n]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
 export function cleanCellText(text: string): string {
     return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').trim();
