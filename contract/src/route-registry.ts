@@ -5,7 +5,7 @@ import { businessRoutes } from './business';
 import { catalogRoutes } from './catalog';
 import { chatRoutes } from './chat';
 import { mediaRoutes, type RouteDefinition } from './core';
-import { diagramAdminRoutes, diagramRoutes, vehicleAdminRoutes, vehicleRoutes } from './diagrams';
+import { diagramAdminRoutes, diagramRoutes, referenceRoutes, vehicleAdminRoutes, vehicleRoutes } from './diagrams';
 import { importRoutes } from './imports';
 import { invoiceRoutes } from './invoices';
 import { notificationRoutes } from './notifications';
@@ -24,6 +24,7 @@ export const ROUTE_GROUPS: Record<string, Record<string, RouteDefinition>> = {
     catalog: catalogRoutes,
     vehicles: { ...vehicleRoutes, ...vehicleAdminRoutes },
     diagrams: { ...diagramRoutes, ...diagramAdminRoutes },
+    reference: referenceRoutes,
     stores: storeRoutes,
     orders: orderRoutes,
     points: pointsRoutes,

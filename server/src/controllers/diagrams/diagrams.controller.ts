@@ -1,6 +1,7 @@
 import { diagramRoutes } from '@kho-zin/contract';
 import { getViewerTier } from '../../services/access';
-import { findPartUsagePage, getDiagram, getModelGroups, listDiagrams } from '../../services/diagrams';
+import { findPartUsagePage, getDiagram, listDiagrams } from '../../services/diagrams';
+import { getModelGroups } from '../../services/reference';
 import { handleRoute } from '../route-handler';
 
 export const diagramViewerHandlers = [

@@ -1,6 +1,7 @@
 import type { RouteHandler } from '../route-handler';
 import { diagramAdminHandlers } from './diagrams.admin.controller';
 import { diagramViewerHandlers } from './diagrams.controller';
+import { referenceHandlers } from './reference.controller';
 import { vehicleAdminHandlers } from './vehicles.admin.controller';
 import { vehicleHandlers } from './vehicles.controller';
 
@@ -8,5 +9,6 @@ export const diagramsHandlers: RouteHandler[] = [
     ...vehicleHandlers,
     ...vehicleAdminHandlers,
     ...diagramViewerHandlers,
-    ...diagramAdminHandlers
+    ...diagramAdminHandlers,
+    ...referenceHandlers
 ];

@@ -81,7 +81,13 @@ export function findDiagramPage(
     });
 }
 
-export function findModelGroups(db: Database, modelCode: string, searchText: string): Promise<DiagramGroup[]> {
+/** The parts of `rankedPartKeys` match too, in that order of preference. */
+export function findModelGroups(
+    db: Database,
+    modelCode: string,
+    searchText: string,
+    rankedPartKeys: string[] = []
+): Promise<DiagramGroup[]> {
     const groups = db
         .selectFrom('diagrams')
         .select((eb) => [
@@ -105,9 +111,11 @@ export function findModelGroups(db: Database, modelCode: string, searchText: str
         .where((eb) =>
             eb.or([
                 buildWordCondition(sql`diagram_rows.folded_name`, searchText),
-                eb('partKey', 'like', buildPrefixPattern(partKey))
+                eb('partKey', 'like', buildPrefixPattern(partKey)),
+                eb('partKey', '=', sql<string>`any(${rankedPartKeys})`)
             ])
         )
+        .orderBy(sql`array_position(${rankedPartKeys}::text[], diagram_rows.part_key)`)
         // A part is named before its bolts and seals, as in "Má phanh" and "Chốt giữ má phanh".
         .orderBy(sql`nullif(strpos(diagram_rows.folded_name, ${foldText(searchText)}), 0)`)
         .orderBy('rowIndex')

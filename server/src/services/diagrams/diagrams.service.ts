@@ -6,15 +6,14 @@ import {
     type DiagramRow,
     type DiagramRowInput,
     type DiagramSpot,
-    type ModelGroups,
     type Page,
     type Tier
 } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
 import { getPartOffers, type PartOffers } from '../listings';
-import { findModelCode, findModelLineId } from '../vehicles';
-import { findDiagramPage, findModelGroups, selectDiagramById } from './diagrams.repository';
+import { findModelLineId } from '../vehicles';
+import { findDiagramPage, selectDiagramById } from './diagrams.repository';
 
 function loadOffers(context: Context, rows: DiagramRowInput[], tier: Tier): Promise<Map<string, PartOffers>> {
     return getPartOffers(context, [...new Set(rows.map((row) => getPartKey(row.partNo)))], tier);
@@ -77,9 +76,4 @@ export async function listDiagrams(
         })),
         nextCursor
     };
-}
-
-export async function getModelGroups({ db }: Context, code: string, searchText = ''): Promise<ModelGroups> {
-    const model = requireFound(await findModelCode(db, code), `Model code ${code}`);
-    return { model, groups: await findModelGroups(db, code, searchText) };
 }

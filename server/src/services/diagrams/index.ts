@@ -1,3 +1,4 @@
+export { findModelGroups } from './diagrams.repository';
 export * from './diagrams.service';
 export { findDraftPage } from './drafts.repository';
 export * from './drafts.service';
