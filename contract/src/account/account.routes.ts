@@ -1,6 +1,7 @@
 import { userSchema } from '../auth';
 import { createPageSchema, defineRoute, idParamsSchema, pageQuerySchema } from '../core';
 import { savedAddressInputSchema, savedAddressSchema } from './address.schemas';
+import { deletionPreviewSchema, deletionRequestSchema } from './deletion.schemas';
 import {
     deviceSessionPageSchema,
     loginCodeRequestSchema,
@@ -55,6 +56,28 @@ export const accountRoutes = {
         summary: 'Sign every other device out',
         access: 'user',
         response: 'empty'
+    }),
+    previewDeletion: defineRoute({
+        method: 'GET',
+        path: '/me/deletion',
+        summary: 'Get the points, vouchers, open orders and roles that deleting the account affects',
+        access: 'user',
+        response: deletionPreviewSchema
+    }),
+    requestDeletion: defineRoute({
+        method: 'POST',
+        path: '/me/deletion',
+        summary: 'Request erasure of the account in 24 hours; a repeat keeps the first deadline',
+        access: 'user',
+        body: deletionRequestSchema,
+        response: userSchema
+    }),
+    cancelDeletion: defineRoute({
+        method: 'DELETE',
+        path: '/me/deletion',
+        summary: 'Cancel the deletion request',
+        access: 'user',
+        response: userSchema
     }),
     listAddresses: defineRoute({
         method: 'GET',

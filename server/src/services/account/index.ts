@@ -1,2 +1,3 @@
+export * from './deletion.service';
 export * from './devices.repository';
 export * from './profile.service';

@@ -1,11 +1,10 @@
 import {
-    DELETION_GRACE_HOURS,
+    getErasureTime,
     isActivePartnerStatus,
     isActiveStoreStatus,
     type User,
     type UserRole
 } from '@kho-zin/contract';
-import { addHours } from 'date-fns/addHours';
 import type { Context } from '../../context';
 import { createId, isConstraintViolation } from '../../db';
 import { AppError, requireFound } from '../../errors';
@@ -52,5 +51,5 @@ export async function updateUser(context: Context, userId: string, changes: User
 
 /** Reports whether the account counts as erased, even when the erasure job has not run yet. */
 export function isPastDeletionGrace(context: Context, deletionRequestedAt: string | null): boolean {
-    return deletionRequestedAt !== null && context.clock.now() >= addHours(deletionRequestedAt, DELETION_GRACE_HOURS);
+    return deletionRequestedAt !== null && context.clock.now() >= getErasureTime(deletionRequestedAt);
 }
