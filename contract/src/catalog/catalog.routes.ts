@@ -3,6 +3,7 @@ import { createPageSchema, createTextSchema, defineRoute, idSchema, MAX_IMAGE_BY
 import { skuSchema } from '../products';
 import {
     listingListQuerySchema,
+    listingOptionsSchema,
     listingSchema,
     listingSummarySchema,
     listingUpdateSchema,
@@ -115,6 +116,13 @@ export const catalogRoutes = {
         access: 'user',
         query: stockMovementQuerySchema,
         response: createPageSchema(stockMovementEntrySchema)
+    }),
+    getListingOptions: defineRoute({
+        method: 'GET',
+        path: '/admin/listings/options',
+        summary: 'Get the brands, model lines and model codes that a listing can name',
+        access: 'admin',
+        response: listingOptionsSchema
     }),
     getListingQueueCounts: defineRoute({
         method: 'GET',

@@ -149,6 +149,13 @@ export const listingSchema = listingSummarySchema.extend({
 });
 export type Listing = z.output<typeof listingSchema>;
 
+export const listingOptionsSchema = z.object({
+    brands: z.array(z.string()),
+    modelLines: z.array(z.string()),
+    modelCodes: z.array(z.object({ code: z.string(), name: z.string() }))
+});
+export type ListingOptions = z.output<typeof listingOptionsSchema>;
+
 /** `low_stock` includes `out_of_stock`. */
 export const LISTING_STATUSES = ['active', 'low_stock', 'out_of_stock', 'archived', 'needs_review'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];

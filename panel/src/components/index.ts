@@ -6,6 +6,7 @@ export { FileDropArea } from './form/FileDropArea';
 export { Form } from './form/Form';
 export { IntegerInput, MoneyInput } from './form/IntegerInput';
 export { LocationFields, ProvinceSelect } from './form/LocationFields';
+export { StoreSelect } from './form/StoreSelect';
 export { ProtectedImage } from './media/ProtectedImage';
 export { Thumbnail } from './media/Thumbnail';
 export { DetailList } from './page/DetailList';

@@ -2,6 +2,7 @@ import { catalogRoutes } from '@kho-zin/contract';
 import {
     addSubstitute,
     countListingsUnderReview,
+    findListingOptions,
     removePartPrefix,
     removeSubstitute,
     savePartPrefix
@@ -9,6 +10,7 @@ import {
 import { handleRoute } from '../route-handler';
 
 export const catalogAdminHandlers = [
+    handleRoute(catalogRoutes.getListingOptions, ({ context }) => findListingOptions(context.db)),
     handleRoute(catalogRoutes.getListingQueueCounts, ({ context }) => countListingsUnderReview(context.db)),
     handleRoute(catalogRoutes.addSubstitute, ({ context, actor, body }) => addSubstitute(context, actor, body)),
     handleRoute(catalogRoutes.removeSubstitute, ({ context, actor, params }) =>

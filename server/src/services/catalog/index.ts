@@ -2,6 +2,7 @@ export * from './fitment';
 export * from './fitment.repository';
 export * from './listing-edits.service';
 export { deleteUnusedListingImages, uploadListingImage } from './listing-images.service';
+export * from './listing-options.repository';
 export * from './listing-record';
 export {
     findActiveListingRecordPage,
@@ -12,7 +13,7 @@ export {
 export * from './listing-writes.service';
 export { countListingsUnderReview, findListingStoreIds } from './managed-listings.repository';
 export { getListing, listListings, listStockMovements } from './managed-listings.service';
-export { findPartPrefixes, insertSubstituteLinks, upsertPartPrefixes } from './part-references.repository';
+export { insertSubstituteLinks, upsertPartPrefixes } from './part-references.repository';
 export { addSubstitute, removePartPrefix, removeSubstitute, savePartPrefix } from './part-references.service';
 export * from './price-changes.service';
 export * from './products.service';

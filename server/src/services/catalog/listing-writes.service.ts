@@ -19,7 +19,7 @@ async function registerBrands<Values extends ListingValues>(context: Context, li
     const brands = [...new Set(listings.map((listing) => listing.brand))].filter(getNameKey);
     // Reversed, so that the first spelling of a new brand is the one that is kept.
     const namesByKey = new Map(brands.toReversed().map((brand) => [getNameKey(brand), brand]));
-    if ((await insertMissingBrands(context.db, namesByKey)) > 0) await invalidateSearchLexicon(context);
+    if ((await insertMissingBrands(context.db, namesByKey)) > 0) invalidateSearchLexicon(context);
 
     const storedNames = await findBrandNames(context.db, [...namesByKey.keys()]);
     const spellings = new Map(brands.map((brand) => [brand, storedNames.get(getNameKey(brand))]));

@@ -61,12 +61,13 @@ function assertPricesInDong(sheet: Sheet, { headerRow }: SheetLayout): void {
 }
 
 /** Returns a check for a row of delimited text whose cells were shifted by an unquoted delimiter. */
-function createAlignmentCheck(sheet: Sheet, { fields }: SheetLayout): (row: SheetRow) => boolean {
-    if (sheet.name !== '') return () => true;
+function createAlignmentCheck(sheet: Sheet, { headerRow }: SheetLayout): (row: SheetRow) => boolean {
+    const headerWidth = getHeaderTexts(sheet.rows, headerRow).length;
+    if (sheet.name !== '' || headerWidth === 0) return () => true;
     const cellCounts = Uint8Array.from(sheet.rows, (row) => row.cells.length).sort();
     // Some programs end every row with a delimiter, so the median row can be longer than the header.
-    const maxCellCount = Math.max(fields.length, cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0);
-    return ({ cells }) => cells.length <= maxCellCount && cells.slice(fields.length).every((cell) => cell === '');
+    const maxCellCount = Math.max(headerWidth, cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0);
+    return ({ cells }) => cells.length <= maxCellCount && cells.slice(headerWidth).every((cell) => cell === '');
 }
 
 /** Returns a reader for each data row of the included sheets. */

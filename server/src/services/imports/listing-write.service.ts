@@ -34,7 +34,7 @@ async function createNewModelLines(context: Context, plannedListings: PlannedCre
         context,
         listingsWithNewLines.flatMap((listing) => listing.newLineNames)
     );
-    await invalidateSearchLexicon(context);
+    invalidateSearchLexicon(context);
     for (const { draft, newLineNames } of listingsWithNewLines) {
         const lineIds = new Set([
             ...draft.modelLineIds,

@@ -69,7 +69,7 @@ const modelCodes: ReferenceTable<NewModelCode> = {
             modelLineId: requireFound(lineIdsByName.get(modelLine), `Model line ${modelLine}`)
         }));
         await upsertModelCodes(context, records);
-        await invalidateSearchLexicon(context);
+        invalidateSearchLexicon(context);
     }
 };
 
