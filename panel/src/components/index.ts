@@ -23,4 +23,4 @@ export { ProductCell, TextCell } from './table/cells';
 export { DateRangeFilter } from './table/DateRangeFilter';
 export { createOptions, SearchFilter, SegmentedFilter, SelectFilter } from './table/filters';
 export { PagedTable, type TableColumn } from './table/PagedTable';
-export { RowMenu } from './table/RowMenu';
+export { RowMenu, type RowAction } from './table/RowMenu';

@@ -1,3 +1,5 @@
+import { requireFound } from '../errors';
+import type { ScheduledJob } from '../services/jobs';
 import { accountJobs } from './account.jobs';
 import { businessJobs } from './business.jobs';
 import { chatJobs } from './chat.jobs';
@@ -20,3 +22,8 @@ export const JOBS = [
 
 export const SCHEDULED_JOBS = JOBS.filter((job) => job.cron !== undefined);
 export const QUEUED_JOBS = JOBS.filter((job) => job.cron === undefined);
+
+export function getScheduledJob(name: string): ScheduledJob {
+    const job = SCHEDULED_JOBS.find((candidate) => candidate.name === name);
+    return requireFound(job, `Scheduled job ${name}`);
+}

@@ -1,11 +1,8 @@
 import type { DevServer } from '../../../dev/server/dev-server';
-import { SCHEDULED_JOBS } from '../../src/jobs';
+import { getScheduledJob } from '../../src/jobs';
 import { runScheduledJob } from '../../src/services/jobs';
 
 /** Runs a scheduled job on the server's clock and returns the number of records that it processed. */
 export function runJob(server: DevServer, name: string) {
-    return runScheduledJob(
-        server.context,
-        SCHEDULED_JOBS.find((job) => job.name === name)!
-    );
+    return runScheduledJob(server.context, getScheduledJob(name));
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { IconType } from 'react-icons';
 import { IoEllipsisHorizontal } from 'react-icons/io5';
 
-interface RowAction {
+export interface RowAction {
     label: string;
     icon: IconType;
     isDestructive?: boolean;

@@ -1,3 +1,4 @@
-import type { RouteHandler } from '../route-handler';
+import { systemAdminHandlers } from './system.admin.controller';
+import { userAdminHandlers } from './users.admin.controller';
 
-export const adminHandlers: RouteHandler[] = [];
+export const adminHandlers = [...systemAdminHandlers, ...userAdminHandlers];

@@ -23,14 +23,15 @@ create table audit_entries (
     action text not null,
     entity_id text not null,
     entity_label text not null,
+    folded_label text not null,
     subject_user_id uuid references users on delete cascade,
     changes jsonb not null,
     reason text,
     created_at timestamptz not null
 );
-create index on audit_entries (actor_id, id);
-create index on audit_entries (action, id);
-create index on audit_entries (entity_id, id);
+create index on audit_entries (actor_id, created_at, id);
+create index on audit_entries (action, created_at, id);
+create index on audit_entries (entity_id, created_at, id);
 create index on audit_entries (subject_user_id) where subject_user_id is not null;
 
 create table idempotency_keys (

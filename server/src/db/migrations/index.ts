@@ -14,7 +14,7 @@ import chat from './0013-chat';
 import vouchers from './0014-vouchers';
 import invoices from './0015-invoices';
 import addresses from './0016-addresses';
-import reports from './0017-reports';
+import administration from './0017-administration';
 
 /** SQL by migration name. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -34,5 +34,5 @@ export const MIGRATIONS: Record<string, string> = {
     '0014-vouchers': vouchers,
     '0015-invoices': invoices,
     '0016-addresses': addresses,
-    '0017-reports': reports
+    '0017-administration': administration
 };

@@ -21,6 +21,7 @@ export interface PlatformTables {
         action: string;
         entityId: string;
         entityLabel: string;
+        foldedLabel: string;
         subjectUserId: string | null;
         changes: Json<{ field: string; from: unknown; to: unknown }[]>;
         reason: string | null;

@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { foldText } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { insertAuditEntry } from './audit.repository';
 
@@ -27,5 +28,10 @@ export async function recordAudit(
     const changes = Object.entries(after)
         .map(([field, to]) => ({ field, from: previousValues.get(field) ?? null, to }))
         .filter(({ from, to }) => to !== undefined && !isDeepStrictEqual(from, to));
-    await insertAuditEntry(context.db, { ...record, changes: JSON.stringify(changes), createdAt: context.clock.now() });
+    await insertAuditEntry(context.db, {
+        ...record,
+        foldedLabel: foldText(record.entityLabel),
+        changes: JSON.stringify(changes),
+        createdAt: context.clock.now()
+    });
 }

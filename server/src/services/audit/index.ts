@@ -1,1 +1,2 @@
+export { listAuditEntries } from './audit.repository';
 export * from './audit.service';

@@ -1,2 +1,3 @@
 export type * from './job-definition';
 export * from './jobs.service';
+export * from './job-monitoring.service';

@@ -1,4 +1,5 @@
-import type { Database } from '../../db';
+import type { Selectable } from 'kysely';
+import type { Database, Tables } from '../../db';
 
 export interface JobRun {
     name: string;
@@ -26,4 +27,8 @@ export async function recordJobFailure(db: Database, run: JobRun, errorMessage: 
                 .doUpdateSet((eb) => ({ ...values, failureCount: eb('jobRuns.failureCount', '+', 1) }))
         )
         .execute();
+}
+
+export function findJobRuns(db: Database): Promise<Selectable<Tables['jobRuns']>[]> {
+    return db.selectFrom('jobRuns').selectAll().execute();
 }

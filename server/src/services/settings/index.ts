@@ -1,1 +1,2 @@
 export * from './settings.service';
+export * from './test-mail.service';

@@ -4,7 +4,7 @@ import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import type { Database, Tables } from '../../db';
 
 export type UserRecord = Selectable<Tables['users']>;
-type UserProfile = Omit<User, 'role'> & { isAdmin: boolean };
+type UserProfile = Omit<User, 'role'> & Pick<UserRecord, 'isAdmin' | 'suspendedAt' | 'tierHoldUntil'>;
 export type NewUser = Omit<Insertable<Tables['users']>, 'foldedName'>;
 export type UserChanges = Omit<Updateable<Tables['users']>, 'id' | 'foldedName' | 'createdAt'>;
 
@@ -37,7 +37,8 @@ export function findUserRecordByLogin(db: Database, login: string): Promise<User
     return db.selectFrom('users').selectAll().where(getLoginKind(login), '=', login).executeTakeFirst();
 }
 
-export function findUserProfile(db: Database, userId: string): Promise<UserProfile | undefined> {
+/** Returns the profiles in the order of `userIds`. */
+export function findUserProfiles(db: Database, userIds: string[]): Promise<UserProfile[]> {
     return db
         .selectFrom('users')
         .leftJoin('pointsAccounts', 'pointsAccounts.userId', 'users.id')
@@ -46,6 +47,8 @@ export function findUserProfile(db: Database, userId: string): Promise<UserProfi
         .select((eb) => [
             'users.id',
             'isAdmin',
+            'suspendedAt',
+            'tierHoldUntil',
             'phone',
             'email',
             'isPhoneVerified',
@@ -81,6 +84,7 @@ export function findUserProfile(db: Database, userId: string): Promise<UserProfi
                     .whereRef('partners.id', '=', 'partnerMembers.partnerId')
             ).as('partner')
         ])
-        .where('users.id', '=', userId)
-        .executeTakeFirst();
+        .where('users.id', '=', sql<string>`any(${userIds})`)
+        .orderBy(sql`array_position(${userIds}::uuid[], users.id)`)
+        .execute();
 }

@@ -2,13 +2,14 @@ import {
     getErasureTime,
     isActivePartnerStatus,
     isActiveStoreStatus,
+    type ManagedUser,
     type User,
     type UserRole
 } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { createId, isConstraintViolation } from '../../db';
 import { AppError, requireFound } from '../../errors';
-import { findUserProfile, insertUser, updateUserRecord, type NewUser, type UserChanges } from './users.repository';
+import { findUserProfiles, insertUser, updateUserRecord, type NewUser, type UserChanges } from './users.repository';
 
 /** Columns that decide a socket's rooms or prices. */
 const ACCESS_COLUMNS = ['tier', 'isAdmin', 'suspendedAt'] as const;
@@ -27,9 +28,15 @@ function rethrowLoginConflict(error: unknown): never {
 }
 
 export async function getUser(context: Context, userId: string): Promise<User> {
-    const profile = requireFound(await findUserProfile(context.db, userId), `User ${userId}`);
-    const { isAdmin, ...user } = profile;
-    return { ...user, role: deriveRole(profile) };
+    const [profile] = await findUserProfiles(context.db, [userId]);
+    const { isAdmin, suspendedAt, tierHoldUntil, ...user } = requireFound(profile, `User ${userId}`);
+    return { ...user, role: deriveRole({ ...user, isAdmin }) };
+}
+
+/** Returns the users as admins see them, in the order of `userIds`. */
+export async function findManagedUsers(context: Context, userIds: string[]): Promise<ManagedUser[]> {
+    const profiles = await findUserProfiles(context.db, userIds);
+    return profiles.map(({ isAdmin, pushTokens, ...user }) => ({ ...user, role: deriveRole({ ...user, isAdmin }) }));
 }
 
 export async function createUser(context: Context, user: Omit<NewUser, 'id' | 'createdAt'>): Promise<string> {

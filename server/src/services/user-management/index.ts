@@ -1,0 +1,2 @@
+export * from './managed-users.service';
+export * from './user-actions.service';
