@@ -11,6 +11,7 @@ import { seedBusiness } from './business';
 import { seedCatalog } from './catalog';
 import { seedChat } from './chat';
 import { seedDiagrams } from './diagrams';
+import { settleNotifications } from './notifications';
 import { seedOrders } from './orders';
 import { seedPartners } from './partners';
 import { seedSearch } from './search';
@@ -32,7 +33,8 @@ const SEEDERS = [
     seedOrders,
     seedVouchers,
     seedBusiness,
-    seedChat
+    seedChat,
+    settleNotifications
 ];
 
 async function loadSampleData(context: Context, clock: AdjustableClock): Promise<void> {

@@ -47,12 +47,18 @@ export async function attachPostgresAdapter(
     );
     await pool.query('select 1');
 
+    /** The adapter does not await its NOTIFY calls, and a CLI command must not exit before they are sent. */
+    async function drainPool(): Promise<void> {
+        do await delay(DRAIN_POLL_MS);
+        while (pool.waitingCount > 0 || pool.totalCount - pool.idleCount > 1);
+    }
+
     return {
         async close() {
-            // The adapter does not await its NOTIFY calls, and a CLI command must not exit before they are sent.
-            do await delay(DRAIN_POLL_MS);
-            while (pool.waitingCount > 0 || pool.totalCount - pool.idleCount > 1);
+            await drainPool();
             await io.sockets.adapter.close();
+            // Closing publishes a last message.
+            await drainPool();
             await pool.end();
         }
     };

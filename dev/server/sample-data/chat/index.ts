@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { CardReference, Conversation } from '@kho-zin/contract';
 import { subMinutes } from 'date-fns/subMinutes';
+import { sql } from 'kysely';
 import { requireFound } from '../../../../server/src/errors';
 import type { Actor } from '../../../../server/src/services/access';
 import {
@@ -16,6 +17,9 @@ import type { SampleContext } from '../sample-context';
 import { SAMPLE_THREADS, SAVED_REPLIES, type SampleMessage, type SampleThread } from './threads';
 import { drawWornPartPhoto } from './worn-part-photo';
 
+/** The Air Blade of the sample garage. */
+const PREFERRED_MODEL_CODE = 'K66';
+
 async function findCard(
     { db }: SampleContext,
     { buyerId, storeId }: Conversation,
@@ -27,6 +31,7 @@ async function findCard(
             .select('sku')
             .where('storeId', '=', storeId)
             .where('sku', 'like', `${productPrefix}%`)
+            .orderBy(sql`${PREFERRED_MODEL_CODE} = any(model_codes)`, 'desc')
             .orderBy('sku')
             .limit(1)
             .executeTakeFirst();

@@ -46,7 +46,7 @@ export const SAMPLE_THREADS: SampleThread[] = [
                 from: 'colleague',
                 minutesAgo: 7,
                 text: 'Dạ còn ạ. Xe mình dùng đúng mã này:',
-                productPrefix: '22535-K66'
+                productPrefix: '22535'
             },
             { from: 'buyer', minutesAgo: 6, text: 'Tiệm lấy 1 bộ, gửi sớm giúp nhé.' }
         ]
@@ -77,7 +77,7 @@ export const SAMPLE_THREADS: SampleThread[] = [
                 from: 'buyer',
                 minutesAgo: 1620,
                 text: 'Phanh trước kêu ken két, tháo ra thấy như vầy.',
-                photos: ['parts/front-caliper-5.webp', 'parts/front-caliper-1.webp', 'goods/brake-lever.webp']
+                photos: ['parts/front-caliper-3.webp', 'parts/front-caliper-7.webp', 'goods/brake-lever.webp']
             },
             {
                 from: 'owner',

@@ -10,7 +10,6 @@ import { useDraft } from '../../stores/chatDraftStore';
 import { useChatOutboxStore } from '../../stores/chatOutboxStore';
 import { useSessionStore } from '../../stores/sessionStore';
 import { getPeer } from '../../utils/chatPeer';
-import { TierChip } from '../product';
 import { Avatar, Badge, Chip, Icon, Row, Stack, Text, Touchable, VerifiedName } from '../ui';
 
 /** An unsent message or a draft takes the place of the last message. */
@@ -53,15 +52,9 @@ function StaffTags({ conversation: { buyer, needsReply, assignee } }: { conversa
     const userId = useSessionStore((state) => state.userId);
     return (
         <Row wrap gap="xs">
-            {needsReply && <Chip tone="amber" label={t('inbox.filters.needsReply')} />}
-            <TierChip tier={buyer.tier} />
-            {assignee && (
-                <Chip
-                    tone="blue"
-                    icon="person-outline"
-                    label={assignee.id === userId ? t('list.you') : assignee.displayName}
-                />
-            )}
+            {needsReply && <Chip tone="brand" label={t('inbox.filters.needsReply')} />}
+            {buyer.tier !== 'RETAIL' && <Chip tone="gold" label={buyer.tier} />}
+            {assignee && <Chip tone="blue" label={assignee.id === userId ? t('list.you') : assignee.displayName} />}
         </Row>
     );
 }

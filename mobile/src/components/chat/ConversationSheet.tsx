@@ -80,7 +80,6 @@ export function ConversationSheet({ conversation, onClose }: ThreadSheetProps): 
                 {side === 'staff' && (
                     <SwitchRow
                         icon="arrow-undo-outline"
-                        tone="amber"
                         title={t('inbox.filters.needsReply')}
                         subtitle={t('options.needsReplyHint')}
                         value={needsReply}

@@ -103,7 +103,7 @@ export function ThreadHeader({ conversation }: { conversation: Conversation }): 
                     />
                 ) : (
                     <IconButton
-                        icon="id-card-outline"
+                        icon="person-outline"
                         label={t('buyer.title')}
                         variant="tonal"
                         onPress={() => setOpenSheet('buyer')}

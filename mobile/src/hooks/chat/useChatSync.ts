@@ -19,6 +19,11 @@ export function useChatSync(): void {
     const queryClient = useQueryClient();
     const invalidateRoutes = useInvalidateRoutes();
     const refreshLists = useBatchedInvalidation(CHAT_LIST_ROUTES);
+    const refreshAssignees = useBatchedInvalidation([
+        chatRoutes.listInbox,
+        chatRoutes.getConversation,
+        chatRoutes.listChatAssignees
+    ]);
 
     useServerEvent('message.new', (message) => {
         cacheMessage(queryClient, message);
@@ -38,6 +43,8 @@ export function useChatSync(): void {
     });
     useServerEvent('data.changed', ({ topic }) => {
         if (topic === 'savedReplies') invalidateRoutes([chatRoutes.listSavedReplies]);
+        // Removing a member releases that member's conversations.
+        if (topic === 'queues') refreshAssignees();
     });
     useReconnect(() => {
         // A thread places its unread divider when it opens, so it must not open on an outdated conversation.

@@ -17,7 +17,6 @@ export const chat: Translation<typeof vietnamese> = {
     },
     stores: { title: 'Ask a dealer', search: 'Search by store name', emptyTitle: 'No dealer found' },
     inbox: {
-        title: 'Customer messages',
         search: 'Search by customer name',
         showAll: 'Show all',
         filters: { needsReply: 'Needs reply', mine: 'Mine', all: 'All' },

@@ -14,7 +14,6 @@ export const chat = {
     },
     stores: { title: 'Hỏi đại lý', search: 'Tìm theo tên cửa hàng', emptyTitle: 'Không tìm thấy đại lý' },
     inbox: {
-        title: 'Tin nhắn của khách',
         search: 'Tìm theo tên khách',
         showAll: 'Xem tất cả',
         filters: { needsReply: 'Cần trả lời', mine: 'Của tôi', all: 'Tất cả' },

@@ -4,10 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ConversationRow } from '../../components/chat/ConversationRow';
 import { SavedRepliesSheet } from '../../components/chat/staff/SavedRepliesSheet';
-import { NotificationBell } from '../../components/notifications';
-import { BrandHeader, ChipTabs, EmptyState, IconButton, PagedList, Screen, SearchField } from '../../components/ui';
+import { DealerHeader } from '../../components/layout/DealerHeader';
+import { ChipTabs, EmptyState, IconButton, PagedList, Row, Screen, SearchField, Stack } from '../../components/ui';
 import { useNeedsReplyCount } from '../../hooks/chat/useChatCounts';
-import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
 import { createStyles } from '../../hooks/useTheme';
@@ -44,7 +43,6 @@ function InboxList({ filter, q, onShowAll }: { filter: InboxFilter; q: string; o
 export function DealerInboxScreen(): ReactNode {
     const { t } = useTranslation('chat');
     const styles = useStyles();
-    const storeName = useCurrentUser()?.store?.name;
     const needsReplyCount = useNeedsReplyCount();
     const [filter, setFilter] = useState<InboxFilter>('needsReply');
     const [searchText, setSearchText] = useState('');
@@ -55,26 +53,25 @@ export function DealerInboxScreen(): ReactNode {
         label: t(`inbox.filters.${value}`),
         count: value === 'needsReply' ? needsReplyCount : 0
     }));
-    const actions = (
-        <>
-            <IconButton
-                icon="flash-outline"
-                label={t('savedReplies.title')}
-                variant="onBrand"
-                onPress={() => setIsEditingReplies(true)}
-            />
-            <NotificationBell variant="onBrand" />
-        </>
-    );
     const header = (
-        <BrandHeader title={t('inbox.title')} caption={storeName} icon="storefront-outline" right={actions}>
-            <SearchField
-                variant="surface"
-                value={searchText}
-                onChangeText={setSearchText}
-                placeholder={t('inbox.search')}
-            />
-        </BrandHeader>
+        <DealerHeader>
+            <Row>
+                <Stack flex>
+                    <SearchField
+                        variant="surface"
+                        value={searchText}
+                        onChangeText={setSearchText}
+                        placeholder={t('inbox.search')}
+                    />
+                </Stack>
+                <IconButton
+                    icon="flash-outline"
+                    label={t('savedReplies.title')}
+                    variant="onBrand"
+                    onPress={() => setIsEditingReplies(true)}
+                />
+            </Row>
+        </DealerHeader>
     );
     return (
         <Screen header={header} isScrollable={false}>

@@ -21,6 +21,11 @@ const INTERRUPTION_CODES: ApiErrorCode[] = [
     'service_unavailable'
 ];
 
+/** False after a sign-out too, when nothing of the message may reach the next account's stores. */
+function isQueued(clientId: string): boolean {
+    return useChatOutboxStore.getState().messages.some((message) => message.clientId === clientId);
+}
+
 interface OutboxListeners {
     onSent: (message: ChatMessage) => void;
     onRefused: (error: unknown) => void;
@@ -40,7 +45,9 @@ export class MessageOutbox {
     start(): () => void {
         const subscriptions = [
             useChatOutboxStore.subscribe(() => this.sendNextMessages()),
-            this.realtime.onConnect(() => this.resumeMessages())
+            this.realtime.onConnect(() => this.resumeMessages()),
+            // The echo proves that the message is stored, even if its acknowledgement is lost.
+            this.realtime.onEvent('message.new', ({ clientId }) => isQueued(clientId) && removePendingMessage(clientId))
         ];
         this.resumeMessages();
         return () => subscriptions.forEach((unsubscribe) => unsubscribe());
@@ -66,9 +73,6 @@ export class MessageOutbox {
 
     private async sendMessage(message: PendingMessage): Promise<void> {
         const { conversationId, clientId, text } = message;
-        // False after a sign-out, when nothing of the message may reach the next account's stores.
-        const isQueued = (): boolean =>
-            useChatOutboxStore.getState().messages.some((queued) => queued.clientId === clientId);
         try {
             const photoIds = await this.uploadPhotos(message);
             const card = message.card && cardReferenceSchema.parse(message.card);
@@ -79,10 +83,10 @@ export class MessageOutbox {
                 photoIds,
                 card
             });
-            if (isQueued()) this.listeners.onSent(storedMessage);
+            if (isQueued(clientId)) this.listeners.onSent(storedMessage);
             removePendingMessage(clientId);
         } catch (error) {
-            if (isQueued()) this.handleFailure(message, error);
+            if (isQueued(clientId)) this.handleFailure(message, error);
         }
     }
 

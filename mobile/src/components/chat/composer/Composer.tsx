@@ -1,13 +1,13 @@
-import { formatNumber, MAX_MESSAGE_LENGTH, type Conversation } from '@kho-zin/contract';
+import { formatNumber, MAX_MESSAGE_LENGTH, palette, radii, type Conversation } from '@kho-zin/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useUpdateConversation } from '../../../hooks/chat/useConversationChanges';
 import { useAnnounceTyping } from '../../../hooks/chat/useTyping';
 import { useIsOnline } from '../../../hooks/useIsOnline';
+import { createStyles } from '../../../hooks/useTheme';
 import { updateDraft, useDraft } from '../../../stores/chatDraftStore';
 import { sendDraft } from '../../../stores/chatOutboxStore';
-import { IconButton, Notice, Row, Text } from '../../ui';
+import { Icon, IconButton, Notice, Row, Text, Touchable } from '../../ui';
 import { AttachmentSheet } from './AttachmentSheet';
 import { DraftAttachments } from './DraftAttachments';
 import { MessageInput } from './MessageInput';
@@ -27,7 +27,23 @@ function BlockedNotice({ conversation: { id, isBlocked } }: { conversation: Conv
     );
 }
 
+function SendButton({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => void }): ReactNode {
+    const { t } = useTranslation('chat');
+    const styles = useStyles();
+    return (
+        <Touchable
+            aria-label={t('composer.send')}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={[styles.sendButton, isDisabled && styles.disabledButton]}
+        >
+            <Icon name="send" size={20} color={isDisabled ? 'muted' : 'onBrand'} />
+        </Touchable>
+    );
+}
+
 export function Composer({ conversation }: { conversation: Conversation }): ReactNode {
+    const styles = useStyles();
     const { t } = useTranslation('chat');
     const { id } = conversation;
     const { text, photos, card } = useDraft(id);
@@ -70,19 +86,22 @@ export function Composer({ conversation }: { conversation: Conversation }): Reac
                     style={styles.attachButton}
                 />
                 <MessageInput text={text} onChangeText={changeText} />
-                <IconButton
-                    icon="send"
-                    label={t('composer.send')}
-                    variant="filled"
-                    tone="green"
-                    size={48}
-                    isDisabled={!isOnline || excessLength > 0}
-                    onPress={() => sendDraft(id)}
-                />
+                <SendButton isDisabled={!isOnline || excessLength > 0} onPress={() => sendDraft(id)} />
             </Row>
             {isAttaching && <AttachmentSheet conversation={conversation} onClose={() => setIsAttaching(false)} />}
         </>
     );
 }
 
-const styles = StyleSheet.create({ attachButton: { marginBottom: 2 } });
+const useStyles = createStyles(({ colors }) => ({
+    attachButton: { marginBottom: 2 },
+    sendButton: {
+        width: 48,
+        height: 48,
+        alignItems: 'center',
+        justifyContent: 'center',
+        borderRadius: radii.pill,
+        backgroundColor: palette.green
+    },
+    disabledButton: { backgroundColor: colors.border }
+}));
