@@ -25,7 +25,6 @@ export function TabNavigator(): ReactNode {
     const tabs = TABS.filter((tab) => availableModes.includes(tab.mode)).sort(
         (first, second) => Number(second.mode === mode) - Number(first.mode === mode)
     );
-    if (tabs.length === 0) return null;
 
     return (
         <BottomTabs.Navigator screenOptions={SCREEN_OPTIONS} tabBar={(props) => <TabBar {...props} />}>

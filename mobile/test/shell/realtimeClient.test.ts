@@ -93,8 +93,9 @@ test('an event emitted during a reconnect is sent once connected', async () => {
 
     const acknowledgement = realtime.emit('stock.watch', { skus: [] });
     await jest.advanceTimersByTimeAsync(500);
+    await acknowledgement;
 
-    await expect(acknowledgement).resolves.toEqual({});
+    expect(server.socket.getEvents('stock.watch')).toEqual([{ skus: [] }]);
 });
 
 test('an event emitted offline is refused at once', async () => {

@@ -32,8 +32,10 @@ timeoutManager.setTimeoutProvider({
     clearInterval: (timer) => clearInterval(timer)
 });
 
-// The tab navigator updates its own state from a timer after each tab change, which no test step can wrap in `act`.
+// These library components update their own state from timers, which no test step can wrap in `act`.
+const SELF_UPDATING_COMPONENTS = ['BottomTabView', 'VirtualizedList'];
 const logError = console.error;
 console.error = (format, ...values) => {
-    if (values[0] !== 'BottomTabView' || !format.includes('not wrapped in act')) logError(format, ...values);
+    if (!SELF_UPDATING_COMPONENTS.includes(values[0]) || !format.includes('not wrapped in act'))
+        logError(format, ...values);
 };
