@@ -59,6 +59,16 @@ export function getVietnamMonthRange(month: string): TimeRange {
     };
 }
 
+/** Formats a YYYY-MM month as MM/YYYY. */
+export function formatMonth(month: string): string {
+    return formatInVietnamTime(`${month}-01`, 'MM/yyyy');
+}
+
+/** Returns the YYYY-MM month that is `offset` months after `month`. */
+export function shiftMonth(month: string, offset: number): string {
+    return getVietnamMonth(addMonths(new UTCDateMini(`${month}-01`), offset));
+}
+
 export type DayPeriod = 'morning' | 'afternoon' | 'evening';
 
 export function getDayPeriod(instant: Instant): DayPeriod {
