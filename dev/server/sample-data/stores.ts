@@ -1,9 +1,11 @@
-import { foldText, searchWards, type BankAccount, type StoreRole } from '@kho-zin/contract';
+import { foldText, palette, searchWards, type BankAccount, type StoreRole } from '@kho-zin/contract';
 import type { Context } from '../../../server/src/context';
 import { createId } from '../../../server/src/db';
 import { requireFound } from '../../../server/src/errors';
 import type { Actor, StaffActor } from '../../../server/src/services/access';
+import { setStoreImage } from '../../../server/src/services/stores';
 import type { SampleContext, SampleStore } from './sample-context';
+import { drawStoreCover } from './store-pictures';
 import { createSampleActor } from './users';
 
 const STORE_PROFILES = [
@@ -51,6 +53,21 @@ const STORE_PROFILES = [
     }
 ];
 
+/** The first stores have a cover; the others show the app's default. */
+const COVERS = [
+    {
+        color: palette.brand,
+        picturePaths: ['goods/battery.webp', 'parts/driven-pulley-6.webp', 'goods/engine-oil.webp']
+    },
+    { color: palette.navyBright, picturePaths: ['goods/headlight-bulb.webp', 'goods/helmet.webp', 'goods/horn.webp'] }
+];
+
+export const SAMPLE_TAX_CODE = '9900000016';
+
+export function findWardCode(province: string, wardName: string): string {
+    return requireFound(searchWards(province, wardName)[0], `Ward ${wardName}`).code;
+}
+
 /** No bank has this BIN, so no banking app can pay a sample QR code. */
 function createUnpayableAccount(storeName: string, storeIndex: number): BankAccount {
     return {
@@ -82,10 +99,10 @@ export async function seedStores(context: Context, actors: SampleContext['actors
                 foldedName: foldText(profile.name),
                 status: 'verified',
                 isFeatured: index < 4,
-                ward: requireFound(searchWards(profile.province, wardName)[0], `Ward ${wardName}`).code,
+                ward: findWardCode(profile.province, wardName),
                 street: `${index + 1} Đường Mẫu`,
                 phone: `090000002${index}`,
-                taxCode: '9900000016',
+                taxCode: SAMPLE_TAX_CODE,
                 openingHours: 'Thứ Hai – Thứ Bảy, 07:30 – 18:00',
                 sameProvinceFee: 25_000,
                 otherProvinceFee: 30_000,
@@ -94,10 +111,13 @@ export async function seedStores(context: Context, actors: SampleContext['actors
                 createdAt: context.clock.now()
             })
             .execute();
-        const owner =
+        const ownerAccount =
             [actors.staff, actors.otherStaff][index] ??
             (await createSampleActor(context, { displayName: `Quản lý ${profile.name}` }));
-        stores.push({ id, shortCode: profile.shortCode, owner: await addMember(context, owner, id, 'owner') });
+        const owner = await addMember(context, ownerAccount, id, 'owner');
+        const cover = COVERS[index];
+        if (cover) await setStoreImage(context, owner, 'cover', await drawStoreCover(cover.color, cover.picturePaths));
+        stores.push({ id, shortCode: profile.shortCode, owner });
         if (index === 0) await addMember(context, actors.colleague, id, 'staff');
     }
     return stores;

@@ -1,0 +1,194 @@
+import { storeRoutes } from '@kho-zin/contract';
+import type { Locator, Page } from '@playwright/test';
+import {
+    createAdmin,
+    createPhotoFile,
+    createStore,
+    createStoreMember,
+    createUser,
+    TEST_TAX_CODE
+} from '../server/test/support';
+import { createStoreApplication } from '../server/test/support/store-applications';
+import { expect, getField, test } from './support';
+
+function clickButton(scope: Page | Locator, name: string | RegExp) {
+    return scope.getByRole('button', { name, exact: true }).click();
+}
+
+function getVisibleText(page: Page, text: string) {
+    return page.getByText(text).filter({ visible: true }).first();
+}
+
+async function chooseOption(page: Page, label: string, optionName: string) {
+    await clickButton(page, label);
+    await page.getByRole('dialog').getByRole('searchbox').fill(optionName);
+    await page.getByRole('radio', { name: optionName }).first().click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+}
+
+async function pickPhoto(page: Page, buttonName: string) {
+    await clickButton(page, buttonName);
+    const fileChooser = page.waitForEvent('filechooser');
+    await clickButton(page, /Chọn từ thư viện/);
+    await (
+        await fileChooser
+    ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: (await createPhotoFile()).bytes });
+}
+
+test('a store goes from application to its first staff member through screens alone', async ({
+    openApp,
+    openPanel,
+    server
+}) => {
+    const owner = await createUser(server);
+    const app = await openApp({ account: owner, path: '/store-application' });
+    const panel = await openPanel({ path: '/stores/applications' });
+    const storeRow = panel.getByRole('row', { name: /Phụ tùng Tràng An/ });
+
+    await test.step('the owner applies', async () => {
+        await clickButton(app, 'Bắt đầu đăng ký');
+        await getField(app, 'Tên cửa hàng').fill('Phụ tùng Tràng An');
+        await getField(app, 'Số điện thoại').fill('0900 000 041');
+        await getField(app, 'Mã số thuế').fill(TEST_TAX_CODE);
+        await chooseOption(app, 'Tỉnh, thành phố', 'Hà Nội');
+        await chooseOption(app, 'Phường, xã', 'Ba Đình');
+        await getField(app, 'Số nhà, tên đường').fill('1 Đường Mẫu');
+        await pickPhoto(app, 'Thêm ảnh giấy phép');
+        await clickButton(app, 'Gửi hồ sơ');
+        await expect(app.getByRole('heading', { name: 'Hồ sơ đang chờ xác minh' })).toBeVisible();
+    });
+
+    await test.step('an admin verifies the application', async () => {
+        await clickButton(storeRow, 'Xem hồ sơ');
+        await expect(panel.getByRole('img', { name: 'Giấy phép kinh doanh' })).toBeVisible();
+        await clickButton(panel, 'Xác minh');
+        await clickButton(app, 'Vào chế độ đại lý');
+    });
+
+    await test.step('the owner sets the fees and requests a bank account', async () => {
+        await clickButton(app, /Đặt phí giao hàng/);
+        await app.getByRole('textbox', { name: /^Trong/ }).fill('20000');
+        await getField(app, 'Tỉnh, thành khác').fill('35000');
+        await clickButton(app, 'Lưu thay đổi');
+        await clickButton(app, /Thêm tài khoản nhận tiền/);
+        await clickButton(app, 'Thêm tài khoản');
+        await chooseOption(app, 'Ngân hàng', 'Vietcombank');
+        await getField(app, 'Số tài khoản').fill('0000 000 041');
+        await getField(app, 'Chủ tài khoản').fill('Phụ tùng Tràng An');
+        await clickButton(app, 'Gửi duyệt');
+        await expect(app.getByRole('button', { name: 'Rút yêu cầu' })).toBeVisible();
+    });
+
+    await test.step('an admin approves the bank account', async () => {
+        await panel.getByRole('link', { name: /Tài khoản nhận tiền/ }).click();
+        await clickButton(storeRow, 'Duyệt');
+        await clickButton(panel, 'Duyệt tài khoản');
+        await expect(app.getByText('Đang dùng', { exact: true })).toBeVisible();
+    });
+
+    await test.step('a staff member joins with a code', async () => {
+        await clickButton(app, 'Quay lại');
+        await clickButton(app, /Nhân viên/);
+        await clickButton(app, 'Tạo mã mời');
+        const code = await app.getByTestId('invitation-code').innerText();
+        const staffApp = await openApp({
+            account: await createUser(server, { displayName: 'Thủ kho' }),
+            path: '/store-application'
+        });
+        await clickButton(staffApp, /Tôi có mã mời/);
+        await getField(staffApp, 'Mã mời').fill(code);
+        await clickButton(staffApp, 'Tham gia');
+        await expect(staffApp.getByRole('button', { name: 'Vào chế độ đại lý' })).toBeEnabled();
+        await expect(app.getByRole('button', { name: 'Quản lý Thủ kho' })).toBeVisible();
+    });
+
+    expect((await owner.call(storeRoutes.getOwnStore)).store).toMatchObject({
+        status: 'verified',
+        sameProvinceFee: 20_000,
+        otherProvinceFee: 35_000,
+        bankAccount: { bankBin: '970436', accountNumber: '0000000041', accountHolder: 'PHU TUNG TRANG AN' }
+    });
+});
+
+test('an application without a license photo is not sent', async ({ openApp, server }) => {
+    const app = await openApp({ account: await createUser(server), path: '/store-application/form' });
+    await clickButton(app, 'Gửi hồ sơ');
+    await expect(getVisibleText(app, 'Vui lòng thêm ảnh giấy phép')).toBeVisible();
+});
+
+test('a declined applicant replaces the license and resubmits', async ({ openApp, server }) => {
+    const { applicant, store, params } = await createStoreApplication(server);
+    await (
+        await createAdmin(server)
+    ).call(storeRoutes.declineStore, { params, body: { version: 1, reason: 'Ảnh bị mờ' } });
+    const app = await openApp({ account: applicant, path: '/store-application' });
+    await expect(getVisibleText(app, 'Ảnh bị mờ')).toBeVisible();
+    await clickButton(app, 'Sửa và gửi lại');
+    await pickPhoto(app, 'Đổi ảnh giấy phép');
+    await clickButton(app, 'Gửi lại hồ sơ');
+    await expect(app.getByRole('heading', { name: 'Hồ sơ đang chờ xác minh' })).toBeVisible();
+    expect((await applicant.call(storeRoutes.getOwnStore)).store?.licenseUrl).not.toBe(store.licenseUrl);
+});
+
+test("after a conflict, the fee form keeps its edit and takes the other owner's", async ({ openApp, server }) => {
+    const { owner } = await createStore(server);
+    const app = await openApp({ account: owner, path: '/dealer/settings/shipping' });
+    await getField(app, 'Tỉnh, thành khác').fill('45000');
+    await owner.call(storeRoutes.updateShippingFees, {
+        body: { sameProvinceFee: 10_000, otherProvinceFee: 30_000, freeShippingFrom: null, version: 1 }
+    });
+    await clickButton(app, 'Lưu thay đổi');
+    await expect(getVisibleText(app, 'Dữ liệu vừa được người khác thay đổi')).toBeVisible();
+    await clickButton(app, 'Lưu thay đổi');
+    await expect(getVisibleText(app, 'Đã lưu thay đổi')).toBeVisible();
+    expect((await owner.call(storeRoutes.getOwnStore)).store).toMatchObject({
+        sameProvinceFee: 10_000,
+        otherProvinceFee: 45_000
+    });
+});
+
+test('uploading a logo keeps the description that is being typed', async ({ openApp, server }) => {
+    const { owner } = await createStore(server);
+    const app = await openApp({ account: owner, path: '/dealer/settings/storefront' });
+    await getField(app, 'Giới thiệu').fill('Bán sỉ và lẻ');
+    await pickPhoto(app, 'Đổi logo');
+    await expect(getVisibleText(app, 'Đã cập nhật logo')).toBeVisible();
+    await clickButton(app, 'Lưu thay đổi');
+    await expect(getVisibleText(app, 'Đã lưu thay đổi')).toBeVisible();
+    expect((await owner.call(storeRoutes.getOwnStore)).store).toMatchObject({
+        description: 'Bán sỉ và lẻ',
+        logoUrl: expect.any(String)
+    });
+});
+
+test("a removed member's open app leaves dealer mode", async ({ openApp, server }) => {
+    const store = await createStore(server);
+    const staffApp = await openApp({ account: await createStoreMember(server, store.id), path: '/dealer/store' });
+    await expect(staffApp.getByRole('heading', { name: 'Doanh số' })).toBeVisible();
+    const app = await openApp({ account: store.owner, path: '/dealer/team' });
+    await clickButton(app, 'Quản lý Nhân viên thử');
+    await clickButton(app, /Xóa khỏi cửa hàng/);
+    await clickButton(app.getByRole('alertdialog'), 'Xóa');
+    await expect(staffApp.getByText('Chế độ đại lý')).toHaveCount(0);
+});
+
+test('an admin creates a store for an existing user', async ({ openPanel, server }) => {
+    const owner = await createUser(server);
+    const panel = await openPanel({ path: '/stores' });
+    await clickButton(panel, 'Thêm cửa hàng');
+    const dialog = panel.getByRole('dialog');
+    await dialog.getByLabel('Tên cửa hàng').fill('Phụ tùng Yên Tử');
+    await dialog.getByLabel('Số điện thoại').fill('0900000042');
+    await dialog.getByLabel('Mã số thuế').fill(TEST_TAX_CODE);
+    for (const [name, optionName] of [
+        ['Tỉnh, thành phố', 'Hà Nội'],
+        ['Phường, xã', 'Ba Đình']
+    ] as const) {
+        await dialog.getByRole('combobox', { name }).fill(optionName);
+        await panel.getByRole('option', { name: optionName }).first().click();
+    }
+    await dialog.getByLabel('Số nhà').fill('2 Đường Mẫu');
+    await dialog.getByLabel('Tài khoản chủ cửa hàng').fill(owner.login);
+    await clickButton(dialog, 'Tạo và xác minh');
+    await expect(panel.getByRole('row', { name: /Phụ tùng Yên Tử/ })).toContainText('Đã xác minh');
+});
