@@ -8,14 +8,15 @@ import { runIdempotently, type IdempotencyKey } from '../idempotency';
 import { sendNotification } from '../notifications';
 import { findUserRecord } from '../users';
 import { applyPointsChange } from './ledger.service';
+import { findLedgerEntry } from './points.repository';
 
-export function adjustPoints(
+export async function adjustPoints(
     context: Context,
     actor: Actor,
     { userId, delta, note }: PointsAdjustment & { userId: string },
     idempotencyKey: IdempotencyKey | null
 ): Promise<PointsTransaction> {
-    return runIdempotently(context, idempotencyKey, async (context) => {
+    const entryId = await runIdempotently(context, idempotencyKey, async (context) => {
         const user = requireFound(await findUserRecord(context.db, userId), `User ${userId}`);
         const entry = await applyPointsChange(context, {
             userId,
@@ -42,6 +43,7 @@ export function adjustPoints(
             body: { vi: note, en: note },
             target: { type: 'points' }
         });
-        return entry;
+        return entry.id;
     });
+    return requireFound(await findLedgerEntry(context.db, entryId), `Points transaction ${entryId}`);
 }

@@ -68,6 +68,10 @@ export async function getPointsBalance(
     return account?.balance ?? 0;
 }
 
+export function findLedgerEntry(db: Database, entryId: string): Promise<PointsTransaction | undefined> {
+    return db.selectFrom('pointsTransactions').select(TRANSACTION_COLUMNS).where('id', '=', entryId).executeTakeFirst();
+}
+
 export function listLedgerEntries(db: Database, userId: string, page: PageQuery): Promise<Page<PointsTransaction>> {
     const query = db.selectFrom('pointsTransactions').select(TRANSACTION_COLUMNS).where('userId', '=', userId);
     return fetchPage(query, page, { keys: ['sequenceNumber'], direction: 'desc' });
