@@ -25,6 +25,10 @@ test('a former district finds its current wards', () => {
     expect(searchWards('79', 'quận gò vấp').map((ward) => ward.name)).toContain('Phường An Hội Tây');
 });
 
+test('a name that matches from the start of a word comes first', () => {
+    expect(searchWards('79', 'An Đông')[0]?.name).toBe('Phường An Đông');
+});
+
 test('a ward of another province is refused', () => {
     const result = locationSchema.safeParse({ province: '79', ward: '00004', street: '1 Đường Mẫu' });
     expect(result.error?.issues).toMatchObject([{ path: ['ward'] }]);

@@ -49,9 +49,12 @@ function searchUnits<Unit extends AdministrativeUnit>(
 ): Unit[] {
     const foldedQuery = foldText(query);
     const phraseMatches = units.filter((unit) => foldText(getSearchText(unit)).includes(foldedQuery));
+    const wordStartMatches = phraseMatches.filter((unit) =>
+        ` ${foldText(getSearchText(unit))}`.includes(` ${foldedQuery}`)
+    );
     const formerNameMatches = units.filter((unit) => unit.formerNames.some((name) => matchesQuery(name, query)));
     const tokenMatches = units.filter((unit) => matchesQuery(getSearchText(unit), query));
-    return [...new Set([...phraseMatches, ...formerNameMatches, ...tokenMatches])];
+    return [...new Set([...wordStartMatches, ...phraseMatches, ...formerNameMatches, ...tokenMatches])];
 }
 
 export function searchProvinces(query: string): Province[] {
