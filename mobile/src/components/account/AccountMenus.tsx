@@ -20,6 +20,11 @@ export function ShoppingMenu({ isGuest }: { isGuest: boolean }): ReactNode {
     return (
         <MenuCard title={t('menu.shopping')}>
             <MenuRow icon="speedometer-outline" title={t('menu.bikes')} onPress={() => navigate('MyBikes')} />
+            <MenuRow
+                icon="library-outline"
+                title={t('menu.referenceTables')}
+                onPress={() => navigate('ReferenceTables')}
+            />
             {!isGuest && (
                 <MenuRow icon="ticket-outline" title={t('menu.vouchers')} onPress={() => navigate('Vouchers')} />
             )}

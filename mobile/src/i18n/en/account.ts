@@ -14,6 +14,7 @@ export const account: Translation<typeof vietnamese> = {
     menu: {
         shopping: 'Shopping',
         bikes: 'My bikes',
+        referenceTables: 'Reference tables',
         vouchers: 'Installation vouchers',
         frequentParts: 'Frequently bought',
         business: 'Business',

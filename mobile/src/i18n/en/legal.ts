@@ -50,7 +50,7 @@ export const privacy: Translation<typeof vietnamesePrivacy> = {
         },
         access: {
             title: 'Who can see it',
-            body: 'Orders, proofs and invoices: you, the selling store’s staff and admins.\nMessages: you and that store’s staff. Admins see only the part of a chat that is reported.\nA store sees your name, tier and business type. A partner who takes your voucher sees your phone number masked. Store reviews are public.'
+            body: 'Orders, proofs and invoices: you, the selling store’s staff and admins.\nMessages: you and that store’s staff. Admins see only the part of a chat that is reported.\nA store sees your name, tier and business type. A partner who takes your voucher sees your phone number masked. Store reviews are public, under your name.'
         },
         device: {
             title: 'On your phone',

@@ -12,6 +12,7 @@ export const account = {
     menu: {
         shopping: 'Mua hàng',
         bikes: 'Xe của tôi',
+        referenceTables: 'Bảng tra cứu',
         vouchers: 'Phiếu lắp đặt',
         frequentParts: 'Hàng hay mua',
         business: 'Kinh doanh',
@@ -81,7 +82,7 @@ export const account = {
     addressFields: { name: 'Tên người nhận', phone: 'Số điện thoại' },
     vatFields: {
         taxCode: 'Mã số thuế',
-        taxCodeHint: '10 số, 13 số với chi nhánh, hoặc 12 số định danh cá nhân',
+        taxCodeHint: '10 số, 13 số (chi nhánh) hoặc 12 số căn cước',
         company: 'Tên công ty, hộ kinh doanh',
         address: 'Địa chỉ xuất hóa đơn'
     },
@@ -122,7 +123,7 @@ export const account = {
         title: 'Thiết bị đã đăng nhập',
         current: 'Máy bạn đang dùng',
         unnamed: 'Thiết bị không rõ tên',
-        lastActive: 'Hoạt động {{time}}',
+        lastActive: 'Dùng lần cuối: {{time}}',
         signedIn: 'Đăng nhập ngày {{date}}',
         end: 'Đăng xuất {{name}}',
         endTitle: 'Đăng xuất {{name}}?',

@@ -49,7 +49,7 @@ export const privacy = {
         },
         access: {
             title: 'Ai xem được',
-            body: 'Đơn hàng, chứng từ và hóa đơn: bạn, nhân viên cửa hàng bán và quản trị viên.\nTin nhắn: bạn và nhân viên cửa hàng đó. Quản trị viên chỉ xem phần trò chuyện bị báo cáo.\nCửa hàng thấy tên, hạng và loại hình của bạn. Đối tác nhận phiếu chỉ thấy số điện thoại đã che bớt. Đánh giá cửa hàng được hiện công khai.'
+            body: 'Đơn hàng, chứng từ và hóa đơn: bạn, nhân viên cửa hàng bán và quản trị viên.\nTin nhắn: bạn và nhân viên cửa hàng đó. Quản trị viên chỉ xem phần trò chuyện bị báo cáo.\nCửa hàng thấy tên, hạng và loại hình của bạn. Đối tác nhận phiếu chỉ thấy số điện thoại đã che bớt. Đánh giá cửa hàng được hiện công khai kèm tên của bạn.'
         },
         device: {
             title: 'Trên điện thoại của bạn',

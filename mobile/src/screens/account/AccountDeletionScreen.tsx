@@ -28,18 +28,18 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 
 /** An admin hands over in the panel. */
-const HANDOVER_TABS = { last_admin: null, store_owner: 'DealerStore', partner_owner: 'PartnerAccount' } as const;
+const HANDOVER_SCREENS = { last_admin: null, store_owner: 'StoreTeam', partner_owner: 'PartnerAccount' } as const;
 
 function BlockerNotice({ blocker }: { blocker: DeletionBlocker }): ReactNode {
     const { t } = useTranslation('account');
     const { navigate } = useAppNavigation();
-    const tabName = HANDOVER_TABS[blocker];
+    const screenName = HANDOVER_SCREENS[blocker];
     return (
         <Notice
             tone="amber"
             title={t('deletion.handoverTitle')}
             message={t(`deletion.blockers.${blocker}`)}
-            action={tabName ? { label: t('deletion.handover'), onPress: () => navigate(tabName) } : undefined}
+            action={screenName ? { label: t('deletion.handover'), onPress: () => navigate(screenName) } : undefined}
         />
     );
 }

@@ -6,49 +6,24 @@ import {
     VERIFICATION_CODE_LENGTH,
     VERIFICATION_CODE_TTL_MINUTES
 } from '@kho-zin/contract';
-import { useRef, useState, type ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
 import { AuthLayout } from '../../components/auth/AuthLayout';
 import { NEXT_FIELD_PROPS } from '../../components/auth/fieldProps';
+import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { TextField } from '../../components/form';
-import { Button } from '../../components/ui';
 import { useApiMutation } from '../../hooks/useApiMutation';
 import { useForm } from '../../hooks/useForm';
-import { useNow } from '../../hooks/useNow';
 import { useSignIn } from '../../hooks/useSignIn';
 import type { ScreenProps } from '../../navigation/types';
-
-const RESEND_DELAY_SECONDS = 60;
-
-function ResendCodeButton({ login }: { login: string }): ReactNode {
-    const { t } = useTranslation('auth');
-    const now = useNow(1000);
-    const [sentAt, setSentAt] = useState(now);
-    const requestCode = useApiMutation(authRoutes.requestPasswordReset, {
-        successMessage: t('resetPassword.resent'),
-        onSuccess: () => setSentAt(now)
-    });
-    const seconds = RESEND_DELAY_SECONDS - Math.round((now - sentAt) / 1000);
-
-    return (
-        <Button
-            variant="text"
-            size="medium"
-            label={seconds > 0 ? t('resetPassword.resendCountdown', { seconds }) : t('resetPassword.resend')}
-            isDisabled={seconds > 0}
-            isBusy={requestCode.isPending}
-            onPress={() => requestCode.mutate({ body: { login } })}
-            style={styles.resendButton}
-        />
-    );
-}
 
 export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPassword'>): ReactNode {
     const { login } = route.params;
     const { t } = useTranslation('auth');
     const { deviceName, completeSignIn } = useSignIn();
     const passwordRef = useRef<TextInput>(null);
+    const requestCode = useApiMutation(authRoutes.requestPasswordReset);
     const resetPassword = useApiMutation(authRoutes.resetPassword, {
         silentErrors: 'all',
         successMessage: t('resetPassword.success')
@@ -68,7 +43,13 @@ export function ResetPasswordScreen({ navigation, route }: ScreenProps<'ResetPas
                 minutes: VERIFICATION_CODE_TTL_MINUTES
             })}
             submitButton={{ label: t('resetPassword.submit'), onPress: form.submitForm, isBusy: form.isSubmitting }}
-            footer={<ResendCodeButton login={login} />}
+            footer={
+                <ResendCodeButton
+                    isBusy={requestCode.isPending}
+                    onResend={(callbacks) => requestCode.mutate({ body: { login } }, callbacks)}
+                    style={styles.resendButton}
+                />
+            }
             onBack={navigation.goBack}
         >
             <TextField
