@@ -11,7 +11,7 @@ import {
     productSearchCriteriaSchema,
     productSearchPageSchema,
     productSearchQuerySchema,
-    searchOverviewSchema,
+    searchFacetsSchema, searchOverviewSchema,
     searchSuggestionSchema
 } from './search.schemas';
 
@@ -27,11 +27,20 @@ export const searchRoutes = {
     getSearchOverview: defineRoute({
         method: 'GET',
         path: '/search/overview',
-        summary: 'Get the match count, brands and diagram group of a search',
+        summary: 'Get the match count and diagram group of a search',
         access: 'public',
         ignoresToken: true,
         query: productSearchCriteriaSchema,
         response: searchOverviewSchema
+    }),
+    getSearchFacets: defineRoute({
+        method: 'GET',
+        path: '/search/facets',
+        summary: 'Get the brands, model lines and stores that a search can be filtered by',
+        access: 'public',
+        ignoresToken: true,
+        query: productSearchCriteriaSchema,
+        response: searchFacetsSchema
     }),
     listSearchSuggestions: defineRoute({
         method: 'GET',

@@ -49,11 +49,17 @@ export const searchOverviewSchema = z.object({
     /** At most MAX_SEARCH_COUNT. */
     count: z.int(),
     hasMore: z.boolean(),
-    /** Brands of the counted matches, most frequent first. */
-    brands: z.array(z.string()),
     diagram: calloutSummarySchema.nullable()
 });
 export type SearchOverview = z.output<typeof searchOverviewSchema>;
+
+/** The values found among the best matches, most frequent first. */
+export const searchFacetsSchema = z.object({
+    brands: z.array(z.string()),
+    modelLines: z.array(z.string()),
+    stores: z.array(z.object({ id: idSchema, name: z.string() }))
+});
+export type SearchFacets = z.output<typeof searchFacetsSchema>;
 
 export const searchSuggestionSchema = z.object({ type: z.enum(['part', 'symptom', 'model']), text: z.string() });
 export type SearchSuggestion = z.output<typeof searchSuggestionSchema>;

@@ -21,7 +21,10 @@ const LINES_BY_FITMENT = { all: ALL_LINES, named: ALL_LINES, scooters: SCOOTERS,
 
 function readFixture<Row>(name: string): Row[] {
     const text = readFileSync(new URL(`../search/fixtures/${name}.jsonl`, import.meta.url), 'utf8');
-    return text.trim().split('\n').map((line) => JSON.parse(line));
+    return text
+        .trim()
+        .split('\n')
+        .map((line) => JSON.parse(line));
 }
 
 /** Creates a store that lists each part of a fixture catalog once for each model line that it fits. */
@@ -29,7 +32,9 @@ export async function createFixtureCatalog(server: DevServer, name: string) {
     const store = await createStore(server);
     const lineIds = await findOrCreateModelLines(server.context, ALL_LINES);
     const linesBySku = new Map<string, string>();
-    const parts = readFixture<{ name: string; fitment: keyof typeof LINES_BY_FITMENT; partNumbers?: string[] }>(`${name}-catalog`);
+    const parts = readFixture<{ name: string; fitment: keyof typeof LINES_BY_FITMENT; partNumbers?: string[] }>(
+        `${name}-catalog`
+    );
     for (const part of parts) {
         const createListing = async (line: string, index: number) => {
             const partNo = part.partNumbers?.[index];
@@ -47,7 +52,11 @@ export async function createFixtureCatalog(server: DevServer, name: string) {
 }
 
 /** A query hits when one of its first five results has an expected phrase in its name and fits the expected line. */
-export async function runLabelledQueries(server: DevServer, name: string, catalog: Awaited<ReturnType<typeof createFixtureCatalog>>) {
+export async function runLabelledQueries(
+    server: DevServer,
+    name: string,
+    catalog: Awaited<ReturnType<typeof createFixtureCatalog>>
+) {
     const outcomes = [];
     for (const query of readFixture<LabelledQuery>(`${name}-queries`)) {
         const { items } = await createGuest(server).call(searchRoutes.searchProducts, {

@@ -1,6 +1,6 @@
 import { searchRoutes } from '@kho-zin/contract';
 import { getViewerTier } from '../../services/access';
-import { getSearchOverview, listSearchSuggestions, searchProducts } from '../../services/search';
+import { getSearchFacets, getSearchOverview, listSearchSuggestions, searchProducts } from '../../services/search';
 import { handleRoute } from '../route-handler';
 
 export const publicSearchHandlers = [
@@ -8,5 +8,6 @@ export const publicSearchHandlers = [
         searchProducts(context, query, getViewerTier(actor))
     ),
     handleRoute(searchRoutes.getSearchOverview, ({ context, query }) => getSearchOverview(context, query)),
-    handleRoute(searchRoutes.listSearchSuggestions, ({ context, query }) => listSearchSuggestions(context, query.q))
+    handleRoute(searchRoutes.getSearchFacets, ({ context, query }) => getSearchFacets(context, query)),
+ handleRoute(searchRoutes.listSearchSuggestions, ({ context, query }) => listSearchSuggestions(context, query.q))
 ];

@@ -2,15 +2,13 @@ import { createHash } from 'node:crypto';
 import { runInTransaction, type Context } from '../../context';
 import { analyzeListing } from './analysis';
 import { findIndexedListings, lockStaleProductIds, upsertSearchDocuments } from './documents.repository';
-import { AMBIGUOUS_NOUNS, ATTRIBUTES, FILLERS, KINDS, MAKERS, MODELS, POPULAR_KINDS } from './lexicon';
+import * as lexicon from './lexicon';
 import { loadListingVocabulary } from './lexicon.service';
 
 /** Increase it when a change to the code in analysis/ gives listings other documents. */
 const ANALYZER_VERSION = 1;
 const LEXICON_VERSION = createHash('sha256')
-    .update(
-        JSON.stringify([ANALYZER_VERSION, KINDS, POPULAR_KINDS, MODELS, MAKERS, ATTRIBUTES, FILLERS, AMBIGUOUS_NOUNS])
-    )
+    .update(JSON.stringify([ANALYZER_VERSION, ...Object.entries(lexicon).sort()]))
     .digest()
     .readUIntBE(0, 3);
 // Analysis blocks the event loop for about 50 ms a batch.

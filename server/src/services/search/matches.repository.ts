@@ -3,7 +3,7 @@ import {
     type Page,
     type PageQuery,
     type ProductSummary,
-    type SortDirection,
+    type SearchFacets, type SortDirection,
     type Tier
 } from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -135,14 +135,32 @@ export function findPageByPrice(
     return fetchPage(listings, page, { keys: [selectTierPrice(tier), 'products.id'], direction });
 }
 
-export function findBrandsAndPartKeys(
-    db: Database,
-    productIds: number[]
-): Promise<{ brand: string; partKey: string }[]> {
-    return db
+/** Returns the part keys in the order of `productIds`. */
+export async function findPartKeys(db: Database, productIds: number[]): Promise<string[]> {
+    const rows = await db
         .selectFrom('products')
-        .select(['brand', 'partKey'])
+        .select('partKey')
         .where(matchProductIds(productIds))
         .orderBy(sql`array_position(${productIds}::integer[], id)`)
         .execute();
+    return rows.map((row) => row.partKey);
+}
+
+export function findFacets(db: Database, productIds: number[]): Promise<SearchFacets> {
+    return db
+        .with('matches', (query) => query.selectFrom('products').select(['brand', 'modelLineIds', 'storeId']).where(matchProductIds(productIds)))
+        .selectNoFrom([
+            sql<string[]>`array(
+                select brand from matches where brand <> '' group by brand order by count(*) desc, brand
+            )`.as('brands'),
+            sql<string[]>`array(
+                select name from matches, unnest(model_line_ids) as line_id join model_lines on id = line_id
+                group by id order by count(*) desc, name
+            )`.as('modelLines'),
+            sql<SearchFacets['stores']>`to_json(array(
+                select json_build_object('id', id, 'name', name) from matches join stores on id = store_id
+                group by id order by count(*) desc, name
+            ))`.as('stores')
+        ])
+        .executeTakeFirstOrThrow();
 }

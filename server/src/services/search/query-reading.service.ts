@@ -7,7 +7,7 @@ import {
     hasDigit,
     LEXEMES,
     listIndexes,
-    parseQuery,
+    parseQuery, parseVagueComplaint,
     type ParsedQuery,
     type QueryTerm
 } from './analysis';
@@ -64,7 +64,9 @@ export async function listQueryReadings(
     }
     const readings: [ParsedQuery, ...ParsedQuery[]] = [inferredReading];
     if (literalIndexes.length > 0) readings.unshift(parseQuery(query, lexicon, literalIndexes));
-    for (const term of readings.flatMap((reading) => reading.terms)) {
+    const complaintReading = parseVagueComplaint(inferredReading, lexicon);
+ if (complaintReading) readings.push(complaintReading);
+ for (const term of readings.flatMap((reading) => reading.terms)) {
         if (term.type === 'partNumber') term.ids = await listCurrentPartKeys(context, term.label);
     }
     return readings;

@@ -2,6 +2,7 @@ import { getNameKey, type ProductSearchCriteria } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { findModelLineId } from '../vehicles';
 import { FLAGS, hasDigit, LEXEMES, type ParsedQuery, type QueryTerm } from './analysis';
+import { isHardwareKind } from './lexicon';
 import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
 import { listQueryReadings } from './query-reading.service';
 import { buildStages, type StageInput } from './ranking-stages';
@@ -90,7 +91,8 @@ async function dropUnmatchedTerms(
     input: StageInput,
     scope: SearchScope
 ): Promise<QueryTerm[] | undefined> {
-    const getPriority = (term: QueryTerm) => TERM_PRIORITY.indexOf(term.type);
+    // In "ốc bơm nước" the pump says more than the bolt.
+ const getPriority = ({ type, ids }: QueryTerm) => TERM_PRIORITY.indexOf(type === 'part' && ids.every(isHardwareKind) ? 'size' : type);
     let keptTerms: QueryTerm[] = [];
     for (const candidate of input.terms.toSorted((first, second) => getPriority(first) - getPriority(second))) {
         const terms = input.terms.filter((term) => term === candidate || keptTerms.includes(term));

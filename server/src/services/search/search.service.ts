@@ -7,7 +7,7 @@ import {
     type ProductSearchQuery,
     type ProductSummary,
     type SearchChip,
-    type SearchOverview,
+    type SearchFacets, type SearchOverview,
     type Tier
 } from '@kho-zin/contract';
 import type { Expression, SqlBool } from 'kysely';
@@ -20,7 +20,7 @@ import { joinText, LEXEMES, tokenize } from './analysis';
 import { matchProductDocuments } from './documents.repository';
 import { listMatchingCodes } from './fitment-conditions';
 import { getSearchLexicon } from './lexicon.service';
-import { findBrandsAndPartKeys, findSummariesInOrder } from './matches.repository';
+import { findFacets, findPartKeys, findSummariesInOrder } from './matches.repository';
 import { recordSearchMiss } from './misses.service';
 import { listQueryReadings } from './query-reading.service';
 import { buildStages, matchAnyStage } from './ranking-stages';
@@ -29,6 +29,7 @@ import { resolveSearch, type ResolvedSearch } from './search-plan.service';
 import { ANYTHING, matchAny, matchPhrase, NOTHING } from './tsquery';
 
 const DIAGRAM_CANDIDATE_COUNT = 10;
+const FACET_SAMPLE_SIZE = 1000;
 const positionSchema = z.object({ stageIndex: z.int().min(-1), rank: z.int() });
 
 function listChips({ reading, terms }: ResolvedSearch): SearchChip[] {
@@ -87,12 +88,6 @@ export async function searchProducts(
     return { ...page, chips: listChips(search), ignoredWords, isBikeApplied: search.bike !== undefined };
 }
 
-function listByFrequency(values: string[]): string[] {
-    const counts = new Map<string, number>();
-    for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
-    return [...counts].sort((first, second) => second[1] - first[1]).map(([value]) => value);
-}
-
 /** Returns the model codes that the search is about; none when it names no bike. */
 async function listSearchedCodes(
     context: Context,
@@ -110,20 +105,21 @@ async function listSearchedCodes(
 
 export async function getSearchOverview(context: Context, criteria: ProductSearchCriteria): Promise<SearchOverview> {
     const search = await resolveSearch(context, criteria, MAX_SEARCH_COUNT + 1);
-    const listings = await findBrandsAndPartKeys(
-        context.db,
-        search.matches.map((match) => match.productId)
-    );
-    const partKeys = listings.slice(0, DIAGRAM_CANDIDATE_COUNT).map((listing) => listing.partKey);
+    const productIds = search.matches.map((match) => match.productId);
+    const partKeys = await findPartKeys(context.db, productIds.slice(0, DIAGRAM_CANDIDATE_COUNT));
     const modelCodes = search.terms.some(({ type }) => type === 'part')
         ? await listSearchedCodes(context, criteria, search)
         : [];
     return {
-        count: Math.min(listings.length, MAX_SEARCH_COUNT),
-        hasMore: listings.length > MAX_SEARCH_COUNT,
-        brands: listByFrequency(listings.map((listing) => listing.brand).filter(Boolean)),
+        count: Math.min(productIds.length, MAX_SEARCH_COUNT),
+        hasMore: productIds.length > MAX_SEARCH_COUNT,
         diagram: (modelCodes.length > 0 && (await findPartOnDiagram(context.db, partKeys, modelCodes))) || null
     };
+}
+
+export async function getSearchFacets(context: Context, criteria: ProductSearchCriteria): Promise<SearchFacets> {
+    const { matches } = await resolveSearch(context, criteria, FACET_SAMPLE_SIZE);
+    return findFacets(context.db, matches.map((match) => match.productId));
 }
 
 /** Returns a condition on `products` that holds for the listings that match `text`, archived ones included. */

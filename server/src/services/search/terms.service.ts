@@ -118,6 +118,6 @@ export async function listSearchTargets(context: Context): Promise<SearchTargets
     return {
         kinds: Object.entries(KINDS).map(([id, [label]]) => ({ id, label })),
         modelLines: [...models].map(([id, { label }]) => ({ id, label })),
-        symptomCount: SYMPTOMS.length
+        symptomCount: new Set(SYMPTOMS.map(([label]) => label)).size
     };
 }

@@ -1,11 +1,10 @@
 import { getNameKey, getPartKey, tokenizeText } from '@kho-zin/contract';
-import { AMBIGUOUS_NOUNS, isHardwareKind, type KindId } from '../lexicon';
+import { AMBIGUOUS_NOUNS, isHardwareKind, KINDS_BY_HONDA_PREFIX, KINDS_BY_SIZE } from '../lexicon';
 import { isSyllable } from './input-methods';
 import { FLAGS, getAccentedLexeme, LEXEMES } from './lexemes';
-import { findPhraseMatches } from './phrase-matcher';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
-import { createToken, parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
-import { getRelatedKinds, type Vocabulary } from './vocabulary';
+import { createToken, hasDigit, parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
+import { findVocabularyMatches, getRelatedKinds, type Vocabulary } from './vocabulary';
 
 export interface IndexedListing {
     sku: string;
@@ -23,28 +22,23 @@ const MAX_SINGLE_WORD_COST = 0.26;
 const YEAR_RANGE = /\b(20[0-3]\d) ?(?:-|–|~|->|đến) ?(?:20)?([0-3]\d)\b/giu;
 const SEPARATED_CODE = /\b[a-z\d]+(?:[-./][a-z\d]+)+/gi;
 const DASHLESS_HONDA_NUMBER = /^(\d{5})([a-z][a-z\d]{2})([a-z\d]{3,5})$/i;
-// Oils and tyres are often listed by brand and grade alone.
-const KINDS_BY_SIZE: [RegExp, KindId][] = [
-    [/^[78]\dw\d0$/, 'gearOil'],
-    [/^\d+w\d0$/, 'engineOil'],
-    [/^dot[345]$/, 'brakeFluid'],
-    [/^\d+[/.]\d+-\d\d$/, 'tire'],
-    [/^[gwyp]t[zx]\d/, 'battery']
-];
+
+function inferKind(tokens: Token[], partNo: string): string {
+    const [, kindBySize] = KINDS_BY_SIZE.find(([size]) => tokens.some((token) => size.test(token.folded))) ?? [];
+    return kindBySize ?? KINDS_BY_HONDA_PREFIX[/^\d{5}(?=-?[A-Z])/.exec(partNo)?.[0] ?? ''] ?? '';
+}
 
 /** Returns the first part in the name, which is what the listing is: "Nắp bơm xăng" is a cover and not a pump. */
 function classifyName(
     tokens: Token[],
     segments: Segment[],
-    brandTokens: Token[]
+    brandTokens: Token[],
+    partNo: string
 ): { kind: string; isCompound: boolean } {
     const headIndex = segments.findIndex((segment) => getMeaning(segment)?.type === 'part');
     const head = segments[headIndex];
     const kind = getMeaning(head)?.id;
-    if (!head || !kind) {
-        const impliedKind = KINDS_BY_SIZE.find(([size]) => tokens.some((token) => size.test(token.folded)));
-        return { kind: impliedKind?.[1] ?? '', isCompound: false };
-    }
+    if (!head || !kind) return { kind: inferKind(tokens, partNo), isCompound: false };
 
     function isUnknownWord(segment: Segment | undefined): boolean {
         const folded = (segment && !getMeaning(segment) && tokens[segment.start]?.folded) || '';
@@ -56,9 +50,14 @@ function classifyName(
         nextMeaning?.type === 'part' && ![kind, ...getRelatedKinds(kind)].includes(nextMeaning.id);
     const isCompound =
         segments.slice(0, headIndex).some(isUnknownWord) ||
-        (isBeforeOtherPart && !isHardwareKind(kind)) ||
+        (isBeforeOtherPart && ![kind, nextMeaning.id].some(isHardwareKind)) ||
         (AMBIGUOUS_NOUN_KEYS.has(head.phrases[0]?.key ?? '') && isUnknownWord(next));
     return { kind, isCompound };
+}
+
+/** "90/90-14" is also found by "90/90" and "14", and "M8x24" by "m8", "8x24" and "24". */
+function listSizePieces({ folded }: Token): string[] {
+    return [...folded.split(/-|(?<=\d)x(?=\d)/), ...(folded.match(/\d+/g) ?? []), folded.replace(/^m(?=\d)/, '')];
 }
 
 function listNamedYears(name: string, tokens: Token[]): number[] {
@@ -104,11 +103,11 @@ export function analyzeListing(listing: IndexedListing, vocabulary: Vocabulary):
     const tokens = tokenize(listing.name);
     const brandTokens = tokenize(listing.brand);
     // In an accented name, a lone word without its accents is another word: "đen" is not "đèn".
-    const matches = findPhraseMatches(tokens, vocabulary).filter(
+    const matches = findVocabularyMatches(tokens, vocabulary).filter(
         ({ start, end, cost }) => end - start > 1 || cost <= MAX_SINGLE_WORD_COST
     );
     const segments = segmentTokens(tokens.length, matches);
-    const { kind, isCompound } = classifyName(tokens, segments, brandTokens);
+    const { kind, isCompound } = classifyName(tokens, segments, brandTokens, listing.partNo);
 
     const lexemes = [LEXEMES.store(listing.storeId), LEXEMES.brand(getNameKey(listing.brand))];
     if (kind) lexemes.push(LEXEMES.kind(kind), LEXEMES.mention(kind));
@@ -116,6 +115,7 @@ export function analyzeListing(listing: IndexedListing, vocabulary: Vocabulary):
     for (const [index, token] of [...tokens, ...brandTokens].entries()) {
         lexemes.push(`${LEXEMES.word(token.folded)}:${index + 1}`);
         if (token.marks) lexemes.push(`${getAccentedLexeme(token)}:${index + 1}`);
+        if (hasDigit(token.folded)) lexemes.push(...listSizePieces(token).map(LEXEMES.word));
     }
     const firstWord = tokens[segments.find((segment) => getMeaning(segment)?.type !== 'filler')?.start ?? 0];
     if (firstWord) lexemes.push(LEXEMES.firstWord(firstWord.folded));

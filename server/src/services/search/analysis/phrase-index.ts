@@ -32,6 +32,7 @@ export class PhraseIndex<Meaning> {
     private readonly phrasesBySound = new Map<string, Phrase<Meaning>[]>();
     private readonly phrasesByLength = new Map<number, Phrase<Meaning>[]>();
     private readonly phrasesByInitials = new Map<string, Phrase<Meaning>[]>();
+    private readonly phrasesBySecondWord = new Map<string, Phrase<Meaning>[]>();
     private readonly words = new Map<string, { token: Token; soundKey: string }>();
     private readonly marksByFoldedWord = new Map<string, number[]>();
     private phraseCount = 0;
@@ -51,6 +52,7 @@ export class PhraseIndex<Meaning> {
         appendToGroup(this.phrasesBySound, words.map((word) => word.soundKey).join(' '), phrase);
         appendToGroup(this.phrasesByLength, key.length, phrase);
         appendToGroup(this.phrasesByInitials, key.slice(0, 2), phrase);
+        if (tokens[1]) appendToGroup(this.phrasesBySecondWord, tokens[1].folded, phrase);
     }
 
     hasWord({ folded, marks }: Token): boolean {
@@ -59,6 +61,10 @@ export class PhraseIndex<Meaning> {
 
     findByKey(key: string): Phrase<Meaning>[] | undefined {
         return this.phrasesByKey.get(key);
+    }
+
+    findBySecondWord(folded: string): Phrase<Meaning>[] {
+        return this.phrasesBySecondWord.get(folded) ?? [];
     }
 
     findBySound(tokens: Token[]): Phrase<Meaning>[] {

@@ -18,11 +18,13 @@ const MAX_PHRASE_TOKENS = 8;
 const MAX_CORRECTED_TOKENS = 5;
 const MIN_EDITED_LENGTH = 4;
 const MIN_PREFIX_LENGTH = 3;
-const COSTS = {
+export const COSTS = {
     unaccentedText: 0.01,
     missingAccent: 0.3,
     wrongAccent: 0.7,
     otherSpacing: 0.25,
+    interruption: 0.1,
+    abbreviation: 0.7,
     regionalPhrase: 0.15,
     regionalWord: 0.5,
     finalPrefix: 0.55,
@@ -81,6 +83,55 @@ export function findPhraseMatches<Meaning>(tokens: Token[], indexes: PhraseIndex
     return matches;
 }
 
+/** Also finds phrases that `skippedWords` interrupt: "ốp tay lái" in "Ốp trước tay lái". */
+export function findInterruptedMatches<Meaning>(
+    tokens: Token[],
+    indexes: PhraseIndex<Meaning>[],
+    skippedWords: Token[]
+): PhraseMatch<Meaning>[] {
+    const matches = findPhraseMatches(tokens, indexes);
+    const isSkipped = ({ folded, marks }: Token) =>
+        skippedWords.some((word) => word.folded === folded && (marks === 0 || marks === word.marks));
+    const keptTokens = tokens.filter((token, index) => index === 0 || index === tokens.length - 1 || !isSkipped(token));
+    if (keptTokens.length === tokens.length) return matches;
+
+    const tokenIndexes = keptTokens.map((token) => tokens.indexOf(token));
+    for (const match of findPhraseMatches(keptTokens, indexes)) {
+        const start = tokenIndexes[match.start] ?? 0;
+        const end = (tokenIndexes[match.end - 1] ?? 0) + 1;
+        if (end - start > match.end - match.start)
+            matches.push({ ...match, start, end, cost: match.cost + COSTS.interruption });
+    }
+    return matches;
+}
+
+/** Returns the phrases whose first word is cut to its initial, as in "G.XÓC" and "L/GIÓ". */
+export function findAbbreviatedMatches<Meaning>(
+    tokens: Token[],
+    indexes: PhraseIndex<Meaning>[]
+): PhraseMatch<Meaning>[] {
+    return tokens.flatMap((initial, start) => {
+        if (!/^[b-dg-np-tvx]$/.test(initial.folded)) return [];
+        return indexes
+            .flatMap((index) => index.findBySecondWord(tokens[start + 1]?.folded ?? ''))
+            .filter(({ key, tokens: words }) => {
+                const typed = tokens.slice(start, start + words.length);
+                return (
+                    key.startsWith(initial.folded) &&
+                    joinFolded(typed.slice(1)) === joinFolded(words.slice(1)) &&
+                    !hasExtraMarks(typed, words)
+                );
+            })
+            .map((phrase) => ({
+                start,
+                end: start + phrase.tokens.length,
+                phrase,
+                cost: COSTS.abbreviation,
+                isCorrection: false
+            }));
+    });
+}
+
 /** Returns the phrases that begin with `typed`, whose last word may be incomplete. */
 export function findCompletions<Meaning>(typed: Token[], index: PhraseIndex<Meaning>): Phrase<Meaning>[] {
     const completeTokens = typed.slice(0, -1);
@@ -94,8 +145,7 @@ export function findCompletions<Meaning>(typed: Token[], index: PhraseIndex<Mean
 
 function findSpanCorrections<Meaning>(
     tokens: Token[],
-    span: Span,
-    index: PhraseIndex<Meaning>
+    span: Span, index: PhraseIndex<Meaning>, hasUnknownWord: boolean
 ): PhraseMatch<Meaning>[] {
     const typed = tokens.slice(span.start, span.end);
     const key = joinFolded(typed);
@@ -111,8 +161,8 @@ function findSpanCorrections<Meaning>(
     const regionalPhrases = index
         .findBySound(typed)
         .filter((phrase) => phrase.key !== key && !hasExtraMarks(typed, phrase.tokens));
-    const completions = key.length < MIN_PREFIX_LENGTH ? [] : findCompletions(typed, index);
-    const editedPhrases = key.length < MIN_EDITED_LENGTH ? [] : index.findByOneEdit(typed);
+    const completions = key.length >= MIN_PREFIX_LENGTH && (hasUnknownWord || (span.end === tokens.length && typed.length > 1)) ? findCompletions(typed, index) : [];
+    const editedPhrases = key.length >= MIN_EDITED_LENGTH && hasUnknownWord ? index.findByOneEdit(typed) : [];
     return [
         ...createMatches(regionalPhrases, typed.length > 1 ? COSTS.regionalPhrase : COSTS.regionalWord),
         ...createMatches(typed.length === 1 ? (index.findByKey(key) ?? []) : [], COSTS.oneEdit),
@@ -130,13 +180,14 @@ function findSpanCorrections<Meaning>(
 /** Returns the phrases that the text around the tokens at `suspectIndexes` may be a misspelled or half-typed form of. */
 export function findCorrections<Meaning>(
     tokens: Token[],
-    suspectIndexes: number[],
+    { suspectIndexes, unknownIndexes }: { suspectIndexes: number[]; unknownIndexes: number[] },
     indexes: PhraseIndex<Meaning>[]
 ): PhraseMatch<Meaning>[] {
     const spans = tokens.flatMap((_, start) =>
         tokens.slice(start, start + MAX_CORRECTED_TOKENS).map((_token, offset) => ({ start, end: start + offset + 1 }))
     );
+    const coversAny = ({ start, end }: Span, tokenIndexes: number[]) => tokenIndexes.some((index) => start <= index && index < end);
     return spans
-        .filter(({ start, end }) => suspectIndexes.some((index) => start <= index && index < end))
-        .flatMap((span) => indexes.flatMap((index) => findSpanCorrections(tokens, span, index)));
+        .filter((span) => coversAny(span, suspectIndexes))
+        .flatMap((span) => indexes.flatMap((index) => findSpanCorrections(tokens, span, index, coversAny(span, unknownIndexes))));
 }

@@ -1,11 +1,12 @@
 import type { SearchChip } from '@kho-zin/contract';
-import { POPULAR_KINDS } from '../lexicon';
-import { findCorrections, findPhraseMatches, listIndexes, type Span } from './phrase-matcher';
+import { isHardwareKind, isPopularKind } from '../lexicon';
+import { correctSegments, listUnknownSyllables } from './corrections';
+import { findPhraseMatches, listIndexes, type Span } from './phrase-matcher';
 import { tokenizeQuery, type QueryToken } from './query-tokenizer';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
 import { findSymptom, type SymptomIndex, type SymptomMatch } from './symptom-matcher';
 import { isSize, parseEngineSize, parseYear, type Token } from './tokenizer';
-import type { Vocabulary } from './vocabulary';
+import { findVocabularyMatches, type Vocabulary } from './vocabulary';
 
 export interface QueryTerm extends Span {
     type: SearchChip['type'] | 'word';
@@ -29,7 +30,8 @@ export interface QueryLexicon {
 
 const MAX_QUERY_TOKENS = 40;
 const MAX_QUERY_TERMS = 12;
-const MAX_SUSPECT_TOKENS = 6;
+const MAX_SYMPTOM_KINDS = 7;
+const MIN_COMPLAINT_WORDS = 2;
 
 function createWordTerm(token: QueryToken, start: number, hasModel: boolean): QueryTerm {
     const term = { start, end: start + 1, tokens: [token], ids: [], label: token.text, isInferred: false };
@@ -57,33 +59,37 @@ function createTerms(tokens: QueryToken[], segments: Segment[]): QueryTerm[] {
 
 /** Keeps the bike from a complaint, and puts a part that the buyer named ahead of the symptom's own. */
 function createSymptomTerms(tokens: Token[], terms: QueryTerm[], symptom: SymptomMatch): QueryTerm[] {
-    const otherTerms = terms.filter((term) => !listIndexes(term).some((index) => symptom.keywordIndexes.has(index)));
-    const bikeTerms = otherTerms.filter(
-        ({ type, ids }) => ['model', 'year', 'engineSize'].includes(type) || ids[0] === 'front'
+    const bikeTerms = terms.filter(
+        ({ type, ids, start }) =>
+            ['model', 'year', 'engineSize'].includes(type) ||
+            (['front', 'rear'].includes(ids[0] ?? '') &&
+                [start - 1, start].some((index) => symptom.keywordIndexes.has(index)))
     );
-    const namedKinds = otherTerms
-        .filter((term) => term.type === 'part' && term.tokens.some(({ folded }) => folded.length > 3))
-        .flatMap((term) => term.ids)
-        .filter((kind) => [...symptom.kinds, ...POPULAR_KINDS].includes(kind));
+    const partTerms = terms.filter(({ type, ids }) => type === 'part' && !ids.some(isHardwareKind));
+    const subjectTerms = partTerms.filter((term) =>
+        listIndexes(term).every((index) => symptom.keywordIndexes.has(index))
+    );
+    // In a sentence, a lone syllable is more often an everyday word than a part.
+    const namedTerms = partTerms.filter(
+        (term) =>
+            !subjectTerms.includes(term) &&
+            (term.tokens.length > 1 || term.ids.some(isPopularKind))
+    );
+    const kinds = [
+        ...namedTerms.flatMap((term) => term.ids),
+        ...symptom.kinds,
+        ...subjectTerms.flatMap((term) => (term.tokens.length > 1 ? term.ids : []))
+    ];
     const symptomTerm: QueryTerm = {
         type: 'symptom',
         label: symptom.label,
-        ids: [...new Set([...namedKinds, ...symptom.kinds])],
+        ids: [...new Set(kinds)].slice(0, MAX_SYMPTOM_KINDS),
         start: 0,
         end: tokens.length,
         tokens: tokens.filter((token) => !bikeTerms.some((term) => term.tokens.includes(token))),
         isInferred: true
     };
-    return [symptomTerm, ...bikeTerms];
-}
-
-/** Returns the tokens that may be misspelled: unknown words, then lone words that name no part or model. */
-function listSuspectIndexes(segments: Segment[]): number[] {
-    const unknownWords = segments.filter((segment) => !getMeaning(segment));
-    const weakWords = segments.filter(
-        ({ start, end, phrases }) => end - start === 1 && phrases.some(({ meaning }) => meaning.type === 'filler')
-    );
-    return [...unknownWords, ...weakWords].slice(0, MAX_SUSPECT_TOKENS).map((segment) => segment.start);
+    return [symptomTerm, ...bikeTerms].slice(0, MAX_QUERY_TERMS);
 }
 
 /** Reads a query as terms. Nothing is inferred from the tokens at `literalIndexes`. */
@@ -93,27 +99,27 @@ export function parseQuery(
     literalIndexes: number[] = []
 ): ParsedQuery {
     const tokens = tokenizeQuery(query, vocabulary, symptoms).slice(0, MAX_QUERY_TOKENS);
-    const matches = findPhraseMatches(tokens, vocabulary);
+    const matches = findVocabularyMatches(tokens, vocabulary);
     const segments = segmentTokens(tokens.length, matches);
     const symptom = literalIndexes.length === 0 && findSymptom(tokens, segments, symptoms);
-    if (symptom) {
-        return {
-            tokens,
-            terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom).slice(0, MAX_QUERY_TERMS)
-        };
-    }
+    if (symptom) return { tokens, terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom) };
 
-    const suspectIndexes = listSuspectIndexes(segments).filter((index) => !literalIndexes.includes(index));
-    const corrections = findCorrections(tokens, suspectIndexes, vocabulary).filter(
-        ({ phrase }) => phrase.meaning.type !== 'filler'
-    );
-    const terms = createTerms(tokens, segmentTokens(tokens.length, [...matches, ...corrections]));
+    const terms = createTerms(tokens, correctSegments({ tokens, matches, segments }, vocabulary, literalIndexes));
     // Fillers, attributes and years only qualify something else; on their own they are plain words.
     const hasSubject = terms.some(({ type }) => !['attribute', 'year', 'engineSize'].includes(type));
     const subjectTerms = hasSubject
         ? terms
         : tokens.map((token, index): QueryTerm => ({ ...createWordTerm(token, index, false), type: 'word' }));
     return { tokens, terms: subjectTerms.slice(0, MAX_QUERY_TERMS) };
+}
+
+/** Reads a sentence that has no known symptom as trouble with the area that it names, such as the brakes. */
+export function parseVagueComplaint({ tokens, terms }: ParsedQuery, { vocabulary, symptoms }: QueryLexicon): ParsedQuery | undefined {
+    if (!terms.some(({ type }) => type === 'word')) return undefined;
+    const segments = segmentTokens(tokens.length, findVocabularyMatches(tokens, vocabulary));
+    const isSentence = listUnknownSyllables(tokens, segments).length >= MIN_COMPLAINT_WORDS;
+    const symptom = isSentence && findSymptom(tokens, segments, symptoms, { assumesTrouble: true });
+    return symptom ? { tokens, terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom) } : undefined;
 }
 
 /** Reads a part's name as its smaller phrases: "lò xo chân chống" as a spring and a stand. */

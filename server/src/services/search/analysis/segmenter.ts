@@ -1,4 +1,4 @@
-import { isHardwareKind } from '../lexicon';
+import { isHardwareKind, isPopularKind } from '../lexicon';
 import type { Phrase } from './phrase-index';
 import type { PhraseMatch, Span } from './phrase-matcher';
 import { joinText } from './tokenizer';
@@ -12,6 +12,8 @@ export interface Segment extends Span {
 
 const FILLER_WEIGHT = 0.6;
 const LONG_PHRASE_BONUS = 0.2;
+const POPULAR_KIND_BONUS = 0.08;
+const TRAILING_FILLER_PENALTY = 0.5;
 const SCORE_TOLERANCE = 0.035;
 
 export function getMeaning(segment: Segment | undefined): Meaning | undefined {
@@ -22,9 +24,13 @@ function isPart(phrase: Phrase<Meaning>): boolean {
     return phrase.meaning.type === 'part';
 }
 
-function scoreMatch({ start, end, phrase, cost }: PhraseMatch<Meaning>): number {
-    const weight = phrase.meaning.type === 'filler' ? FILLER_WEIGHT : 1;
-    return (end - start) * weight + (end - start - 1) * LONG_PHRASE_BONUS - cost;
+function scoreMatch({ start, end, phrase: { meaning, tokens }, cost }: PhraseMatch<Meaning>): number {
+    const weight = meaning.type === 'filler' ? FILLER_WEIGHT : 1;
+    const score = (end - start) * weight + (end - start - 1) * LONG_PHRASE_BONUS - cost;
+    if (meaning.type !== 'part') return score;
+    // The "xe" of "yên xe" is worth little more than a filler, or it would win over "bọc yên" in "bọc yên xe".
+    if (tokens.at(-1)?.text === 'xe' && end - start > 1) return score - TRAILING_FILLER_PENALTY;
+    return isPopularKind(meaning.id) && end - start > 1 ? score + POPULAR_KIND_BONUS : score;
 }
 
 /** Finds the sequence of matches with the highest score. In a tie, the longer phrase comes first. */

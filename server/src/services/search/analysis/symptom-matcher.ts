@@ -1,8 +1,8 @@
-import { SYMPTOMS, type SymptomDefinition } from '../lexicon';
+import { COMPLAINT_INFIXES, SYMPTOMS, TROUBLE, type SymptomDefinition } from '../lexicon';
 import { PhraseIndex } from './phrase-index';
-import { containsSpan, findPhraseMatches, listIndexes, type PhraseMatch } from './phrase-matcher';
+import { containsSpan, findInterruptedMatches, listIndexes, type PhraseMatch } from './phrase-matcher';
 import { getMeaning, type Segment } from './segmenter';
-import { joinText, type Token } from './tokenizer';
+import { joinText, tokenize, type Token } from './tokenizer';
 
 interface Keyword {
     symptom: SymptomDefinition;
@@ -18,6 +18,7 @@ export interface SymptomMatch {
 
 const MAX_SINGLE_WORD_COST = 0.1;
 const MAX_PHRASE_COST = 0.65;
+const INFIX_TOKENS = tokenize(COMPLAINT_INFIXES);
 let builtInSymptoms: SymptomIndex | undefined;
 
 export function indexSymptoms(symptoms: SymptomDefinition[]): SymptomIndex {
@@ -39,19 +40,19 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     const segment = segments.find((candidate) => containsSpan(candidate, match));
     const type = getMeaning(segment)?.type;
     if (!segment || !type) return true;
-    if (segment.end - segment.start > length) return false;
-
-    const { symptom, groupIndex } = match.phrase.meaning;
     if (type === 'filler')
         return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
-    // The last group is the complaint, which a part's or a model's name cannot be.
-    return groupIndex < symptom[1].length - 1 || (length === 1 && type === 'part');
+
+    // The last group is the complaint, which cannot be inside a name. The groups before it are its subject.
+    const { symptom, groupIndex } = match.phrase.meaning;
+    if (groupIndex < symptom[1].length - 1) return type === 'part' || type === 'attribute';
+    return type === 'part' && segment.end - segment.start === 1;
 }
 
-/** Returns the symptom whose keywords cover the most tokens. */
-export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
+/** Returns the symptom whose keywords cover the most tokens. `assumesTrouble` stands in for a word such as "bị". */
+export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[], { assumesTrouble = false } = {}): SymptomMatch | undefined {
     const matchesBySymptom = new Map<SymptomDefinition, PhraseMatch<Keyword>[]>();
-    for (const match of findPhraseMatches(tokens, indexes)) {
+    for (const match of findInterruptedMatches(tokens, indexes, INFIX_TOKENS)) {
         const { symptom } = match.phrase.meaning;
         if (isKeyword(match, segments))
             matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
@@ -59,9 +60,10 @@ export function findSymptom(tokens: Token[], segments: Segment[], indexes: Sympt
 
     let bestMatch: SymptomMatch | undefined;
     for (const [[label, keywordGroups, kinds], matches] of matchesBySymptom) {
-        if (new Set(matches.map((match) => match.phrase.meaning.groupIndex)).size < keywordGroups.length) continue;
+        const groupCount = keywordGroups.length - Number(assumesTrouble && keywordGroups.includes(TROUBLE));
+ if (new Set(matches.map((match) => match.phrase.meaning.groupIndex)).size < groupCount) continue;
         const keywordIndexes = new Set(matches.flatMap(listIndexes));
-        if (keywordIndexes.size < keywordGroups.length) continue;
+        if (keywordIndexes.size < groupCount) continue;
         if (keywordIndexes.size > (bestMatch?.keywordIndexes.size ?? 0)) bestMatch = { label, kinds, keywordIndexes };
     }
     return bestMatch;

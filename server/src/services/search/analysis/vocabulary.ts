@@ -5,12 +5,14 @@ import {
     KINDS,
     MAKERS,
     MODELS,
+    NAME_INFIXES, PART_BRANDS,
     POPULAR_KINDS,
     type KindDefinitions,
     type KindId
 } from '../lexicon';
 import { PhraseIndex } from './phrase-index';
-import { joinText, tokenize } from './tokenizer';
+import { findAbbreviatedMatches, findInterruptedMatches, type PhraseMatch } from './phrase-matcher';
+import { joinText, tokenize, type Token } from './tokenizer';
 
 export interface Meaning {
     type: 'part' | 'model' | 'brand' | 'attribute' | 'filler';
@@ -22,6 +24,7 @@ export interface Meaning {
 export type Vocabulary = PhraseIndex<Meaning>[];
 
 const KIND_DEFINITIONS: KindDefinitions = KINDS;
+const INFIX_TOKENS = tokenize(NAME_INFIXES);
 let builtInPhrases: PhraseIndex<Meaning> | undefined;
 
 export function getKindLabel(kind: string): string {
@@ -43,11 +46,16 @@ function indexBuiltInPhrases(): PhraseIndex<Meaning> {
     for (const [id, [label, names]] of Object.entries(ATTRIBUTES)) addNames({ type: 'attribute', id, label }, names);
     (Object.keys(KINDS) as KindId[]).filter((id) => !POPULAR_KINDS.includes(id)).forEach(addKind);
     for (const [label, nicknames] of MAKERS) addNames({ type: 'brand', id: getNameKey(label), label }, nicknames);
-    index.addPatterns(FILLERS, { type: 'filler', id: '', label: '' });
+    for (const label of PART_BRANDS) addNames({ type: 'brand', id: getNameKey(label), label });
+ index.addPatterns(FILLERS, { type: 'filler', id: '', label: '' });
     return index;
 }
 
 /** Built on first use, so that commands which never search start quickly. */
 export function getBuiltInPhrases(): PhraseIndex<Meaning> {
     return (builtInPhrases ??= indexBuiltInPhrases());
+}
+
+export function findVocabularyMatches(tokens: Token[], vocabulary: Vocabulary): PhraseMatch<Meaning>[] {
+    return [...findInterruptedMatches(tokens, vocabulary, INFIX_TOKENS), ...findAbbreviatedMatches(tokens, vocabulary)];
 }

@@ -1,4 +1,5 @@
 // The built-in lexicon is model-written product data.
+export * from './implied-kinds';
 export * from './kinds';
 export type * from './lexicon-types';
 export * from './models';

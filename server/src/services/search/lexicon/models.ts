@@ -24,7 +24,7 @@ export const MODELS: ModelDefinition[] = [
     ['Cub', 'super cub, cúp (50|70|81|82), cub (81|82|86), little cub'], ['Win 100'], ['Spacy', 'spây xì'], ['Dylan'], ['PS'],
     ['Dio'], ['Giorno'], ['Zoomer'], ['Monkey'], ['Chaly', 'cha ly'], ['Rebel'], ['CBR', 'cbr 150r'], ['CB150R', 'cb 150'], ['Forza'], ['Stylo'],
     // Yamaha
-    ['Exciter', 'ex, exiter, excite, ếch, ích xai tơ, ex (vva|rc|gp), exciter vva, y15zr'],
+    ['Exciter', 'ex, exiter, excite, ếch, ích xai tơ, ex (rc|gp), vva, y15zr'],
     ['Sirius', 'si, siri, sirus, si (rút|ri ớt|ri út), xi ri ớt, serius, xi rút'],
     ['Jupiter', 'ju, jup, (ju|jupiter) (mx|gravita|rc|v), ju pi tơ, gravita'],
     ['Jupiter Finn', 'finn', 'Jupiter'],
@@ -58,4 +58,13 @@ export const MAKERS: ModelDefinition[] = [
     ['Piaggio', 'piagio'],
     ['Kymco'],
     ['VinFast']
+];
+
+/** Known even when a catalog has them only in its names, so that their misspellings are corrected. */
+// prettier-ignore
+export const PART_BRANDS = [
+    'Castrol', 'Motul', 'Shell', 'Liqui Moly', 'Repsol', 'Yamalube', 'Total', 'Mobil', 'Caltex', 'Fuchs', 'Michelin', 'IRC',
+    'Casumina', 'Maxxis', 'Dunlop', 'Pirelli', 'Kenda', 'Chengshin', 'Veloce', 'Aspira', 'NGK', 'Denso', 'Bosch', 'Yuasa',
+    'Globe', 'Nissin', 'Brembo', 'Elig', 'Bando', 'Mitsuboshi', 'DID', 'Recto', 'YSS', 'Ohlins', 'Showa', 'Koyo', 'SKF',
+    'Keihin', 'Mikuni', 'Philips', 'Osram', 'Stanley', 'Givi', 'Racing Boy'
 ];

@@ -4,23 +4,24 @@ import { BRAKE, CHAIN, CLUTCH, EXHAUST, FORK, HORN, METER, MIRROR, OIL, SIGNAL }
 
 const NOT = '(không|ko|k|chẳng|hông|chả|kg|hổng)';
 const NOISE =
-    'kêu, tiếng, ồn, hú, rít, gõ, khua, (lạch cạch|lọc cọc|lục cục|két két|ken két|lách cách|cạch cạch|rè rè|cót két)';
+    'kêu, tiếng, nghe, ồn, hú, rít, gõ, khua, (lạch cạch|lọc cọc|lục cục|két két|ken két|lách cách|cạch cạch|rè rè|cót két|lóc cóc|cộc cộc|lộc cộc|kẹt kẹt|è è|xè xè|rào rào|lạo xạo)';
 const LEAK = 'chảy [dầu|nhớt|xăng|nước], rò, rỉ, xì, thấm, rịn, nhỏ giọt, nhiễu, ướt, tràn, rỏ';
 const BROKEN = 'hư, hỏng, gãy, bể, vỡ, nứt, cong, móp, rớt, rơi, trầy, xước';
 const STIFF = 'nặng, cứng, kẹt, rít, sượng, dính';
-const LOOSE = 'rơ, lỏng, lắc, đảo, rung, sàng, chao, lảo đảo';
-const DEAD = `${NOT} [thấy|chịu|còn] (sáng|lên|chạy|hoạt động|ăn|được|nhảy|báo|quay|nhận), liệt, chết, đứng, tịt, hư, hỏng`;
+const LOOSE = 'rơ, dơ, láng, lạng, chòng chành, lỏng, lắc, đảo, rung, sàng, chao, lảo đảo';
+const DEAD = `${NOT} [thấy|chịu|còn] (sáng|lên|chạy|hoạt động|ăn|được|nhảy|báo|quay|nhận), liệt, chết, đứng, tịt, đơ, tắt ngúm, hư, hỏng`;
 const START = 'đề, khởi động, bấm đề';
 const TIRE = 'lốp, vỏ, bánh [xe]';
 const STEERING = 'tay lái, cổ [xe|phốt|lái], đầu xe, ghi đông, lái';
 const THROTTLE = '[lên|tăng|vặn|kéo|thốc|vô|mở] ga, tăng tốc';
+export const TROUBLE = 'bị, có vấn đề, lỗi, trục trặc, bất thường, lạ';
 const ENGINE = '(máy|động cơ)';
 
 // prettier-ignore
 export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     // Brakes
     ['Phanh kêu', [BRAKE, NOISE], ['brakeLining', 'brakeDisc']],
-    ['Phanh không ăn', [BRAKE, `${NOT} (ăn|dính|dừng|đứng), kém, yếu, mất, trượt, trơn, lơi, hết ăn`], ['brakeLining', 'brakeFluid', 'brakeCable']],
+    ['Phanh không ăn', [BRAKE, `${NOT} (ăn|dính|dừng|đứng), kém, yếu, mất, trượt, trơn, lơi, hết ăn, trôi, lâu dừng`], ['brakeLining', 'brakeFluid', 'brakeCable']],
     ['Phanh bị bó', [BRAKE, 'bó, kẹt, dính, (không|ko) (nhả|trả), nóng'], ['caliperSeal', 'brakeLining', 'caliperPiston', 'caliper', 'brakeCable']],
     ['Tay phanh sâu, mềm', [BRAKE, 'sâu, mềm, hẫng, nhẹ hều, sát, hụt, lún, mất áp'], ['brakeFluid', 'brakeLining', 'masterCylinder', 'caliperSeal']],
     ['Phanh nặng', [BRAKE, 'nặng, cứng'], ['brakeCable', 'brakeFluid', 'masterCylinder', 'brakeLining']],
@@ -45,11 +46,11 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     // Engine and fuel
     ['Hao xăng', ['(hao|tốn|ăn|ngốn|uống) (xăng|nhiên liệu), (mau|nhanh) hết xăng'], ['airFilter', 'sparkPlug', 'injector', 'oxygenSensor', 'carburetor']],
     ['Hụt ga', [THROTTLE, `hụt, hụp, ngộp, khựng, sặc, òa, ${NOT} (lên|đều|bốc)`], ['airFilter', 'sparkPlug', 'fuelFilter', 'injector', 'fuelPump']],
-    ['Chết máy giữa đường', ['(chết|tắt) máy, tự tắt'], ['sparkPlug', 'fuelPump', 'airFilter', 'fuelFilter', 'ignitionCoil']],
+    ['Chết máy giữa đường', ['(chết|tắt) (máy|ngang|giữa đường|đột ngột), tự [nhiên] tắt, lịm'], ['sparkPlug', 'fuelPump', 'airFilter', 'fuelFilter', 'ignitionCoil']],
     ['Không giữ ga lăng ti', ['ga (lăng|răng) ti, cầm chừng, không tải, (nhả|buông|giảm|hạ|thả) ga, dừng đèn đỏ', `${NOT} (đều|giữ|có|ổn), mất, (chết|tắt) máy, yếu, thấp`], ['idleValve', 'sparkPlug', 'airFilter', 'throttleBody', 'carburetor']],
     ['Òa ga', ['(òa|rồ|vọt|rú) ga, tự (lên|tăng) ga, ga tự'], ['idleValve', 'throttleCable', 'intakeManifold', 'throttleSensor']],
     ['Tay ga nặng, kẹt', [`(kẹt|nặng|dính|rít) [tay] ga, ga [bị] (kẹt|nặng|cứng|rít|rơ), ga ${NOT} (trả|về|hồi)`], ['throttleCable', 'throttleTube']],
-    ['Máy yếu', [`(máy|xe|chạy) [bị] (yếu|ì|lì|đuối), (yếu|ì|lì) máy, ${NOT} bốc, ì ạch, (leo|lên) dốc`], ['airFilter', 'sparkPlug', 'roller', 'clutchPlate', 'clutchShoe', 'pistonRing']],
+    ['Máy yếu', [`(máy|xe|chạy) [bị] (yếu|ì|lì|đuối), (yếu|ì|lì) máy, ${NOT} (bốc|vọt|thoát|khỏe), ì ạch, (leo|lên) dốc`], ['airFilter', 'sparkPlug', 'roller', 'clutchPlate', 'clutchShoe', 'pistonRing']],
     ['Máy nổ không đều', [`bỏ (máy|lửa), nổ ${NOT} đều, lụp bụp, giật cục, cà giật`], ['sparkPlug', 'injector', 'airFilter', 'ignitionCoil']],
     ['Khói trắng', ['khói [màu] (trắng|xanh), (ra|có|nhả|phun|xịt) khói'], ['pistonRing', 'valveSeal', 'piston', 'cylinder']],
     ['Khói đen', ['[ra|có|nhả] khói [màu] đen, (bugi|pô) [bị] (đen|đóng muội), (dư|thừa) xăng'], ['airFilter', 'sparkPlug', 'injector', 'carburetor']],
@@ -88,7 +89,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Giật khi sang số', ['(sang|vào|vô|chuyển) số', 'giật'], ['wheelDamper', 'clutchPlate', 'chainKit']],
     // Wheels, suspension and steering
     ['Lốp mòn', [TIRE, 'mòn, hết gai, trơn, trượt, nứt, phù, phồng, chai, trọc, nhẵn'], ['tire']],
-    ['Thủng lốp', [`${TIRE}, săm, ruột`, 'thủng, lủng, xẹp, xịt, bể, nổ'], ['innerTube', 'tire', 'patchKit', 'tireSealant']],
+    ['Thủng lốp', [`${TIRE}, săm, ruột`, 'thủng, lủng, mềm, non, xẹp, xịt, bể, nổ'], ['innerTube', 'tire', 'patchKit', 'tireSealant']],
     ['Cán đinh', ['(cán|dính|đâm|ăn|trúng) [phải] đinh'], ['innerTube', 'tire', 'patchKit', 'tireSealant']],
     ['Lốp xuống hơi', [`(xuống|non|xì|hết|thiếu) hơi, (lốp|bánh|vỏ) [bị] (non|mềm)`], ['innerTube', 'tireValve', 'tire', 'airPump']],
     ['Bánh xe đảo', ['bánh [xe], đuôi xe, đít', LOOSE], ['wheelBearing', 'wheel', 'tire', 'swingarmBushing', 'spoke']],
@@ -96,7 +97,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Cong vành', ['vành, niềng, mâm', 'cong, vênh, méo, móp, đảo'], ['wheel', 'spoke']],
     ['Giảm xóc chảy dầu', [FORK, OIL, LEAK], ['forkSeal', 'shockAbsorber', 'forkOil', 'forkTube']],
     ['Giảm xóc kêu, cứng', [FORK, `${NOISE}, ${STIFF}, yếu, mềm, sụp, lún, kịch, liệt`], ['shockAbsorber', 'forkSpring', 'forkOil', 'shockBushing']],
-    ['Xe xóc khi qua ổ gà', ['ổ gà, gờ giảm tốc, đường (xấu|xóc), (xe|đi|bị|rất) xóc, dằn, tưng, sập gầm, chở nặng'], ['shockAbsorber', 'steeringBearing', 'forkSpring', 'forkOil']],
+    ['Xe xóc khi qua ổ gà', ['ổ gà, gờ giảm tốc, đường (xấu|xóc), (xe|đi|bị|rất) xóc, dằn, tưng, sập gầm, chở (nặng|hai|2|đôi), sụp, ê mông, nảy'], ['shockAbsorber', 'steeringBearing', 'forkSpring', 'forkOil']],
     ['Tay lái nặng', [STEERING, `${STIFF}, khó`], ['steeringBearing', 'tire', 'steeringStem']],
     ['Tay lái rung lắc', [STEERING, `${LOOSE}, ${NOISE}`], ['steeringBearing', 'wheelBearing', 'tire', 'shockAbsorber']],
     ['Xe lệch lái', [STEERING, 'lệch, xỉa, nhao, vẹo'], ['steeringStem', 'forkTube', 'handlebar', 'steeringBearing']],
@@ -106,6 +107,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Đèn chập chờn', ['đèn [pha]', 'chập chờn, nhấp nháy, lúc sáng lúc (tắt|không)'], ['regulator', 'headlightBulb', 'battery', 'bulbSocket']],
     ['Hay cháy bóng đèn', ['(hay|thường) [bị] (cháy|đứt) (bóng|đèn), (cháy|đứt) bóng [đèn] (liên tục|hoài)'], ['regulator', 'headlightBulb']],
     ['Đèn phanh không sáng', [`đèn (${BRAKE}|hậu|sau|stop)`, `${DEAD}, cháy, sáng (hoài|liên tục)`], ['tailBulb', 'brakeSwitch', 'tailLight']],
+    ['Bóp phanh đèn không sáng', [BRAKE, 'đèn', DEAD], ['brakeSwitch', 'tailBulb', 'tailLight']],
     ['Xi nhan không nháy', [`[đèn] ${SIGNAL}`, `${NOT} (nháy|chớp|kêu), (nháy|chớp) (nhanh|chậm), ${DEAD}`], ['flasher', 'signalBulb', 'signalSwitch', 'turnSignal']],
     ['Đèn hấp hơi nước', ['đèn [pha]', 'hấp hơi, đọng nước, (vào|vô) nước'], ['headlight', 'lampLens']],
     ['Còi không kêu', [HORN, `${NOT} kêu, rè, kêu (nhỏ|bé|yếu), câm, ${DEAD}`], ['horn', 'hornSwitch', 'battery']],
@@ -140,5 +142,24 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Cháy cầu chì', ['cầu chì', 'cháy, đứt, nổ'], ['fuse', 'regulator', 'wiringHarness']],
     ['Rò dầu láp', ['láp, lap, hộp số', OIL, LEAK], ['gearboxSeal', 'gearOil']],
     ['Đĩa phanh mòn, xước', [`(đĩa|dĩa) ${BRAKE}`, 'mòn, xước, cong, vênh, có rãnh'], ['brakeDisc', 'brakePad']],
-    ['Sợ mất trộm xe', ['(sợ|bị|tránh) (trộm|mất xe|mất cắp|mất trộm)'], ['alarm', 'discLock', 'smartKey']]
+    ['Sợ mất trộm xe', ['(sợ|bị|tránh) (trộm|mất xe|mất cắp|mất trộm)'], ['alarm', 'discLock', 'smartKey']],
+    // Looser wordings. They come last, so a more specific symptom wins a tie.
+    ['Máy nóng', [`${ENGINE}, xe`, 'nóng'], ['coolant', 'engineOil', 'waterPump', 'radiator', 'thermostat']],
+    ['Máy yếu', [`${ENGINE}, ga, chạy`, 'yếu, ì, đuối, hụt hơi'], ['airFilter', 'sparkPlug', 'roller', 'clutchPlate', 'clutchShoe']],
+    ['Hao xăng', ['xăng', 'hao, tốn, ngốn'], ['airFilter', 'sparkPlug', 'injector', 'carburetor']],
+    ['Hao dầu máy', [OIL, 'hao, cạn, hụt'], ['pistonRing', 'valveSeal', 'engineOil']],
+    ['Hết điện', ['bình, ắc quy, điện', 'yếu, hết, tụt, sụt, phồng'], ['battery', 'regulator', 'stator']],
+    ['Xe bị giật', ['xe, ga, chạy', 'giật, khựng, hụt'], ['sparkPlug', 'airFilter', 'clutchShoe', 'fuelFilter', 'roller']],
+    ['Ống xả ra khói', ['khói'], ['pistonRing', 'valveSeal', 'airFilter', 'piston']],
+    ['Xe trơn trượt', ['mưa, cua, đường ướt', 'trơn, trượt, sàng'], ['tire']],
+    ['Xe có tiếng kêu', ['xe, chạy', NOISE], ['chainKit', 'roller', 'wheelBearing', 'camChain', 'brakeLining']],
+    ['Phanh có vấn đề', [BRAKE, TROUBLE], ['brakeLining', 'brakeFluid', 'brakeDisc', 'caliper', 'brakeCable']],
+    ['Tay lái có vấn đề', [STEERING, TROUBLE], ['steeringBearing', 'handlebar', 'wheelBearing']],
+    ['Giảm xóc có vấn đề', [FORK, TROUBLE], ['shockAbsorber', 'forkSeal', 'forkOil']],
+    ['Bộ đề có vấn đề', [START, TROUBLE], ['battery', 'starterMotor', 'starterRelay', 'starterBrush', 'starterSwitch']],
+    ['Bộ nồi có vấn đề', [CLUTCH, TROUBLE], ['clutchShoe', 'clutchPlate', 'roller', 'clutchBell']],
+    ['Điện có vấn đề', ['điện', TROUBLE], ['battery', 'regulator', 'fuse', 'stator', 'wiringHarness']],
+    ['Bánh xe có vấn đề', ['bánh [xe]', TROUBLE], ['tire', 'innerTube', 'wheelBearing', 'wheel']],
+    ['Tay ga có vấn đề', [`${THROTTLE}, ga`, TROUBLE], ['throttleCable', 'airFilter', 'sparkPlug', 'roller', 'clutchShoe']],
+    ['Động cơ có vấn đề', [`${ENGINE}, nổ`, TROUBLE], ['sparkPlug', 'engineOil', 'airFilter', 'camChain', 'pistonRing']]
 ];

@@ -41,3 +41,9 @@ export const FILLERS: PhrasePatterns = [
 /** Each names a part when it stands alone, but also begins the names of unrelated parts. */
 export const AMBIGUOUS_NOUNS =
     'vỏ ruột bình dầu kính bi cam chống bánh bố bóng mâm đĩa càng khung cùm khóa pin mũ sườn thùng lòng chế phanh biên cốp';
+
+/** Words that can stand inside the name of a part. */
+export const NAME_INFIXES = 'trước sau trái phải trên dưới bên phía bộ cụm của cho xe a b';
+
+/** Words that can stand inside the key phrase of a symptom. */
+export const COMPLAINT_INFIXES = 'bị rất quá cứ hay khá nó lại thì mà vẫn có thấy đi chạy ra';

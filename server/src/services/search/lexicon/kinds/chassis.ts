@@ -3,7 +3,7 @@ import { AXLE, BEARING, BUSHING, CLUTCH, FORK, HANDLEBAR, METER, MIRROR, SEAL, S
 
 // prettier-ignore
 export const CHASSIS_KINDS = {
-    shockAbsorber: ['Giảm xóc', `(giảm xóc|giảm sóc|phuộc|phuộc nhún|thụt|phuốc|ống nhún|nhún|phuột|fourche|giảm chấn), (cây|cặp|đôi) (phuộc|thụt)`],
+    shockAbsorber: ['Giảm xóc', `(giảm xóc|giảm sóc|phuộc|phuộc nhún|thụt|phuốc|ống nhún|nhún|phuột|fourche|giảm chấn), (cây|cặp|đôi) (phuộc|thụt), càng trước`],
     forkTube: ['Ty phuộc', `(ty|ống|ống trong|lõi|ống trượt) ${FORK}`],
     forkSlider: ['Vỏ phuộc', `(vỏ|ống ngoài|chân|bầu|ống dưới|thân) ${FORK}`],
     forkSeal: ['Phớt giảm xóc', `(${SEAL}|sin) [ty] ${FORK}`],
@@ -14,7 +14,7 @@ export const CHASSIS_KINDS = {
     swingarmBushing: ['Bạc càng sau', `(${BUSHING}|cao su) (càng|gắp)`],
     swingarmPivot: ['Trục càng sau', `${AXLE} (càng|gắp)`],
     steeringBearing: ['Bát phuốc', `(chén|bát|${BEARING}|côn) (cổ|cổ phốt|cổ lái|cổ phuốc|trục lái), bát (phốt|phuộc), chén bi cổ`],
-    steeringStem: ['Chảng ba', `(chảng|chạc|chạng|cháng) (ba|3), (trục|cổ|trụ|cốt) lái, cổ (phốt|phuốc)`],
+    steeringStem: ['Chảng ba', `(chảng|chạc|chạng|cháng) (ba|3), (trục|cổ|trụ|cốt|trục cổ) lái, cổ (phốt|phuốc)`],
     handlebar: ['Tay lái', `ghi đông, guidon, gi đông, ống tay lái`],
     handlebarClamp: ['Kẹp tay lái', `(kẹp|cùm|đế|giá giữ) ${HANDLEBAR}`],
     barEnd: ['Gù tay lái', `(gù|đối trọng|cục chống rung) [${HANDLEBAR}]`],

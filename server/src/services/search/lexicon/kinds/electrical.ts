@@ -13,6 +13,7 @@ export const ELECTRICAL_KINDS = {
     pulseCoil: ['Cuộn kích', `(cục|cuộn|mắt) (kích|khiển|phát xung), cảm biến (trục khuỷu|vị trí trục khuỷu|ckp|trục cơ), ckp`, ['stator']],
     stator: ['Cuộn phát điện', `(cuộn|cuộn dây|mâm) (điện|lửa|phát|phát điện|máy phát|sạc|đèn|nổ), [cuộn] (stator|stato), máy phát [điện], củ phát`],
     flywheel: ['Bánh đà', `vô lăng [điện|lửa|từ], volant, rô to, rotor, (bát|chén|chuông) (điện|lửa)`],
+    starterArmature: ['Rô to mô tơ đề', `(rô to|ruột|lõi) [củ|mô tơ] ${STARTER}`, ['starterMotor']],
     regulator: ['Tiết chế chỉnh lưu', `[cục|ic|bộ] (sạc|xạc) [bình|ắc quy], cục nạp, tiết chế, chỉnh lưu, ổn áp, đi ốt sạc`],
     starterMotor: ['Mô tơ đề', `(${ELECTRIC_MOTOR}|củ|cục|động cơ) ${STARTER}, máy (đề|khởi động), đề ma rơ, demarreur`],
     starterRelay: ['Rơ le đề', `(${RELAY}|cóc|con cóc|công tắc từ) ${STARTER}, công tắc từ`],

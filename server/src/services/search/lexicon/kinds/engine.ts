@@ -37,7 +37,7 @@ export const ENGINE_KINDS = {
     balancer: ['Trục cân bằng', `(trục|cốt|nhông|bánh răng) (cân bằng|đối trọng)`],
     crankcase: ['Thân máy', `(lốc|lóc|vách|thân|block|blốc) (máy|động cơ), các te, cạc te, carter, hộp trục khuỷu`, ['crankcaseCover']],
     crankcaseCover: ['Nắp máy', `(${COVER}|bưởng) (máy|lốc máy|lốc|vách máy|các te|thân máy), bưởng`, ['clutchCover', 'statorCover']],
-    crankcaseGasket: ['Gioăng lốc máy', `${GASKET} (lốc máy|lốc|nắp máy|vách máy|các te|bưởng|thân máy|lốc nồi|nồi|bưởng côn|nắp ly hợp|mâm lửa|mâm điện)`],
+    crankcaseGasket: ['Gioăng lốc máy', `${GASKET} (lốc máy|lốc|nắp máy|vách máy|các te|bưởng|thân máy|lốc nồi|nồi|bưởng côn|nắp ly hợp|mâm lửa|mâm điện|nắp máy phát)`],
     statorCover: ['Nắp máy phát', `(${COVER}|lốc|bưởng) (máy phát|mâm lửa|mâm điện|vô lăng|điện|lửa)`, ['crankcaseCover']],
     engineMount: ['Giá treo động cơ', `(${BRACKET}|giá treo|pát treo|bát treo|gông) (động cơ|máy), treo máy`],
     engineBushing: ['Cao su treo máy', `(cao su|bạc) (treo máy|gác máy|chân máy|pát máy|giá treo động cơ|treo động cơ)`],

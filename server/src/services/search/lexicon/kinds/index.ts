@@ -40,3 +40,7 @@ export const POPULAR_KINDS: KindId[] = [
 export function isHardwareKind(kind: string): boolean {
     return kind in HARDWARE_KINDS;
 }
+
+export function isPopularKind(kind: string): boolean {
+    return POPULAR_KINDS.includes(kind as KindId);
+}
