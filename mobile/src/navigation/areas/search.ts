@@ -1,3 +1,5 @@
+import { ScannerScreen } from '../../screens/search/ScannerScreen';
+import { SearchScreen } from '../../screens/search/SearchScreen';
 import type { AreaDefinition } from '../types';
 
 export type SearchParamList = {
@@ -5,4 +7,4 @@ export type SearchParamList = {
     Scanner: { mode?: 'product' | 'cart' | 'stock' } | undefined;
 };
 
-export const searchArea: AreaDefinition = { screens: [] };
+export const searchArea: AreaDefinition = { screens: [{ name: 'Search', component: SearchScreen, path: 'search', insideTab: 'Home' }, { name: 'Scanner', component: ScannerScreen, path: 'scanner' }] };
