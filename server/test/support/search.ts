@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { searchRoutes } from '@kho-zin/contract';
+import { searchRoutes, type ProductSearchQuery } from '@kho-zin/contract';
 import type { DevServer } from '../../../dev/server/dev-server';
 import { findOrCreateModelLines } from '../../src/services/vehicles';
 import { createProduct } from './products';
@@ -70,4 +70,17 @@ export async function runLabelledQueries(
         outcomes.push({ ...query, isHit });
     }
     return outcomes;
+}
+
+/** Creates a store with `listings`, each a name or a product's values, and functions that search within it. */
+export async function createSearchableStore(server: DevServer, listings: (string | Parameters<typeof createProduct>[2])[]) {
+    const store = await createStore(server);
+    const products = [];
+    for (const listing of listings) {
+        products.push(await createProduct(server, store.id, typeof listing === 'string' ? { name: listing } : listing));
+    }
+    const search = (query: Partial<ProductSearchQuery>) =>
+        createGuest(server).call(searchRoutes.searchProducts, { query: { ...query, storeId: store.id } });
+    const findNames = async (query: Partial<ProductSearchQuery>) => (await search(query)).items.map((item) => item.name);
+    return { ...store, products, search, findNames };
 }

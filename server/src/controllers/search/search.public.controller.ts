@@ -9,5 +9,5 @@ export const publicSearchHandlers = [
     ),
     handleRoute(searchRoutes.getSearchOverview, ({ context, query }) => getSearchOverview(context, query)),
     handleRoute(searchRoutes.getSearchFacets, ({ context, query }) => getSearchFacets(context, query)),
- handleRoute(searchRoutes.listSearchSuggestions, ({ context, query }) => listSearchSuggestions(context, query.q))
+    handleRoute(searchRoutes.listSearchSuggestions, ({ context, query }) => listSearchSuggestions(context, query.q))
 ];

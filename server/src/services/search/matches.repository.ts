@@ -3,7 +3,8 @@ import {
     type Page,
     type PageQuery,
     type ProductSummary,
-    type SearchFacets, type SortDirection,
+    type SearchFacets,
+    type SortDirection,
     type Tier
 } from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
@@ -148,7 +149,9 @@ export async function findPartKeys(db: Database, productIds: number[]): Promise<
 
 export function findFacets(db: Database, productIds: number[]): Promise<SearchFacets> {
     return db
-        .with('matches', (query) => query.selectFrom('products').select(['brand', 'modelLineIds', 'storeId']).where(matchProductIds(productIds)))
+        .with('matches', (query) =>
+            query.selectFrom('products').select(['brand', 'modelLineIds', 'storeId']).where(matchProductIds(productIds))
+        )
         .selectNoFrom([
             sql<string[]>`array(
                 select brand from matches where brand <> '' group by brand order by count(*) desc, brand

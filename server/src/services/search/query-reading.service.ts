@@ -7,7 +7,8 @@ import {
     hasDigit,
     LEXEMES,
     listIndexes,
-    parseQuery, parseVagueComplaint,
+    parseQuery,
+    parseVagueComplaint,
     type ParsedQuery,
     type QueryTerm
 } from './analysis';
@@ -64,9 +65,9 @@ export async function listQueryReadings(
     }
     const readings: [ParsedQuery, ...ParsedQuery[]] = [inferredReading];
     if (literalIndexes.length > 0) readings.unshift(parseQuery(query, lexicon, literalIndexes));
-    const complaintReading = parseVagueComplaint(inferredReading, lexicon);
- if (complaintReading) readings.push(complaintReading);
- for (const term of readings.flatMap((reading) => reading.terms)) {
+    const complaintReading = parseVagueComplaint(inferredReading);
+    if (complaintReading) readings.push(complaintReading);
+    for (const term of readings.flatMap((reading) => reading.terms)) {
         if (term.type === 'partNumber') term.ids = await listCurrentPartKeys(context, term.label);
     }
     return readings;

@@ -92,7 +92,8 @@ async function dropUnmatchedTerms(
     scope: SearchScope
 ): Promise<QueryTerm[] | undefined> {
     // In "ốc bơm nước" the pump says more than the bolt.
- const getPriority = ({ type, ids }: QueryTerm) => TERM_PRIORITY.indexOf(type === 'part' && ids.every(isHardwareKind) ? 'size' : type);
+    const getPriority = ({ type, ids }: QueryTerm) =>
+        TERM_PRIORITY.indexOf(type === 'part' && ids.every(isHardwareKind) ? 'size' : type);
     let keptTerms: QueryTerm[] = [];
     for (const candidate of input.terms.toSorted((first, second) => getPriority(first) - getPriority(second))) {
         const terms = input.terms.filter((term) => term === candidate || keptTerms.includes(term));

@@ -7,7 +7,8 @@ import {
     type ProductSearchQuery,
     type ProductSummary,
     type SearchChip,
-    type SearchFacets, type SearchOverview,
+    type SearchFacets,
+    type SearchOverview,
     type Tier
 } from '@kho-zin/contract';
 import type { Expression, SqlBool } from 'kysely';
@@ -119,7 +120,10 @@ export async function getSearchOverview(context: Context, criteria: ProductSearc
 
 export async function getSearchFacets(context: Context, criteria: ProductSearchCriteria): Promise<SearchFacets> {
     const { matches } = await resolveSearch(context, criteria, FACET_SAMPLE_SIZE);
-    return findFacets(context.db, matches.map((match) => match.productId));
+    return findFacets(
+        context.db,
+        matches.map((match) => match.productId)
+    );
 }
 
 /** Returns a condition on `products` that holds for the listings that match `text`, archived ones included. */

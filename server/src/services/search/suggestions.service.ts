@@ -8,7 +8,8 @@ import { hasMatch } from './retrieval.service';
 import { ANYTHING } from './tsquery';
 
 const MAX_SUGGESTIONS = 8;
-const MAX_CANDIDATES = 14;
+const MAX_COMPLETIONS = 16;
+const MAX_CANDIDATES = 24;
 const MAX_COMPLETED_TOKENS = 4;
 const SYMPTOM_LABELS = SYMPTOMS.map(([label]) => ({ text: label.toLowerCase(), foldedText: foldText(label) }));
 
@@ -52,7 +53,7 @@ export async function listSearchSuggestions(context: Context, query: string): Pr
     const foldedQuery = foldText(query);
     const symptoms = SYMPTOM_LABELS.filter(({ foldedText }) => foldedQuery && foldedText.startsWith(foldedQuery));
     const candidates: SearchSuggestion[] = [
-        ...completions.slice(0, MAX_SUGGESTIONS),
+        ...completions.slice(0, MAX_COMPLETIONS),
         ...symptoms.slice(0, 3).map(({ text }): SearchSuggestion => ({ type: 'symptom', text })),
         ...listRefinements(query, lexicon)
     ];

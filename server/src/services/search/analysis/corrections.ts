@@ -13,31 +13,45 @@ interface SegmentedText {
 const MAX_SUSPECT_TOKENS = 6;
 
 /** Returns the well-formed Vietnamese words that the vocabulary lacks. */
-export function listUnknownSyllables(tokens: Token[], segments: Segment[]): Token[] {
+function listUnknownSyllables(tokens: Token[], segments: Segment[]): Token[] {
     return segments
         .flatMap((segment) => (getMeaning(segment) ? [] : tokens.slice(segment.start, segment.end)))
         .filter((token) => isSyllable(token.folded));
 }
 
 /** Segments the text again with its misspelled and half-typed words corrected, except those at `literalIndexes`. */
-export function correctSegments({ tokens, matches, segments }: SegmentedText, vocabulary: Vocabulary, literalIndexes: number[]): Segment[] {
+export function correctSegments(
+    { tokens, matches, segments }: SegmentedText,
+    vocabulary: Vocabulary,
+    literalIndexes: number[]
+): Segment[] {
     const unknownIndexes = segments.filter((segment) => !getMeaning(segment)).map((segment) => segment.start);
     // A misspelling can be another known word: "dó" for "gió".
     const weakIndexes = segments
-        .filter(({ start, end, phrases }) => end - start === 1 && phrases.some(({ meaning }) => ['filler', 'attribute'].includes(meaning.type)))
+        .filter(
+            ({ start, end, phrases }) =>
+                end - start === 1 && phrases.some(({ meaning }) => ['filler', 'attribute'].includes(meaning.type))
+        )
         .map((segment) => segment.start);
-    const suspectIndexes = [...unknownIndexes, ...weakIndexes].filter((index) => !literalIndexes.includes(index)).slice(0, MAX_SUSPECT_TOKENS);
+    const suspectIndexes = [...unknownIndexes, ...weakIndexes]
+        .filter((index) => !literalIndexes.includes(index))
+        .slice(0, MAX_SUSPECT_TOKENS);
     if (suspectIndexes.length === 0) return segments;
 
-    const hasMalformedWord = ({ start, end }: PhraseMatch<Meaning>) => tokens.slice(start, end).some((token) => !isSyllable(token.folded));
+    const hasMalformedWord = ({ start, end }: PhraseMatch<Meaning>) =>
+        tokens.slice(start, end).some((token) => !isSyllable(token.folded));
     const hasPart = segments.some((segment) => getMeaning(segment)?.type === 'part');
     const corrections = findCorrections(tokens, { suspectIndexes, unknownIndexes }, vocabulary)
         .filter(({ phrase }) => phrase.meaning.type !== 'filler')
-        .filter((match) => !hasPart || match.end - match.start > 1 || match.cost < COSTS.oneEdit || hasMalformedWord(match));
+        .filter(
+            (match) => !hasPart || match.end - match.start > 1 || match.cost < COSTS.oneEdit || hasMalformedWord(match)
+        );
     const correctedSegments = segmentTokens(tokens.length, [...matches, ...corrections]);
     if (listUnknownSyllables(tokens, correctedSegments).length === 0) return correctedSegments;
 
     // The text has everyday words that no correction explains, so its other well-formed words are likely meant too.
-    const safeCorrections = corrections.filter((match) => match.cost <= COSTS.regionalPhrase || hasMalformedWord(match));
+    const safeCorrections = corrections.filter(
+        (match) => match.cost <= COSTS.regionalPhrase || hasMalformedWord(match)
+    );
     return segmentTokens(tokens.length, [...matches, ...safeCorrections]);
 }

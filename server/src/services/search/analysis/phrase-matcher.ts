@@ -1,5 +1,5 @@
 import type { Phrase, PhraseIndex } from './phrase-index';
-import { hasDigit, joinFolded, type Token } from './tokenizer';
+import { hasDigit, isTypedFormOf, joinFolded, type Token } from './tokenizer';
 
 /** The tokens from `start` up to, but not including, `end`. */
 export interface Span {
@@ -90,8 +90,7 @@ export function findInterruptedMatches<Meaning>(
     skippedWords: Token[]
 ): PhraseMatch<Meaning>[] {
     const matches = findPhraseMatches(tokens, indexes);
-    const isSkipped = ({ folded, marks }: Token) =>
-        skippedWords.some((word) => word.folded === folded && (marks === 0 || marks === word.marks));
+    const isSkipped = (token: Token) => skippedWords.some((word) => isTypedFormOf(token, word));
     const keptTokens = tokens.filter((token, index) => index === 0 || index === tokens.length - 1 || !isSkipped(token));
     if (keptTokens.length === tokens.length) return matches;
 
@@ -145,7 +144,9 @@ export function findCompletions<Meaning>(typed: Token[], index: PhraseIndex<Mean
 
 function findSpanCorrections<Meaning>(
     tokens: Token[],
-    span: Span, index: PhraseIndex<Meaning>, hasUnknownWord: boolean
+    span: Span,
+    index: PhraseIndex<Meaning>,
+    { hasUnknownWord, endsWithSuspect }: { hasUnknownWord: boolean; endsWithSuspect: boolean }
 ): PhraseMatch<Meaning>[] {
     const typed = tokens.slice(span.start, span.end);
     const key = joinFolded(typed);
@@ -161,11 +162,14 @@ function findSpanCorrections<Meaning>(
     const regionalPhrases = index
         .findBySound(typed)
         .filter((phrase) => phrase.key !== key && !hasExtraMarks(typed, phrase.tokens));
-    const completions = key.length >= MIN_PREFIX_LENGTH && (hasUnknownWord || (span.end === tokens.length && typed.length > 1)) ? findCompletions(typed, index) : [];
+    const completions =
+        key.length >= MIN_PREFIX_LENGTH && (hasUnknownWord || (endsWithSuspect && span.end === tokens.length && typed.length > 1))
+            ? findCompletions(typed, index)
+            : [];
     const editedPhrases = key.length >= MIN_EDITED_LENGTH && hasUnknownWord ? index.findByOneEdit(typed) : [];
     return [
         ...createMatches(regionalPhrases, typed.length > 1 ? COSTS.regionalPhrase : COSTS.regionalWord),
-        ...createMatches(typed.length === 1 ? (index.findByKey(key) ?? []) : [], COSTS.oneEdit),
+        ...createMatches(typed.length === 1 ? (index.findByKey(key) ?? []) : [], COSTS.regionalWord),
         ...createMatches(completions.slice(0, 1), span.end === tokens.length ? COSTS.finalPrefix : COSTS.innerPrefix),
         // An edit that deletes a whole one-letter word is no correction.
         ...createMatches(
@@ -186,8 +190,12 @@ export function findCorrections<Meaning>(
     const spans = tokens.flatMap((_, start) =>
         tokens.slice(start, start + MAX_CORRECTED_TOKENS).map((_token, offset) => ({ start, end: start + offset + 1 }))
     );
-    const coversAny = ({ start, end }: Span, tokenIndexes: number[]) => tokenIndexes.some((index) => start <= index && index < end);
+    const coversAny = ({ start, end }: Span, tokenIndexes: number[]) =>
+        tokenIndexes.some((index) => start <= index && index < end);
     return spans
         .filter((span) => coversAny(span, suspectIndexes))
-        .flatMap((span) => indexes.flatMap((index) => findSpanCorrections(tokens, span, index, coversAny(span, unknownIndexes))));
+.flatMap((span) => {
+    const suspicion = { hasUnknownWord: coversAny(span, unknownIndexes), endsWithSuspect: suspectIndexes.includes(span.end - 1) };
+    return indexes.flatMap((index) => findSpanCorrections(tokens, span, index, suspicion));
+});
 }

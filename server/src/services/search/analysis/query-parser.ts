@@ -1,10 +1,10 @@
 import type { SearchChip } from '@kho-zin/contract';
 import { isHardwareKind, isPopularKind } from '../lexicon';
-import { correctSegments, listUnknownSyllables } from './corrections';
+import { correctSegments } from './corrections';
 import { findPhraseMatches, listIndexes, type Span } from './phrase-matcher';
 import { tokenizeQuery, type QueryToken } from './query-tokenizer';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
-import { findSymptom, type SymptomIndex, type SymptomMatch } from './symptom-matcher';
+import { findSimilarSymptom, findSymptom, type SymptomIndex, type SymptomMatch } from './symptom-matcher';
 import { isSize, parseEngineSize, parseYear, type Token } from './tokenizer';
 import { findVocabularyMatches, type Vocabulary } from './vocabulary';
 
@@ -65,15 +65,13 @@ function createSymptomTerms(tokens: Token[], terms: QueryTerm[], symptom: Sympto
             (['front', 'rear'].includes(ids[0] ?? '') &&
                 [start - 1, start].some((index) => symptom.keywordIndexes.has(index)))
     );
-    const partTerms = terms.filter(({ type, ids }) => type === 'part' && !ids.some(isHardwareKind));
+    const partTerms = terms.filter(({ type, ids, isInferred }) => type === 'part' && !isInferred && !ids.some(isHardwareKind));
     const subjectTerms = partTerms.filter((term) =>
         listIndexes(term).every((index) => symptom.keywordIndexes.has(index))
     );
     // In a sentence, a lone syllable is more often an everyday word than a part.
     const namedTerms = partTerms.filter(
-        (term) =>
-            !subjectTerms.includes(term) &&
-            (term.tokens.length > 1 || term.ids.some(isPopularKind))
+        (term) => !subjectTerms.includes(term) && (term.tokens.length > 1 || term.ids.some(isPopularKind))
     );
     const kinds = [
         ...namedTerms.flatMap((term) => term.ids),
@@ -101,10 +99,10 @@ export function parseQuery(
     const tokens = tokenizeQuery(query, vocabulary, symptoms).slice(0, MAX_QUERY_TOKENS);
     const matches = findVocabularyMatches(tokens, vocabulary);
     const segments = segmentTokens(tokens.length, matches);
-    const symptom = literalIndexes.length === 0 && findSymptom(tokens, segments, symptoms);
-    if (symptom) return { tokens, terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom) };
-
     const terms = createTerms(tokens, correctSegments({ tokens, matches, segments }, vocabulary, literalIndexes));
+    const symptom = literalIndexes.length === 0 && findSymptom(tokens, segments, symptoms);
+    if (symptom) return { tokens, terms: createSymptomTerms(tokens, terms, symptom) };
+
     // Fillers, attributes and years only qualify something else; on their own they are plain words.
     const hasSubject = terms.some(({ type }) => !['attribute', 'year', 'engineSize'].includes(type));
     const subjectTerms = hasSubject
@@ -113,13 +111,10 @@ export function parseQuery(
     return { tokens, terms: subjectTerms.slice(0, MAX_QUERY_TERMS) };
 }
 
-/** Reads a sentence that has no known symptom as trouble with the area that it names, such as the brakes. */
-export function parseVagueComplaint({ tokens, terms }: ParsedQuery, { vocabulary, symptoms }: QueryLexicon): ParsedQuery | undefined {
-    if (!terms.some(({ type }) => type === 'word')) return undefined;
-    const segments = segmentTokens(tokens.length, findVocabularyMatches(tokens, vocabulary));
-    const isSentence = listUnknownSyllables(tokens, segments).length >= MIN_COMPLAINT_WORDS;
-    const symptom = isSentence && findSymptom(tokens, segments, symptoms, { assumesTrouble: true });
-    return symptom ? { tokens, terms: createSymptomTerms(tokens, createTerms(tokens, segments), symptom) } : undefined;
+/** Reads a sentence that has no symptom's keywords as the symptom that it most resembles. */
+export function parseVagueComplaint({ tokens, terms }: ParsedQuery): ParsedQuery | undefined {
+    const symptom = terms.filter(({ type }) => type === 'word').length >= MIN_COMPLAINT_WORDS && findSimilarSymptom(tokens);
+    return symptom ? { tokens, terms: createSymptomTerms(tokens, terms, symptom) } : undefined;
 }
 
 /** Reads a part's name as its smaller phrases: "lò xo chân chống" as a spring and a stand. */

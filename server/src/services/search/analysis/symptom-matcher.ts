@@ -1,8 +1,8 @@
-import { COMPLAINT_INFIXES, SYMPTOMS, TROUBLE, type SymptomDefinition } from '../lexicon';
+import { COMPLAINT_INFIXES, COMPLAINT_MARKERS, SYMPTOMS, type SymptomDefinition } from '../lexicon';
 import { PhraseIndex } from './phrase-index';
 import { containsSpan, findInterruptedMatches, listIndexes, type PhraseMatch } from './phrase-matcher';
 import { getMeaning, type Segment } from './segmenter';
-import { joinText, tokenize, type Token } from './tokenizer';
+import { isTypedFormOf, joinText, tokenize, type Token } from './tokenizer';
 
 interface Keyword {
     symptom: SymptomDefinition;
@@ -18,8 +18,14 @@ export interface SymptomMatch {
 
 const MAX_SINGLE_WORD_COST = 0.1;
 const MAX_PHRASE_COST = 0.65;
+const MIN_SHARED_WORDS = 2;
+// Two words that each occur in about one symptom in twelve.
+const MIN_SIMILARITY = 5;
+const LEADING_KIND_COUNT = 3;
 const INFIX_TOKENS = tokenize(COMPLAINT_INFIXES);
+const MARKER_TOKENS = tokenize(COMPLAINT_MARKERS);
 let builtInSymptoms: SymptomIndex | undefined;
+let symptomsByWord: PhraseIndex<SymptomDefinition> | undefined;
 
 export function indexSymptoms(symptoms: SymptomDefinition[]): SymptomIndex {
     const index = new PhraseIndex<Keyword>();
@@ -33,15 +39,19 @@ export function getBuiltInSymptoms(): SymptomIndex {
     return (builtInSymptoms ??= indexSymptoms(SYMPTOMS));
 }
 
+function indexSymptomWords(): PhraseIndex<SymptomDefinition> {
+    const index = new PhraseIndex<SymptomDefinition>();
+    for (const symptom of SYMPTOMS) index.addPatterns(tokenize(symptom[1].join()).map((token) => token.text).join(), symptom);
+    return index;
+}
+
 /** Rejects words that belong to something else: "nhiệt" in "cảm biến nhiệt độ", or "bo" (bộ, not bó) in "bo phanh". */
 function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
-    const length = match.end - match.start;
-    if (match.cost > (length === 1 ? MAX_SINGLE_WORD_COST : MAX_PHRASE_COST)) return false;
+    if (match.cost > (match.end - match.start === 1 ? MAX_SINGLE_WORD_COST : MAX_PHRASE_COST)) return false;
     const segment = segments.find((candidate) => containsSpan(candidate, match));
     const type = getMeaning(segment)?.type;
     if (!segment || !type) return true;
-    if (type === 'filler')
-        return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
+    if (type === 'filler') return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
 
     // The last group is the complaint, which cannot be inside a name. The groups before it are its subject.
     const { symptom, groupIndex } = match.phrase.meaning;
@@ -49,22 +59,51 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     return type === 'part' && segment.end - segment.start === 1;
 }
 
-/** Returns the symptom whose keywords cover the most tokens. `assumesTrouble` stands in for a word such as "bị". */
-export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[], { assumesTrouble = false } = {}): SymptomMatch | undefined {
+/** Returns the symptom that has a keyword of every group in the text. The one that covers the most tokens wins. */
+function findKeywordSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
     const matchesBySymptom = new Map<SymptomDefinition, PhraseMatch<Keyword>[]>();
     for (const match of findInterruptedMatches(tokens, indexes, INFIX_TOKENS)) {
         const { symptom } = match.phrase.meaning;
-        if (isKeyword(match, segments))
-            matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
+        if (isKeyword(match, segments)) matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
     }
 
     let bestMatch: SymptomMatch | undefined;
     for (const [[label, keywordGroups, kinds], matches] of matchesBySymptom) {
-        const groupCount = keywordGroups.length - Number(assumesTrouble && keywordGroups.includes(TROUBLE));
- if (new Set(matches.map((match) => match.phrase.meaning.groupIndex)).size < groupCount) continue;
+        if (new Set(matches.map((match) => match.phrase.meaning.groupIndex)).size < keywordGroups.length) continue;
         const keywordIndexes = new Set(matches.flatMap(listIndexes));
-        if (keywordIndexes.size < groupCount) continue;
+        if (keywordIndexes.size < keywordGroups.length) continue;
         if (keywordIndexes.size > (bestMatch?.keywordIndexes.size ?? 0)) bestMatch = { label, kinds, keywordIndexes };
     }
     return bestMatch;
+}
+
+/** Returns the symptom that shares the most words with a complaint, in any order. A rarer word weighs more. */
+export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<number>()): SymptomMatch | undefined {
+    if (!tokens.some((token) => MARKER_TOKENS.some((marker) => isTypedFormOf(token, marker)))) return undefined;
+    symptomsByWord ??= indexSymptomWords();
+    const overlaps = new Map<SymptomDefinition, { similarity: number; keywordIndexes: Set<number> }>();
+    for (const [index, token] of tokens.entries()) {
+        if (ignoredIndexes.has(index) || tokens.findIndex(({ text }) => text === token.text) < index) continue;
+        const words = symptomsByWord.findByKey(token.folded)?.filter((word) => word.tokens.every((form) => isTypedFormOf(token, form)));
+        const symptoms = new Set(words?.map((word) => word.meaning));
+        for (const symptom of symptoms) {
+            const { similarity = 0, keywordIndexes = new Set<number>() } = overlaps.get(symptom) ?? {};
+            overlaps.set(symptom, { similarity: similarity + Math.log(SYMPTOMS.length / symptoms.size), keywordIndexes: keywordIndexes.add(index) });
+        }
+    }
+
+    const [closest] = [...overlaps]
+        .filter(([, { similarity, keywordIndexes }]) => similarity >= MIN_SIMILARITY && keywordIndexes.size >= MIN_SHARED_WORDS)
+        .sort(([, first], [, second]) => second.similarity - first.similarity);
+    if (!closest) return undefined;
+    const [[label, , kinds], { keywordIndexes }] = closest;
+    return { label, kinds, keywordIndexes };
+}
+
+/** Finds a symptom by its keywords. When the rest of the sentence resembles another, its likeliest parts are added. */
+export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
+    const symptom = findKeywordSymptom(tokens, segments, indexes);
+    if (!symptom) return undefined;
+    const otherKinds = findSimilarSymptom(tokens, symptom.keywordIndexes)?.kinds.slice(0, 2) ?? [];
+    return { ...symptom, kinds: symptom.kinds.toSpliced(LEADING_KIND_COUNT, 0, ...otherKinds) };
 }

@@ -66,6 +66,11 @@ export function joinText(tokens: Token[]): string {
     return tokens.map((token) => token.text).join(' ');
 }
 
+/** Reports whether `token` is `word`, typed with its accents or with none. */
+export function isTypedFormOf(token: Token, word: Token): boolean {
+    return token.folded === word.folded && (token.marks === 0 || token.marks === word.marks);
+}
+
 export function hasDigit(text: string): boolean {
     return /\d/.test(text);
 }

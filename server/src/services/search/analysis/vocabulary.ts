@@ -5,7 +5,8 @@ import {
     KINDS,
     MAKERS,
     MODELS,
-    NAME_INFIXES, PART_BRANDS,
+    NAME_INFIXES,
+    PART_BRANDS,
     POPULAR_KINDS,
     type KindDefinitions,
     type KindId
@@ -47,7 +48,7 @@ function indexBuiltInPhrases(): PhraseIndex<Meaning> {
     (Object.keys(KINDS) as KindId[]).filter((id) => !POPULAR_KINDS.includes(id)).forEach(addKind);
     for (const [label, nicknames] of MAKERS) addNames({ type: 'brand', id: getNameKey(label), label }, nicknames);
     for (const label of PART_BRANDS) addNames({ type: 'brand', id: getNameKey(label), label });
- index.addPatterns(FILLERS, { type: 'filler', id: '', label: '' });
+    index.addPatterns(FILLERS, { type: 'filler', id: '', label: '' });
     return index;
 }
 

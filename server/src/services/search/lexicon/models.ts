@@ -18,7 +18,7 @@ export const MODELS: ModelDefinition[] = [
     ['Winner', 'winer, uyn nơ, win, winner (v1|r)'],
     ['Winner X', '(win|winer) x, winner (v2|v3|v4)', 'Winner'],
     ['Future', 'fu, (fu|future) (neo|led|x|1|2), phu tu re, phiu chờ, fiu'],
-    ['Dream', 'super dream, drim, đờ rim, rim, dream (2|ii|thái|việt|lùn|chiến|tàu)'],
+    ['Dream', 'super dream, drim, đờ rim, rim, (dream|drim|rim) (2|ii|thái|việt|lùn|chiến|tàu)'],
     ['Blade', 'wave blade'],
     ['PCX'], ['Vario', 'va ri ô'], ['Click', 'click thái'], ['Scoopy'], ['Beat'], ['Genio'], ['ADV'], ['Sonic'], ['MSX'],
     ['Cub', 'super cub, cúp (50|70|81|82), cub (81|82|86), little cub'], ['Win 100'], ['Spacy', 'spây xì'], ['Dylan'], ['PS'],

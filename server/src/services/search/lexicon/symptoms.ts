@@ -5,7 +5,7 @@ import { BRAKE, CHAIN, CLUTCH, EXHAUST, FORK, HORN, METER, MIRROR, OIL, SIGNAL }
 const NOT = '(không|ko|k|chẳng|hông|chả|kg|hổng)';
 const NOISE =
     'kêu, tiếng, nghe, ồn, hú, rít, gõ, khua, (lạch cạch|lọc cọc|lục cục|két két|ken két|lách cách|cạch cạch|rè rè|cót két|lóc cóc|cộc cộc|lộc cộc|kẹt kẹt|è è|xè xè|rào rào|lạo xạo)';
-const LEAK = 'chảy [dầu|nhớt|xăng|nước], rò, rỉ, xì, thấm, rịn, nhỏ giọt, nhiễu, ướt, tràn, rỏ';
+const LEAK = 'chảy [dầu|nhớt|xăng|nước], rò, rỉ, xì, thấm, rịn, nhỏ giọt, nhiễu, vệt, vũng, ướt, tràn, rỏ';
 const BROKEN = 'hư, hỏng, gãy, bể, vỡ, nứt, cong, móp, rớt, rơi, trầy, xước';
 const STIFF = 'nặng, cứng, kẹt, rít, sượng, dính';
 const LOOSE = 'rơ, dơ, láng, lạng, chòng chành, lỏng, lắc, đảo, rung, sàng, chao, lảo đảo';
@@ -14,7 +14,7 @@ const START = 'đề, khởi động, bấm đề';
 const TIRE = 'lốp, vỏ, bánh [xe]';
 const STEERING = 'tay lái, cổ [xe|phốt|lái], đầu xe, ghi đông, lái';
 const THROTTLE = '[lên|tăng|vặn|kéo|thốc|vô|mở] ga, tăng tốc';
-export const TROUBLE = 'bị, có vấn đề, lỗi, trục trặc, bất thường, lạ';
+const TROUBLE = 'bị, có vấn đề, lỗi, trục trặc, bất thường, lạ';
 const ENGINE = '(máy|động cơ)';
 
 // prettier-ignore
@@ -29,7 +29,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Rò dầu phanh', [`${BRAKE}, heo`, OIL, LEAK], ['caliperSeal', 'brakeHose', 'masterCylinder', 'brakeFluid']],
     ['Đèn ABS báo lỗi', ['abs', 'báo, sáng, nháy, lỗi, chớp'], ['absSensor', 'absRing', 'absModulator']],
     // Starting and charging
-    ['Đề không nổ', [START, `${NOT} [chịu] (nổ|lên|được), khó, hoài, mãi, lâu, dai`], ['sparkPlug', 'battery', 'starterMotor', 'fuelPump', 'starterRelay']],
+    ['Đề không nổ', [START, `${NOT} [chịu] (nổ|lên|được), khó, hoài, mãi, mới nổ, lâu, dai`], ['sparkPlug', 'battery', 'starterMotor', 'fuelPump', 'starterRelay']],
     ['Khó nổ máy', [`(khó|${NOT}) [chịu] nổ [máy], khó (đề|khởi động)`], ['sparkPlug', 'battery', 'airFilter', 'fuelPump', 'carburetor']],
     ['Đề yếu', [START, `yếu, ${NOT} nổi, chậm, ì ạch`], ['battery', 'starterBrush', 'starterMotor']],
     ['Đề kêu tạch tạch', [START, 'tạch [tạch], tách tách, cạch cạch, tè tè'], ['battery', 'starterRelay', 'starterMotor', 'starterBrush']],
@@ -38,7 +38,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Cần đạp bị trượt', ['đạp', `trượt, tuột, hụt, ${NOT} (trả|hồi)`], ['kickStarter', 'kickShaft', 'clutchPlate']],
     ['Hết điện', [`(hết|yếu|tụt|sụt|cạn|hao|chai) (điện|bình), (bình|ắc quy|điện) [bị|nhanh|mau] (yếu|hết|phồng|chai|phù), ${NOT} (giữ|tích) điện`], ['battery', 'regulator', 'stator']],
     ['Không sạc ắc quy', [`${NOT} (sạc|nạp), (sạc|nạp) (${NOT}|yếu)`], ['regulator', 'stator', 'battery']],
-    ['Mất điện toàn xe', [`mất (điện|nguồn), ${NOT} (lên|có|vào) (điện|nguồn)`], ['battery', 'fuse', 'ignitionLock', 'wiringHarness']],
+    ['Mất điện toàn xe', [`mất (điện|nguồn), ${NOT} (lên|có|vào) (điện|nguồn), (bật|mở) khóa ${NOT}`], ['battery', 'fuse', 'ignitionLock', 'wiringHarness']],
     ['Chập điện', ['chập [điện|mạch], chạm (mát|mạch|điện), chuột cắn'], ['wiringHarness', 'fuse', 'regulator']],
     ['Mất lửa', [`(mất|yếu|${NOT} có|${NOT} đánh|${NOT} ra) lửa, lửa yếu`], ['sparkPlug', 'ignitionCoil', 'ignitionUnit', 'plugCap', 'stator']],
     ['Xe ngập nước', ['(ngập|lội|vô|vào|sặc) nước, nước (vào|vô), ngập, thủy kích'], ['sparkPlug', 'engineOil', 'airFilter', 'gearOil', 'plugCap']],
@@ -74,7 +74,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Bỏng ống xả', ['bỏng, phỏng'], ['exhaustGuard']],
     // Clutch and drive
     ['Rung đầu khi lên ga', [`${THROTTLE}, đề pa, khởi hành, ga đầu`, 'rung [đầu], giật, rần'], ['clutchShoe', 'clutchBell', 'roller', 'driveBelt']],
-    ['Máy nổ mà xe không đi', [`nổ, ${THROTTLE}`, `${NOT} [chịu] (đi|chạy|di chuyển|nhúc nhích), bánh ${NOT} quay`], ['driveBelt', 'clutchShoe', 'clutchPlate']],
+    ['Máy nổ mà xe không đi', [`(máy|vẫn) nổ, nổ (máy|mà|nhưng), ${THROTTLE}`, `${NOT} [chịu] (đi|chạy|di chuyển|nhúc nhích), bánh ${NOT} quay`], ['driveBelt', 'clutchShoe', 'clutchPlate']],
     ['Đứt dây curoa', ['xe [tay] ga', 'đứt dây'], ['driveBelt']],
     ['Nồi kêu', [CLUTCH, NOISE], ['roller', 'clutchShoe', 'clutchBell', 'slidePiece', 'driveBelt', 'clutchDamper']],
     ['Trượt côn', [`(trượt|tuột|cháy|lỳ) ${CLUTCH}, ${CLUTCH} [bị] (trượt|tuột|cháy), gào, (gằn|rống) máy, máy (gằn|rống)`], ['clutchPlate', 'clutchShoe', 'clutchSpring', 'driveBelt']],
@@ -100,7 +100,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Xe xóc khi qua ổ gà', ['ổ gà, gờ giảm tốc, đường (xấu|xóc), (xe|đi|bị|rất) xóc, dằn, tưng, sập gầm, chở (nặng|hai|2|đôi), sụp, ê mông, nảy'], ['shockAbsorber', 'steeringBearing', 'forkSpring', 'forkOil']],
     ['Tay lái nặng', [STEERING, `${STIFF}, khó`], ['steeringBearing', 'tire', 'steeringStem']],
     ['Tay lái rung lắc', [STEERING, `${LOOSE}, ${NOISE}`], ['steeringBearing', 'wheelBearing', 'tire', 'shockAbsorber']],
-    ['Xe lệch lái', [STEERING, 'lệch, xỉa, nhao, vẹo'], ['steeringStem', 'forkTube', 'handlebar', 'steeringBearing']],
+    ['Xe lệch lái', [`${STEERING}, xe`, 'lệch, xỉa, nhao, vẹo'], ['steeringStem', 'forkTube', 'handlebar', 'steeringBearing']],
     // Lights and instruments
     ['Đèn không sáng', ['đèn [pha]', `${DEAD}, cháy, đứt bóng`], ['headlightBulb', 'headlight', 'lightSwitch', 'fuse']],
     ['Đèn tối', ['đèn [pha]', 'tối, mờ, yếu, ố'], ['headlightBulb', 'headlight', 'battery', 'regulator']],
@@ -116,7 +116,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Đèn báo số không sáng', ['đèn [báo] số', DEAD], ['gearSwitch', 'bulb']],
     ['Mặt đồng hồ mờ', [METER, 'mờ, ố, rạn, nứt, xước'], ['meterLens', 'speedometer']],
     // Locks and body
-    ['Ổ khóa kẹt', ['[ổ] khóa', `${STIFF}, lờn, nhờn, (khó|${NOT}) (mở|vặn), bị (phá|bẻ|cạy)`], ['ignitionLock', 'key', 'rustRemover']],
+    ['Ổ khóa kẹt', ['[ổ] khóa', `${STIFF}, lờn, nhờn, (khó|${NOT}) (mở|vặn), (mở|vặn) ${NOT}, bị (phá|bẻ|cạy)`], ['ignitionLock', 'key', 'rustRemover']],
     ['Mất chìa khóa', ['(mất|rơi|gãy|rớt) chìa [khóa]'], ['key', 'ignitionLock', 'smartKey']],
     ['Khóa thông minh không nhận', ['smartkey, smart key, remote, khóa thông minh', `${DEAD}, hết pin, yếu`], ['keyBattery', 'smartKey', 'battery']],
     ['Không mở được yên', ['yên, cốp', `(khó|${NOT}) (mở|đóng|khóa), (mở|đóng) ${NOT}, kẹt`], ['seatLock', 'seatCable', 'seatHinge']],
@@ -124,7 +124,7 @@ export const SYMPTOMS: SymptomDefinition<KindId>[] = [
     ['Dàn nhựa kêu, xuống màu', ['dàn (áo|nhựa), nhựa', `${NOISE}, (bạc|phai|xuống) màu, trầy, xước`], ['fairingKit', 'clip', 'sideCover']],
     ['Xe bị ngã', ['(ngã|té|đổ|đụng|tông) xe, xe [bị] (ngã|té), va (quẹt|chạm)'], ['mirror', 'brakeLever', 'sideCover', 'frontCover', 'footrest']],
     ['Gương lỏng, vỡ', [MIRROR, `${BROKEN}, lỏng, rung`], ['mirror']],
-    ['Chân chống không bật lên', ['chân chống', `${NOT} (bật|gạt|lên|giữ|tự), xệ, lỏng, sệ, quẹt`], ['standSpring', 'stand']],
+    ['Chân chống không bật lên', ['chân chống', `${NOT} (bật|gạt|lên|giữ|tự), xệ, rơi, rớt, lỏng, sệ, quẹt`], ['standSpring', 'stand']],
     ['Gạt chân chống không tắt máy', ['chân chống', `(tắt|chết) máy, ${NOT} (nổ|đề)`], ['standSwitch']],
     ['Gác chân mòn, trơn', ['(gác|để) chân', 'mòn, trơn, rách'], ['footrestRubber', 'footrest']],
     ['Tê tay khi chạy', ['(tê|mỏi|trơn) tay'], ['grip', 'barEnd', 'engineBushing']],

@@ -47,3 +47,6 @@ export const NAME_INFIXES = 'trước sau trái phải trên dưới bên phía 
 
 /** Words that can stand inside the key phrase of a symptom. */
 export const COMPLAINT_INFIXES = 'bị rất quá cứ hay khá nó lại thì mà vẫn có thấy đi chạy ra';
+
+/** Words that tell a complaint from the name of a product. */
+export const COMPLAINT_MARKERS = 'không ko k chẳng bị cứ mà tự khi lúc thì vẫn quá hoài mãi nghe thấy khó là';
