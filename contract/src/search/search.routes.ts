@@ -11,7 +11,8 @@ import {
     productSearchCriteriaSchema,
     productSearchPageSchema,
     productSearchQuerySchema,
-    searchFacetsSchema, searchOverviewSchema,
+    searchFacetsSchema,
+    searchOverviewSchema,
     searchSuggestionSchema
 } from './search.schemas';
 

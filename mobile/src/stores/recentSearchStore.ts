@@ -4,14 +4,17 @@ import { createAccountStore } from './createAccountStore';
 const MAX_RECENT_SEARCHES = 8;
 
 /** Newest first. */
-export const useRecentSearchStore = createAccountStore<{ queries: string[] }>('recent-searches', () => ({ queries: [] }));
+export const useRecentSearchStore = createAccountStore<{ queries: string[] }>('recent-searches', () => ({
+    queries: []
+}));
 
 function listOtherQueries(query: string): string[] {
     return useRecentSearchStore.getState().queries.filter((recentQuery) => foldText(recentQuery) !== foldText(query));
 }
 
 export function addRecentSearch(query: string): void {
-    if (query) useRecentSearchStore.setState({ queries: [query, ...listOtherQueries(query)].slice(0, MAX_RECENT_SEARCHES) });
+    if (query)
+        useRecentSearchStore.setState({ queries: [query, ...listOtherQueries(query)].slice(0, MAX_RECENT_SEARCHES) });
 }
 
 export function removeRecentSearch(query: string): void {

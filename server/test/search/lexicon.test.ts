@@ -63,12 +63,19 @@ test('a new model line applies to listings that already name it', async () => {
     const shop = await createSearchableStore(server, ['Yên Zeta Pro', 'Yên Vision']);
     await shop.search({ q: 'yên' });
     await findOrCreateModelLines(server.context, ['Zeta Pro']);
-    expect(await shop.search({ q: 'yên zetapro' })).toMatchObject({ items: [{ name: 'Yên Zeta Pro' }], ignoredWords: [] });
+    expect(await shop.search({ q: 'yên zetapro' })).toMatchObject({
+        items: [{ name: 'Yên Zeta Pro' }],
+        ignoredWords: []
+    });
 });
 
 test('the reindex job rebuilds documents of another lexicon version', async () => {
     const shop = await createSearchableStore(server, ['Má phanh']);
-    await server.context.db.updateTable('searchDocuments').set({ lexiconVersion: 0, kind: '', lexemes: '' }).where('storeId', '=', shop.id).execute();
+    await server.context.db
+        .updateTable('searchDocuments')
+        .set({ lexiconVersion: 0, kind: '', lexemes: '' })
+        .where('storeId', '=', shop.id)
+        .execute();
     expect(await reindexStaleProducts(server.context)).toBe(1);
     expect(await shop.findNames({ q: 'bố thắng' })).toEqual(['Má phanh']);
 });

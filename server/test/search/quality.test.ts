@@ -7,7 +7,10 @@ const TIMEOUT_MS = 180_000;
 const server = setUpTestServer();
 
 describe.each([
-    { catalogName: 'maker-wording', minHitRates: { sample: 0.95, 'maker-wording': 0.95, 'free-text': 0.9, complaint: 0.8 } },
+    {
+        catalogName: 'maker-wording',
+        minHitRates: { sample: 0.95, 'maker-wording': 0.95, 'free-text': 0.9, complaint: 0.8 }
+    },
     { catalogName: 'shop-wording', minHitRates: { 'shop-wording': 0.9 } }
 ])('on the $catalogName catalog', ({ catalogName, minHitRates }) => {
     let catalog: Awaited<ReturnType<typeof createFixtureCatalog>>;
@@ -19,7 +22,9 @@ describe.each([
         'the %s queries reach a hit rate of %d in the first five',
         async (querySet, minHitRate) => {
             const outcomes = await runLabelledQueries(server, querySet, catalog);
-            expect(outcomes.filter((outcome) => outcome.isHit).length / outcomes.length).toBeGreaterThanOrEqual(minHitRate);
+            expect(outcomes.filter((outcome) => outcome.isHit).length / outcomes.length).toBeGreaterThanOrEqual(
+                minHitRate
+            );
         },
         TIMEOUT_MS
     );

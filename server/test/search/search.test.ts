@@ -8,7 +8,8 @@ import { createSearchableStore } from '../support/search';
 
 const server = setUpTestServer();
 const lines = { vision: 0, lead: 0 };
-const createShop = (...listings: Parameters<typeof createSearchableStore>[1]) => createSearchableStore(server, listings);
+const createShop = (...listings: Parameters<typeof createSearchableStore>[1]) =>
+    createSearchableStore(server, listings);
 
 beforeAll(async () => {
     const lineIds = await findOrCreateModelLines(server.context, ['Vision', 'Lead']);
@@ -21,10 +22,13 @@ beforeAll(async () => {
 });
 
 describe('words', () => {
-    test.each(['den pha', 'ĐÈN PHA', '\u00d0èn pha', 'đèn pha'.normalize('NFD')])('%s finds the headlamp', async (q) => {
-        const shop = await createShop('Cụm đèn pha', 'Ốp sườn đen', 'Má phanh');
-        expect(await shop.findNames({ q })).toEqual(['Cụm đèn pha']);
-    });
+    test.each(['den pha', 'ĐÈN PHA', '\u00d0èn pha', 'đèn pha'.normalize('NFD')])(
+        '%s finds the headlamp',
+        async (q) => {
+            const shop = await createShop('Cụm đèn pha', 'Ốp sườn đen', 'Má phanh');
+            expect(await shop.findNames({ q })).toEqual(['Cụm đèn pha']);
+        }
+    );
 
     test('"đèn" finds lamps and no black parts', async () => {
         const shop = await createShop('Ốp đen trước', 'Gương màu đen', 'Đèn hậu');
@@ -53,7 +57,10 @@ describe('words', () => {
 
     test('a word that matches nothing is dropped and reported', async () => {
         const shop = await createShop('Lọc gió');
-        expect(await shop.search({ q: 'lọc gió zzqq' })).toMatchObject({ items: [{ name: 'Lọc gió' }], ignoredWords: ['zzqq'] });
+        expect(await shop.search({ q: 'lọc gió zzqq' })).toMatchObject({
+            items: [{ name: 'Lọc gió' }],
+            ignoredWords: ['zzqq']
+        });
     });
 
     test('a part that nobody sells gives no other part of the model', async () => {
@@ -87,7 +94,11 @@ describe('fitment', () => {
 
     test('a year ranks its generation first and other generations last', async () => {
         const shop = await createFilterShop();
-        expect(await shop.findNames({ q: 'lọc gió vision 2022' })).toEqual(['Lọc gió mới', 'Lọc gió chung', 'Lọc gió cũ']);
+        expect(await shop.findNames({ q: 'lọc gió vision 2022' })).toEqual([
+            'Lọc gió mới',
+            'Lọc gió chung',
+            'Lọc gió cũ'
+        ]);
     });
 
     test('a year and an engine size keep listings that name only the line', async () => {
@@ -97,12 +108,19 @@ describe('fitment', () => {
 
     test("the buyer's bike ranks its model code first", async () => {
         const shop = await createFilterShop();
-        expect(await shop.findNames({ q: 'lọc gió', bike: 'K44' })).toEqual(['Lọc gió cũ', 'Lọc gió chung', 'Lọc gió mới']);
+        expect(await shop.findNames({ q: 'lọc gió', bike: 'K44' })).toEqual([
+            'Lọc gió cũ',
+            'Lọc gió chung',
+            'Lọc gió mới'
+        ]);
     });
 
     test("a model in the query overrides the buyer's bike", async () => {
         const shop = await createFilterShop();
-        expect(await shop.search({ q: 'lọc gió lead', bike: 'K44' })).toMatchObject({ items: [{ name: 'Lọc gió khác' }], isBikeApplied: false });
+        expect(await shop.search({ q: 'lọc gió lead', bike: 'K44' })).toMatchObject({
+            items: [{ name: 'Lọc gió khác' }],
+            isBikeApplied: false
+        });
     });
 
     test('the model code filter keeps listings for the whole line', async () => {
@@ -112,12 +130,18 @@ describe('fitment', () => {
 
     test('a model and a year range in the name count as fitment', async () => {
         const shop = await createShop('YÊN AB 2013-2015', 'YÊN AIRBLADE 2016-2019', 'YÊN SIRIUS 2018');
-        expect(await shop.findNames({ q: 'yên air blade 2018' })).toEqual(['YÊN AIRBLADE 2016-2019', 'YÊN AB 2013-2015']);
+        expect(await shop.findNames({ q: 'yên air blade 2018' })).toEqual([
+            'YÊN AIRBLADE 2016-2019',
+            'YÊN AB 2013-2015'
+        ]);
     });
 
     test('an oil without fitment is found for a model', async () => {
         const shop = await createShop('Dầu nhớt 10W-30');
-        expect(await shop.search({ q: 'nhớt vision' })).toMatchObject({ items: [{ name: 'Dầu nhớt 10W-30' }], ignoredWords: [] });
+        expect(await shop.search({ q: 'nhớt vision' })).toMatchObject({
+            items: [{ name: 'Dầu nhớt 10W-30' }],
+            ignoredWords: []
+        });
     });
 });
 
@@ -125,10 +149,17 @@ describe('part numbers', () => {
     let shop: Awaited<ReturnType<typeof createShop>>;
     const findNumbers = async (q: string) => (await shop.search({ q })).items.map((item) => item.partNo);
     beforeAll(async () => {
-        shop = await createShop(...['06455-KVB-T01', '06455-K66-V02', 'HCT-0162', 'AB-125', '2ND-E4450-00'].map((partNo) => ({ partNo })));
+        shop = await createShop(
+            ...['06455-KVB-T01', '06455-K66-V02', 'HCT-0162', 'AB-125', '2ND-E4450-00'].map((partNo) => ({ partNo }))
+        );
         await server.context.db
             .insertInto('partSubstitutes')
-            .values({ partKey: '06455K66V01', partNo: '06455-K66-V01', substituteKey: getPartKey('06455-K66-V02'), substituteNo: '06455-K66-V02' })
+            .values({
+                partKey: '06455K66V01',
+                partNo: '06455-K66-V01',
+                substituteKey: getPartKey('06455-K66-V02'),
+                substituteNo: '06455-K66-V02'
+            })
             .execute();
     });
 
@@ -146,9 +177,12 @@ describe('part numbers', () => {
         expect(await findNumbers(q)).toEqual([expectedNumber]);
     });
 
-    test.each(['06455-KVB-T02', '06455 kvb t02', '06456kvbt01', 'HCT-0163', 'hct 0163'])('%s is not corrected to a neighbouring number', async (q) => {
-        expect(await findNumbers(q)).toEqual([]);
-    });
+    test.each(['06455-KVB-T02', '06455 kvb t02', '06456kvbt01', 'HCT-0163', 'hct 0163'])(
+        '%s is not corrected to a neighbouring number',
+        async (q) => {
+            expect(await findNumbers(q)).toEqual([]);
+        }
+    );
 });
 
 describe('live data and filters', () => {
@@ -164,7 +198,12 @@ describe('live data and filters', () => {
 
     test('brand, model line and stock filters combine', async () => {
         const match = { brand: 'NGK', modelLineIds: [lines.vision] };
-        const shop = await createShop({ ...match, name: 'Bugi' }, { ...match, onHand: 0 }, { ...match, brand: 'Denso' }, { brand: 'NGK' });
+        const shop = await createShop(
+            { ...match, name: 'Bugi' },
+            { ...match, onHand: 0 },
+            { ...match, brand: 'Denso' },
+            { brand: 'NGK' }
+        );
         expect(await shop.findNames({ brand: 'ngk', modelLine: 'Honda Vision', inStock: true })).toEqual(['Bugi']);
     });
 
@@ -182,33 +221,53 @@ describe('live data and filters', () => {
     test('an archived listing is hidden from buyers and found by the staff condition', async () => {
         const shop = await createShop({ name: 'Má phanh', archivedAt: server.clock.now() }, 'Bugi');
         const condition = await buildProductTextCondition(server.context, 'bo thang');
-        const rows = await server.context.db.selectFrom('products').select('name').where('storeId', '=', shop.id).where(condition).execute();
+        const rows = await server.context.db
+            .selectFrom('products')
+            .select('name')
+            .where('storeId', '=', shop.id)
+            .where(condition)
+            .execute();
         expect(await shop.findNames({ q: 'bo thang' })).toEqual([]);
         expect(rows).toEqual([{ name: 'Má phanh' }]);
     });
 
     test("the price sort follows the viewer's tier and leaves out the part's bolts", async () => {
-        const shop = await createShop({ retailPrice: 100_000, priceC04: 70_000, priceC01: 50_000 }, { retailPrice: 80_000 }, { name: 'Ốc má phanh', retailPrice: 1000 });
+        const shop = await createShop(
+            { retailPrice: 100_000, priceC04: 70_000, priceC01: 50_000 },
+            { retailPrice: 80_000 },
+            { name: 'Ốc má phanh', retailPrice: 1000 }
+        );
         const buyer = await createUser(server, { tier: 'C04' });
-        const { items } = await buyer.call(searchRoutes.searchProducts, { query: { q: 'má phanh', storeId: shop.id, sort: 'price_asc' } });
+        const { items } = await buyer.call(searchRoutes.searchProducts, {
+            query: { q: 'má phanh', storeId: shop.id, sort: 'price_asc' }
+        });
         expect(items.map((item) => item.price)).toEqual([70_000, 80_000]);
     });
 
     test('the overview counts the matches', async () => {
         const shop = await createShop('Bugi', 'Chụp bugi', 'Gương');
-        const overview = await createGuest(server).call(searchRoutes.getSearchOverview, { query: { q: 'bugi', storeId: shop.id } });
+        const overview = await createGuest(server).call(searchRoutes.getSearchOverview, {
+            query: { q: 'bugi', storeId: shop.id }
+        });
         expect(overview).toEqual({ count: 2, hasMore: false, diagram: null });
     });
 
     test('facets list the values of the matches only', async () => {
-        const shop = await createShop({ name: 'Bugi', brand: 'NGK', modelLineIds: [lines.lead] }, { modelLineIds: [lines.vision] });
-        const facets = await createGuest(server).call(searchRoutes.getSearchFacets, { query: { q: 'bugi', storeId: shop.id } });
+        const shop = await createShop(
+            { name: 'Bugi', brand: 'NGK', modelLineIds: [lines.lead] },
+            { modelLineIds: [lines.vision] }
+        );
+        const facets = await createGuest(server).call(searchRoutes.getSearchFacets, {
+            query: { q: 'bugi', storeId: shop.id }
+        });
         expect(facets).toEqual({ brands: ['NGK'], modelLines: ['Lead'], stores: [{ id: shop.id, name: shop.name }] });
     });
 
     test('suggestions complete only to parts that are on sale', async () => {
         await createShop('Trục cam');
-        const { items } = await createGuest(server).call(searchRoutes.listSearchSuggestions, { query: { q: 'truc c' } });
+        const { items } = await createGuest(server).call(searchRoutes.listSearchSuggestions, {
+            query: { q: 'truc c' }
+        });
         expect(items).toEqual([{ type: 'part', text: 'trục cam' }]);
     });
 });
@@ -225,8 +284,13 @@ describe('paging', () => {
                 select 'P' || n, 'P' || n, 'P' || n, ${shop.id}, 'Còi điện', 10, 1000 + n % 7, '2026-01-01'
                 from generate_series(1, ${BULK_COUNT}::integer) as n returning id
             )
-            insert into stock (product_id, on_hand, updated_at) select id, id % 2, '2026-01-01' from inserted returning product_id`.execute(server.context.db);
-        await indexProducts(server.context, rows.map((row) => row.productId));
+            insert into stock (product_id, on_hand, updated_at) select id, id % 2, '2026-01-01' from inserted returning product_id`.execute(
+            server.context.db
+        );
+        await indexProducts(
+            server.context,
+            rows.map((row) => row.productId)
+        );
     });
 
     test.each([
@@ -247,7 +311,9 @@ describe('paging', () => {
 
     test.each(['relevance', 'price_asc'])('a foreign cursor is refused when sorting by %s', async (sort) => {
         const cursor = Buffer.from('["a","b"]').toString('base64url');
-        const error = await createGuest(server).callExpectingError(searchRoutes.searchProducts, { query: { sort, cursor } });
+        const error = await createGuest(server).callExpectingError(searchRoutes.searchProducts, {
+            query: { sort, cursor }
+        });
         expect(error.status).toBe(400);
     });
 });
@@ -256,9 +322,15 @@ describe('any text', () => {
     const fragment = fc.oneof(
         fc.string({ unit: 'binary', maxLength: 12 }),
         fc.string({ maxLength: 80 }),
-        fc.constantFrom(...`má phanh,không,ab,2019,06455-,90/90-14,',\\,:*,&,|,!,(,<->,%,\u0301,ﷺ,½,İ,constructor,__proto__`.split(','))
+        fc.constantFrom(
+            ...`má phanh,không,ab,2019,06455-,90/90-14,',\\,:*,&,|,!,(,<->,%,\u0301,ﷺ,½,İ,constructor,__proto__`.split(
+                ','
+            )
+        )
     );
-    const text = fc.tuple(fc.array(fragment, { maxLength: 8 }), fc.constantFrom('', ' ')).map(([parts, separator]) => parts.join(separator));
+    const text = fc
+        .tuple(fc.array(fragment, { maxLength: 8 }), fc.constantFrom('', ' '))
+        .map(([parts, separator]) => parts.join(separator));
 
     test('as a query gets results or a validation error', async () => {
         const routeNames = fc.constantFrom('searchProducts', 'getSearchOverview', 'listSearchSuggestions');

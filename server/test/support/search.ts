@@ -73,7 +73,10 @@ export async function runLabelledQueries(
 }
 
 /** Creates a store with `listings`, each a name or a product's values, and functions that search within it. */
-export async function createSearchableStore(server: DevServer, listings: (string | Parameters<typeof createProduct>[2])[]) {
+export async function createSearchableStore(
+    server: DevServer,
+    listings: (string | Parameters<typeof createProduct>[2])[]
+) {
     const store = await createStore(server);
     const products = [];
     for (const listing of listings) {
@@ -81,6 +84,7 @@ export async function createSearchableStore(server: DevServer, listings: (string
     }
     const search = (query: Partial<ProductSearchQuery>) =>
         createGuest(server).call(searchRoutes.searchProducts, { query: { ...query, storeId: store.id } });
-    const findNames = async (query: Partial<ProductSearchQuery>) => (await search(query)).items.map((item) => item.name);
+    const findNames = async (query: Partial<ProductSearchQuery>) =>
+        (await search(query)).items.map((item) => item.name);
     return { ...store, products, search, findNames };
 }

@@ -79,7 +79,11 @@ function Viewfinder(props: CodeScannerProps & { onMountError: () => void }): Rea
                 </Text>
                 <Row wrap justify="center">
                     {controls.map(({ icon, label, isActive, onPress }) => (
-                        <Touchable key={icon} onPress={onPress} style={[styles.control, isActive && styles.activeControl]}>
+                        <Touchable
+                            key={icon}
+                            onPress={onPress}
+                            style={[styles.control, isActive && styles.activeControl]}
+                        >
                             <Icon name={icon} size={18} color={isActive ? 'onGold' : 'onBrand'} />
                             <Text variant="label" color={isActive ? 'onGold' : 'onBrand'}>
                                 {label}

@@ -8,7 +8,10 @@ import { BottomSheet, Button, type SheetProps } from '../ui';
 
 const codeFormSchema = z.object({ code: createTextSchema(MAX_SKU_LENGTH) });
 
-export function CodeEntrySheet({ onSubmit, ...sheetProps }: SheetProps & { onSubmit: (code: string) => void }): ReactNode {
+export function CodeEntrySheet({
+    onSubmit,
+    ...sheetProps
+}: SheetProps & { onSubmit: (code: string) => void }): ReactNode {
     const { t } = useTranslation('search');
     const form = useForm({
         schema: codeFormSchema,
@@ -19,7 +22,11 @@ export function CodeEntrySheet({ onSubmit, ...sheetProps }: SheetProps & { onSub
         }
     });
     return (
-        <BottomSheet {...sheetProps} title={t('scanner.typeCode')} footer={<Button label={t('scanner.lookUp')} onPress={form.submitForm} />}>
+        <BottomSheet
+            {...sheetProps}
+            title={t('scanner.typeCode')}
+            footer={<Button label={t('scanner.lookUp')} onPress={form.submitForm} />}
+        >
             <TextField
                 form={form}
                 name="code"

@@ -34,7 +34,8 @@ export function FacetSheet({ facet, query, filters, onSelected, onClose }: Facet
     });
 
     const options: Option<string>[] = [{ value: ANY_VALUE, label: t(`filters.all.${facet}`) }];
-    if (isModelFacet && primaryBike) options.push({ value: MY_BIKE_VALUE, label: t('filters.myBike'), description: primaryBike.model.name });
+    if (isModelFacet && primaryBike)
+        options.push({ value: MY_BIKE_VALUE, label: t('filters.myBike'), description: primaryBike.model.name });
     if (facets.data) options.push(...listFacetOptions(facet, facets.data));
 
     function selectValue(value: string): void {

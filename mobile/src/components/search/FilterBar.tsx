@@ -18,7 +18,11 @@ export function FilterBar({ query, filters, firstPage, onChangeQuery }: FilterBa
     const { t } = useTranslation('search');
     const [openFacet, setOpenFacet] = useState<FacetName | null>(null);
     const { brand, modelLine, storeId, inStock, bike } = filters.criteria;
-    const store = useApiQuery(storeRoutes.getStorefront, { params: { id: storeId ?? '' } }, { enabled: Boolean(storeId), persist: true });
+    const store = useApiQuery(
+        storeRoutes.getStorefront,
+        { params: { id: storeId ?? '' } },
+        { enabled: Boolean(storeId), persist: true }
+    );
     // A model in the query shows as the model filter, and choosing another takes it out of the query.
     const typedModel = firstPage?.chips.find((chip) => chip.type === 'model');
     const facetQuery = openFacet === 'modelLine' && typedModel ? typedModel.remainingQuery : query;
@@ -35,7 +39,11 @@ export function FilterBar({ query, filters, firstPage, onChangeQuery }: FilterBa
             }}
         />
     );
-    const storeChip = renderFacetChip('storeId', t('filters.storeId'), storeId && (store.data?.name ?? t('filters.storeId')));
+    const storeChip = renderFacetChip(
+        'storeId',
+        t('filters.storeId'),
+        storeId && (store.data?.name ?? t('filters.storeId'))
+    );
     return (
         <>
             <ChipRow>
@@ -51,7 +59,13 @@ export function FilterBar({ query, filters, firstPage, onChangeQuery }: FilterBa
                 {!storeId && storeChip}
             </ChipRow>
             {openFacet && (
-                <FacetSheet facet={openFacet} query={facetQuery} filters={filters} onSelected={() => onChangeQuery(facetQuery)} onClose={() => setOpenFacet(null)} />
+                <FacetSheet
+                    facet={openFacet}
+                    query={facetQuery}
+                    filters={filters}
+                    onSelected={() => onChangeQuery(facetQuery)}
+                    onClose={() => setOpenFacet(null)}
+                />
             )}
         </>
     );

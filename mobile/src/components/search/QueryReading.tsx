@@ -42,7 +42,13 @@ export function QueryReading({ chips, onChangeQuery, onEdit }: QueryReadingProps
                 <Text flex variant="caption" weight="bold" color="gold">
                     {t('reading.title')}
                 </Text>
-                <Button variant="text" size="small" label={t('reading.edit')} onPress={onEdit} style={styles.editButton} />
+                <Button
+                    variant="text"
+                    size="small"
+                    label={t('reading.edit')}
+                    onPress={onEdit}
+                    style={styles.editButton}
+                />
             </Row>
             <Row wrap style={styles.chips}>
                 {chips.map((chip, index) => (
@@ -59,7 +65,13 @@ export function QueryReading({ chips, onChangeQuery, onEdit }: QueryReadingProps
 }
 
 const useStyles = createStyles(({ colors }) => ({
-    card: { paddingTop: 10, paddingBottom: 2, paddingHorizontal: spacing.md, borderRadius: radii.field, backgroundColor: colors.goldWash },
+    card: {
+        paddingTop: 10,
+        paddingBottom: 2,
+        paddingHorizontal: spacing.md,
+        borderRadius: radii.field,
+        backgroundColor: colors.goldWash
+    },
     editButton: { marginVertical: -13 },
     chips: { rowGap: 0, columnGap: 6 },
     chipTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },

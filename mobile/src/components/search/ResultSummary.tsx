@@ -1,4 +1,10 @@
-import { formatModelYears, PRODUCT_SORTS, type CalloutSummary, type ProductSort, type SearchOverview } from '@kho-zin/contract';
+import {
+    formatModelYears,
+    PRODUCT_SORTS,
+    type CalloutSummary,
+    type ProductSort,
+    type SearchOverview
+} from '@kho-zin/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -61,7 +61,8 @@ export function SearchResults({ query, filters, onChangeQuery, onEditQuery }: Se
     const { chips = [], ignoredWords = [], isBikeApplied } = firstPage ?? {};
     const hasResults = results.items.length > 0;
     const hasOwnFitment = chips.some(({ type }) => type === 'model' || type === 'partNumber');
-    const isBikeIgnored = Boolean(criteria.bike) && hasResults && !results.isPlaceholderData && !isBikeApplied && !hasOwnFitment;
+    const isBikeIgnored =
+        Boolean(criteria.bike) && hasResults && !results.isPlaceholderData && !isBikeApplied && !hasOwnFitment;
     return (
         <PagedList
             ref={listRef}
@@ -74,8 +75,15 @@ export function SearchResults({ query, filters, onChangeQuery, onEditQuery }: Se
                 <>
                     <QueryReading chips={chips} onChangeQuery={onChangeQuery} onEdit={onEditQuery} />
                     <FilterBar query={query} filters={filters} firstPage={firstPage} onChangeQuery={onChangeQuery} />
-                    {ignoredWords.length > 0 && <Notice tone="blue" message={t('reading.ignored', { words: ignoredWords.join(', ') })} />}
-                    {isBikeIgnored && <Notice tone="amber" message={t('reading.bikeIgnored', { bike: filters.primaryBike?.model.name })} />}
+                    {ignoredWords.length > 0 && (
+                        <Notice tone="blue" message={t('reading.ignored', { words: ignoredWords.join(', ') })} />
+                    )}
+                    {isBikeIgnored && (
+                        <Notice
+                            tone="amber"
+                            message={t('reading.bikeIgnored', { bike: filters.primaryBike?.model.name ?? '' })}
+                        />
+                    )}
                     {hasResults && <ResultSummary overview={overview} sort={sort} onChangeSort={setSort} />}
                     {hasResults && overview?.diagram && <DiagramLink callout={overview.diagram} />}
                 </>

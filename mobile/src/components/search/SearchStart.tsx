@@ -30,7 +30,11 @@ function RecentSearches({ onSelect }: SearchStartProps): ReactNode {
     if (queries.length === 0) return null;
     return (
         <Stack gap="sm">
-            <SectionHeader title={t('start.recent')} actionLabel={t('start.clearRecent')} onAction={clearRecentSearches} />
+            <SectionHeader
+                title={t('start.recent')}
+                actionLabel={t('start.clearRecent')}
+                onAction={clearRecentSearches}
+            />
             <MenuCard>
                 {queries.map((query) => (
                     <MenuRow
@@ -39,7 +43,15 @@ function RecentSearches({ onSelect }: SearchStartProps): ReactNode {
                         tone="neutral"
                         title={query}
                         onPress={() => onSelect(query)}
-                        right={<IconButton icon="close" color="muted" size={32} label={t('start.removeRecent', { query })} onPress={() => removeRecentSearch(query)} />}
+                        right={
+                            <IconButton
+                                icon="close"
+                                color="muted"
+                                size={32}
+                                label={t('start.removeRecent', { query })}
+                                onPress={() => removeRecentSearch(query)}
+                            />
+                        }
                     />
                 ))}
             </MenuCard>
@@ -74,8 +86,18 @@ export function SearchStart({ onSelect }: SearchStartProps): ReactNode {
                 </Stack>
             )}
             <MenuCard>
-                <MenuRow icon="barcode-outline" title={t('scan')} subtitle={t('start.scanHint')} onPress={() => navigation.navigate('Scanner')} />
-                <MenuRow icon="layers-outline" title={t('start.diagrams')} subtitle={t('start.diagramsHint')} onPress={() => navigation.navigate('ModelLines')} />
+                <MenuRow
+                    icon="barcode-outline"
+                    title={t('scan')}
+                    subtitle={t('start.scanHint')}
+                    onPress={() => navigation.navigate('Scanner')}
+                />
+                <MenuRow
+                    icon="layers-outline"
+                    title={t('start.diagrams')}
+                    subtitle={t('start.diagramsHint')}
+                    onPress={() => navigation.navigate('ModelLines')}
+                />
             </MenuCard>
         </ScrollView>
     );

@@ -31,6 +31,8 @@ interface OptionSheetProps<Value> extends SheetProps {
     searchPlaceholder?: string;
     /** Replaces the default accent-insensitive match on label and description. */
     searchOptions?: (query: string) => Option<Value>[];
+    /** Shown under a short list, such as the loading state of further options. */
+    listFooter?: ReactNode;
 }
 
 function OptionRow({
@@ -72,6 +74,7 @@ function OpenOptionSheet<Value>({
     onSelect,
     searchPlaceholder,
     searchOptions,
+    listFooter,
     ...sheetProps
 }: OptionSheetProps<Value>): ReactNode {
     const { t } = useTranslation('ui');
@@ -102,6 +105,7 @@ function OpenOptionSheet<Value>({
                         <View key={String(option.value)}>{renderOption(option)}</View>
                     ))}
                 </View>
+                {listFooter}
             </BottomSheet>
         );
     }

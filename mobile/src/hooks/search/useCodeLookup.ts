@@ -46,7 +46,10 @@ export function useCodeLookup(mode: ScanMode, navigation: ScreenProps<'Scanner'>
         const title = t(mode === 'stock' ? 'scanner.notInStock' : 'scanner.notFound');
         const action =
             mode === 'stock'
-                ? { label: t('scanner.addListing'), onPress: () => navigation.navigate('ListingEditor', { barcode: code }) }
+                ? {
+                      label: t('scanner.addListing'),
+                      onPress: () => navigation.navigate('ListingEditor', { barcode: code })
+                  }
                 : { label: t('scanner.searchManually'), onPress: () => navigation.navigate('Search', { q: code }) };
         showToast(code ? { title, message: t('scanner.code', { code }), action } : { message: title, action });
     }

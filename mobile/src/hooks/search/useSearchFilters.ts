@@ -18,7 +18,10 @@ export interface SearchFilters {
 /** The filters start as `initialValues` and the buyer's primary bike. */
 export function useSearchFilters(initialValues: FilterValues): SearchFilters {
     const primaryBike = usePrimaryBike();
-    const [{ usesBike, ...values }, setState] = useState<FilterState>({ ...initialValues, usesBike: !initialValues.modelLine });
+    const [{ usesBike, ...values }, setState] = useState<FilterState>({
+        ...initialValues,
+        usesBike: !initialValues.modelLine
+    });
     return {
         criteria: { ...values, bike: usesBike ? primaryBike?.model.code : undefined },
         primaryBike,

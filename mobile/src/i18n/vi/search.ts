@@ -33,7 +33,12 @@ export const search = {
         clear: 'Bỏ bộ lọc'
     },
     sort: { title: 'Sắp xếp', relevance: 'Phù hợp nhất', price_asc: 'Giá thấp trước', price_desc: 'Giá cao trước' },
-    results: { count: '{{count}} kết quả', manyCount: '{{count}}+ kết quả', retail: 'Giá lẻ', tier: 'Giá hạng {{tier}}' },
+    results: {
+        count: '{{count}} kết quả',
+        manyCount: '{{count}}+ kết quả',
+        retail: 'Giá lẻ',
+        tier: 'Giá hạng {{tier}}'
+    },
     diagram: { title: 'Xem trên sơ đồ: {{group}}', caption: '{{model}} · {{years}} · Số {{calloutNo}}' },
     empty: {
         title: 'Chưa tìm thấy phụ tùng này',

@@ -7,4 +7,9 @@ export type SearchParamList = {
     Scanner: { mode?: 'product' | 'cart' | 'stock' } | undefined;
 };
 
-export const searchArea: AreaDefinition = { screens: [{ name: 'Search', component: SearchScreen, path: 'search', insideTab: 'Home' }, { name: 'Scanner', component: ScannerScreen, path: 'scanner' }] };
+export const searchArea: AreaDefinition = {
+    screens: [
+        { name: 'Search', component: SearchScreen, path: 'search', insideTab: 'Home' },
+        { name: 'Scanner', component: ScannerScreen, path: 'scanner' }
+    ]
+};

@@ -28,7 +28,11 @@ function CartTally({ lastProduct, scanCount }: { lastProduct: ProductSummary; sc
                 caption={`${lastProduct.partNo} · ${t('scanner.inCart', { quantity })}`}
                 right={<PriceText price={lastProduct.price} size="small" />}
             />
-            <Button icon="cart-outline" label={t('scanner.viewCart', { count: scanCount })} onPress={() => navigation.navigate('Cart')} />
+            <Button
+                icon="cart-outline"
+                label={t('scanner.viewCart', { count: scanCount })}
+                onPress={() => navigation.navigate('Cart')}
+            />
         </Stack>
     );
 }
@@ -66,7 +70,13 @@ export function ScannerScreen({ route, navigation }: ScreenProps<'Scanner'>): Re
             footer={
                 <>
                     {lastProduct && <CartTally lastProduct={lastProduct} scanCount={addedProducts.length} />}
-                    <Button variant="tonal" icon="keypad-outline" label={t('scanner.typeCode')} isBusy={isLookingUp} onPress={() => setIsTyping(true)} />
+                    <Button
+                        variant="tonal"
+                        icon="keypad-outline"
+                        label={t('scanner.typeCode')}
+                        isBusy={isLookingUp}
+                        onPress={() => setIsTyping(true)}
+                    />
                 </>
             }
         >

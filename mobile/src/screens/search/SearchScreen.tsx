@@ -40,7 +40,16 @@ function SearchContent({ route, navigation }: ScreenProps<'Search'>): ReactNode 
             autoFocus={!q && !modelLine}
             onChangeText={(nextText) => setInput({ text: nextText, isTyping: true })}
             onSubmitEditing={() => submitQuery(text)}
-            right={!text && <IconButton icon="barcode-outline" color="brand" label={t('scan')} onPress={() => navigation.navigate('Scanner')} />}
+            right={
+                !text && (
+                    <IconButton
+                        icon="barcode-outline"
+                        color="brand"
+                        label={t('scan')}
+                        onPress={() => navigation.navigate('Scanner')}
+                    />
+                )
+            }
         />
     );
     return (
@@ -53,7 +62,12 @@ function SearchContent({ route, navigation }: ScreenProps<'Search'>): ReactNode 
             }
         >
             {query || filters.hasFilters ? (
-                <SearchResults query={query} filters={filters} onChangeQuery={replaceQuery} onEditQuery={() => inputRef.current?.focus()} />
+                <SearchResults
+                    query={query}
+                    filters={filters}
+                    onChangeQuery={replaceQuery}
+                    onEditQuery={() => inputRef.current?.focus()}
+                />
             ) : (
                 <SearchStart onSelect={submitQuery} />
             )}

@@ -163,7 +163,8 @@ function findSpanCorrections<Meaning>(
         .findBySound(typed)
         .filter((phrase) => phrase.key !== key && !hasExtraMarks(typed, phrase.tokens));
     const completions =
-        key.length >= MIN_PREFIX_LENGTH && (hasUnknownWord || (endsWithSuspect && span.end === tokens.length && typed.length > 1))
+        key.length >= MIN_PREFIX_LENGTH &&
+        (hasUnknownWord || (endsWithSuspect && span.end === tokens.length && typed.length > 1))
             ? findCompletions(typed, index)
             : [];
     const editedPhrases = key.length >= MIN_EDITED_LENGTH && hasUnknownWord ? index.findByOneEdit(typed) : [];
@@ -194,8 +195,11 @@ export function findCorrections<Meaning>(
         tokenIndexes.some((index) => start <= index && index < end);
     return spans
         .filter((span) => coversAny(span, suspectIndexes))
-.flatMap((span) => {
-    const suspicion = { hasUnknownWord: coversAny(span, unknownIndexes), endsWithSuspect: suspectIndexes.includes(span.end - 1) };
-    return indexes.flatMap((index) => findSpanCorrections(tokens, span, index, suspicion));
-});
+        .flatMap((span) => {
+            const suspicion = {
+                hasUnknownWord: coversAny(span, unknownIndexes),
+                endsWithSuspect: suspectIndexes.includes(span.end - 1)
+            };
+            return indexes.flatMap((index) => findSpanCorrections(tokens, span, index, suspicion));
+        });
 }

@@ -65,7 +65,9 @@ function createSymptomTerms(tokens: Token[], terms: QueryTerm[], symptom: Sympto
             (['front', 'rear'].includes(ids[0] ?? '') &&
                 [start - 1, start].some((index) => symptom.keywordIndexes.has(index)))
     );
-    const partTerms = terms.filter(({ type, ids, isInferred }) => type === 'part' && !isInferred && !ids.some(isHardwareKind));
+    const partTerms = terms.filter(
+        ({ type, ids, isInferred }) => type === 'part' && !isInferred && !ids.some(isHardwareKind)
+    );
     const subjectTerms = partTerms.filter((term) =>
         listIndexes(term).every((index) => symptom.keywordIndexes.has(index))
     );
@@ -113,7 +115,8 @@ export function parseQuery(
 
 /** Reads a sentence that has no symptom's keywords as the symptom that it most resembles. */
 export function parseVagueComplaint({ tokens, terms }: ParsedQuery): ParsedQuery | undefined {
-    const symptom = terms.filter(({ type }) => type === 'word').length >= MIN_COMPLAINT_WORDS && findSimilarSymptom(tokens);
+    const symptom =
+        terms.filter(({ type }) => type === 'word').length >= MIN_COMPLAINT_WORDS && findSimilarSymptom(tokens);
     return symptom ? { tokens, terms: createSymptomTerms(tokens, terms, symptom) } : undefined;
 }
 

@@ -41,7 +41,13 @@ export function getBuiltInSymptoms(): SymptomIndex {
 
 function indexSymptomWords(): PhraseIndex<SymptomDefinition> {
     const index = new PhraseIndex<SymptomDefinition>();
-    for (const symptom of SYMPTOMS) index.addPatterns(tokenize(symptom[1].join()).map((token) => token.text).join(), symptom);
+    for (const symptom of SYMPTOMS)
+        index.addPatterns(
+            tokenize(symptom[1].join())
+                .map((token) => token.text)
+                .join(),
+            symptom
+        );
     return index;
 }
 
@@ -51,7 +57,8 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     const segment = segments.find((candidate) => containsSpan(candidate, match));
     const type = getMeaning(segment)?.type;
     if (!segment || !type) return true;
-    if (type === 'filler') return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
+    if (type === 'filler')
+        return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
 
     // The last group is the complaint, which cannot be inside a name. The groups before it are its subject.
     const { symptom, groupIndex } = match.phrase.meaning;
@@ -64,7 +71,8 @@ function findKeywordSymptom(tokens: Token[], segments: Segment[], indexes: Sympt
     const matchesBySymptom = new Map<SymptomDefinition, PhraseMatch<Keyword>[]>();
     for (const match of findInterruptedMatches(tokens, indexes, INFIX_TOKENS)) {
         const { symptom } = match.phrase.meaning;
-        if (isKeyword(match, segments)) matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
+        if (isKeyword(match, segments))
+            matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
     }
 
     let bestMatch: SymptomMatch | undefined;
@@ -84,16 +92,24 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
     const overlaps = new Map<SymptomDefinition, { similarity: number; keywordIndexes: Set<number> }>();
     for (const [index, token] of tokens.entries()) {
         if (ignoredIndexes.has(index) || tokens.findIndex(({ text }) => text === token.text) < index) continue;
-        const words = symptomsByWord.findByKey(token.folded)?.filter((word) => word.tokens.every((form) => isTypedFormOf(token, form)));
+        const words = symptomsByWord
+            .findByKey(token.folded)
+            ?.filter((word) => word.tokens.every((form) => isTypedFormOf(token, form)));
         const symptoms = new Set(words?.map((word) => word.meaning));
         for (const symptom of symptoms) {
             const { similarity = 0, keywordIndexes = new Set<number>() } = overlaps.get(symptom) ?? {};
-            overlaps.set(symptom, { similarity: similarity + Math.log(SYMPTOMS.length / symptoms.size), keywordIndexes: keywordIndexes.add(index) });
+            overlaps.set(symptom, {
+                similarity: similarity + Math.log(SYMPTOMS.length / symptoms.size),
+                keywordIndexes: keywordIndexes.add(index)
+            });
         }
     }
 
     const [closest] = [...overlaps]
-        .filter(([, { similarity, keywordIndexes }]) => similarity >= MIN_SIMILARITY && keywordIndexes.size >= MIN_SHARED_WORDS)
+        .filter(
+            ([, { similarity, keywordIndexes }]) =>
+                similarity >= MIN_SIMILARITY && keywordIndexes.size >= MIN_SHARED_WORDS
+        )
         .sort(([, first], [, second]) => second.similarity - first.similarity);
     if (!closest) return undefined;
     const [[label, , kinds], { keywordIndexes }] = closest;
