@@ -74,6 +74,8 @@ export type ForegroundColor =
     | 'onBrandMuted'
     | 'goldOnBrand'
     | 'onGold'
+    | 'amountOnNavy'
+    | 'creditOnNavy'
     | 'star'
     | 'verified';
 
@@ -105,6 +107,8 @@ function createTheme(isDark: boolean, colors: SchemeColors, tones: Record<Tone, 
         onBrandMuted: palette.onBrandMuted,
         goldOnBrand: palette.goldOnBrand,
         onGold: palette.brandDeep,
+        amountOnNavy: palette.amountOnNavy,
+        creditOnNavy: palette.creditOnNavy,
         star: palette.gold,
         verified: palette.verified
     };

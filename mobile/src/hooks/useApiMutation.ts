@@ -9,7 +9,7 @@ import { createUuid } from '../utils/createUuid';
 import { useErrorText } from './useErrorText';
 import { useInvalidateRoutes } from './useInvalidateRoutes';
 
-interface ApiMutationOptions<Route extends RouteDefinition> {
+export interface ApiMutationOptions<Route extends RouteDefinition> {
     /** Routes whose queries are refetched after success. */
     invalidates?: RouteDefinition[];
     successMessage?: string;

@@ -1,3 +1,5 @@
+import { useOrderSync } from '../../hooks/orders/useOrderSync';
+import { DocumentViewerScreen } from '../../screens/orders/DocumentViewerScreen';
 import type { AreaDefinition } from '../types';
 
 export type OrdersParamList = {
@@ -10,4 +12,7 @@ export type OrdersParamList = {
     DocumentViewer: { title: string; documentUrl: string };
 };
 
-export const ordersArea: AreaDefinition = { screens: [] };
+export const ordersArea: AreaDefinition = {
+    screens: [{ name: 'DocumentViewer', component: DocumentViewerScreen, path: 'document', requiresSignIn: true }],
+    useBackgroundSync: useOrderSync
+};

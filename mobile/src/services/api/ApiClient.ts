@@ -6,6 +6,7 @@ import {
     type RouteResponse
 } from '@kho-zin/contract';
 import type { AxiosRequestConfig, AxiosResponse } from 'axios';
+import type { z } from 'zod';
 import { FILE_TRANSFER_TIMEOUT_MS } from '../../constants/network';
 import type { FileGateway, LocalFile } from '../../gateways/files';
 import type { FileContent } from '../../gateways/sharing';
@@ -71,6 +72,12 @@ export class ApiClient {
     /** Downloads a protected file by the server-relative URL that a reply carries. */
     async download(url: string, signal?: AbortSignal): Promise<FileContent> {
         return readFileContent(await this.sendAuthenticated({ ...DOWNLOAD_CONFIG, url, signal }, false));
+    }
+
+    /** Reads protected JSON by the server-relative URL that a reply carries. */
+    async fetchJson<Reply>(url: string, schema: z.ZodType<Reply>, signal?: AbortSignal): Promise<Reply> {
+        const response = await this.sendAuthenticated({ url, signal }, false);
+        return parseReply(schema, response.data);
     }
 
     private async buildConfig(route: RouteDefinition, request: RequestParts): Promise<AxiosRequestConfig> {

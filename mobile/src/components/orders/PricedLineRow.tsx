@@ -1,0 +1,28 @@
+import { formatMoney, formatNumber, type PricedLine } from '@kho-zin/contract';
+import type { ReactNode } from 'react';
+import { ProductLine } from '../product';
+import { Text } from '../ui';
+
+interface PricedLineRowProps {
+    line: PricedLine & { name: string; imageUrl: string | null; partNo?: string };
+    imageSize?: number;
+    onPress?: () => void;
+    children?: ReactNode;
+}
+
+export function PricedLineRow({ line, children, ...rowProps }: PricedLineRowProps): ReactNode {
+    return (
+        <ProductLine
+            {...rowProps}
+            imageUrl={line.imageUrl}
+            name={line.name}
+            caption={line.partNo}
+            right={<Text variant="subheading">{formatMoney(line.unitPrice * line.qty)}</Text>}
+        >
+            <Text variant="caption" color="muted">
+                {formatMoney(line.unitPrice)} × {formatNumber(line.qty)}
+            </Text>
+            {children}
+        </ProductLine>
+    );
+}
