@@ -115,8 +115,7 @@ export const orders: Translation<typeof vietnamese> = {
         fee: 'Shipping {{amount}}',
         freeShipping: 'Free shipping',
         feeUnknown: 'Set by the address',
-        installation: '{{count}} free installation vouchers on delivery',
-        installation_one: 'A free installation voucher on delivery',
+        installation: 'Free installation voucher',
         vat: 'VAT invoice',
         vatOff: 'Turn on to enter a tax code',
         vatOn: 'Saved for your next order',
@@ -137,6 +136,8 @@ export const orders: Translation<typeof vietnamese> = {
         placed_one: 'Order placed',
         emptyTitle: 'Nothing left to order',
         emptyMessage: 'Review your cart and choose parts that are in stock.',
+        deletionPending: 'You cannot order while your account is due for deletion.',
+        reviewDeletion: 'Review the request',
         backToCart: 'Back to the cart'
     },
     attempt: {

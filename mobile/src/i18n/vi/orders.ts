@@ -107,7 +107,7 @@ export const orders = {
         fee: 'Phí giao {{amount}}',
         freeShipping: 'Miễn phí giao',
         feeUnknown: 'Tính theo địa chỉ',
-        installation: 'Tặng {{count}} phiếu lắp đặt miễn phí khi nhận hàng',
+        installation: 'Tặng phiếu lắp đặt miễn phí',
         vat: 'Xuất hóa đơn VAT',
         vatOff: 'Bật để nhập mã số thuế',
         vatOn: 'Thông tin được lưu cho lần sau',
@@ -127,6 +127,8 @@ export const orders = {
         placed: 'Đã đặt {{count}} đơn hàng',
         emptyTitle: 'Không còn món nào để đặt',
         emptyMessage: 'Hãy xem lại giỏ và chọn những món còn hàng.',
+        deletionPending: 'Tài khoản đang chờ xóa nên chưa đặt hàng được.',
+        reviewDeletion: 'Xem yêu cầu xóa',
         backToCart: 'Về giỏ hàng'
     },
     attempt: {
