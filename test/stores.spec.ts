@@ -3,6 +3,7 @@ import type { Locator, Page } from '@playwright/test';
 import {
     createAdmin,
     createPhotoFile,
+    createProduct,
     createStore,
     createStoreMember,
     createUser,
@@ -191,4 +192,50 @@ test('an admin creates a store for an existing user', async ({ openPanel, server
     await dialog.getByLabel('Tài khoản chủ cửa hàng').fill(owner.login);
     await clickButton(dialog, 'Tạo và xác minh');
     await expect(panel.getByRole('row', { name: /Phụ tùng Yên Tử/ })).toContainText('Đã xác minh');
+});
+
+test('an admin zooms the license and declines the application', async ({ openPanel, server }) => {
+    const { applicant } = await createStoreApplication(server, { name: 'Phụ tùng Tam Đảo' });
+    const panel = await openPanel({ path: '/stores/applications' });
+    await clickButton(panel.getByRole('row', { name: /Tam Đảo/ }), 'Xem hồ sơ');
+    await clickButton(panel, /Xem ảnh lớn/);
+    await expect(panel.getByRole('dialog', { name: 'Giấy phép kinh doanh' })).toBeVisible();
+    await panel.keyboard.press('Escape');
+    await clickButton(panel, 'Từ chối');
+    await panel.getByRole('textbox', { name: 'Lý do' }).fill('Thiếu con dấu');
+    await clickButton(panel, 'Từ chối hồ sơ');
+    await expect(panel.getByRole('dialog')).toHaveCount(0);
+    expect((await applicant.call(storeRoutes.getOwnStore)).store).toMatchObject({
+        status: 'declined',
+        statusReason: 'Thiếu con dấu'
+    });
+});
+
+test("a suspension in the panel shows on the owner's open store tab", async ({ openApp, openPanel, server }) => {
+    const store = await createStore(server);
+    const app = await openApp({ account: store.owner, path: '/dealer/store' });
+    const panel = await openPanel({ path: `/stores/${store.id}` });
+    await clickButton(panel, 'Tạm ngưng');
+    await panel.getByRole('textbox', { name: 'Lý do' }).fill('Kiểm kê kho');
+    await clickButton(panel.getByRole('dialog'), 'Tạm ngưng');
+    await expect(getVisibleText(app, 'Lý do tạm ngưng: Kiểm kê kho')).toBeVisible();
+});
+
+test('a member who leaves the store returns to buyer mode', async ({ openApp, server }) => {
+    const member = await createStoreMember(server, (await createStore(server)).id);
+    const app = await openApp({ account: member, path: '/dealer/store' });
+    await clickButton(app, /Nhân viên/);
+    await clickButton(app, /Rời cửa hàng/);
+    await clickButton(app.getByRole('alertdialog'), 'Rời cửa hàng');
+    await expect(getVisibleText(app, 'Trang chủ')).toBeVisible();
+});
+
+test("a search from a store's page finds only that store's listings", async ({ openApp, server }) => {
+    const store = await createStore(server);
+    await createProduct(server, store.id);
+    const app = await openApp({ path: `/stores/${store.id}` });
+    await clickButton(app, /Tìm trong cửa hàng/);
+    await app.getByRole('searchbox').fill('má phanh');
+    await app.keyboard.press('Enter');
+    await expect(app.getByTestId('product-card').filter({ visible: true })).toHaveText([new RegExp(store.name)]);
 });

@@ -19,12 +19,12 @@ export async function drawStoreCover(color: string, picturePaths: string[]): Pro
         <g font-family="sans-serif" font-weight="bold" font-size="50">
             <text x="46" y="208" fill="white">HÀNG ZIN</text><text x="46" y="274" fill="${palette.goldLight}">GIÁ THỢ</text>
         </g>
-        ${COVER_DISCS.map(({ x, y, radius }) => `<circle cx="${x}" cy="${y}" r="${radius}" fill="${palette.artBackground}"/>`).join('')}
+        ${COVER_DISCS.map(({ x, y, radius }) => `<circle cx="${x}" cy="${y}" r="${radius}" fill="white"/>`).join('')}
     </svg>`;
     const pictures = await Promise.all(picturePaths.map(readArtFile));
     const overlays = await Promise.all(
         COVER_DISCS.map(async ({ x, y, radius }, index) => {
-            const halfSize = Math.round(radius * 0.8);
+            const halfSize = Math.round(radius * 0.7);
             const input = await sharp(pictures[index])
                 .resize(2 * halfSize, 2 * halfSize, { fit: 'contain', background: 'transparent' })
                 .png()

@@ -7,8 +7,9 @@ import {
     storeRoutes
 } from '@kho-zin/contract';
 import { addHours } from 'date-fns/addHours';
+import { authenticateToken } from '../../src/services/auth';
 import { createInvitation } from '../../src/services/invitations';
-import { releaseStoreMembership } from '../../src/services/stores';
+import { releaseStoreMembership, setStoreMemberRole } from '../../src/services/stores';
 import { updateUser } from '../../src/services/users';
 import {
     connectSocket,
@@ -198,6 +199,19 @@ describe('members', () => {
         await promoteMember();
         const responses = await Promise.all([owner, member].map((user) => user.send(storeRoutes.leaveStore)));
         expect(responses.map((response) => response.status).sort()).toEqual([204, 409]);
+    });
+
+    test('a request authenticated before a demotion cannot restore the role', async () => {
+        await promoteMember();
+        const staleActor = await authenticateToken(server.context, member.getAccessToken());
+        await owner.call(storeRoutes.setStoreMemberRole, { params: { userId: member.id }, body: { role: 'staff' } });
+        const promotion = setStoreMemberRole(
+            server.context,
+            staleActor,
+            { storeId: store.id, userId: member.id },
+            'owner'
+        );
+        await expect(promotion).rejects.toMatchObject({ code: 'forbidden' });
     });
 
     test('an owner who is due for deletion does not count as the remaining owner', async () => {

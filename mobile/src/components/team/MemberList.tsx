@@ -22,12 +22,16 @@ function MemberRow({ member, onManage }: { member: TeamMember; onManage?: () => 
             <Avatar name={name} />
             <Stack flex>
                 <Text variant="subheading">{isCurrentUser ? t('team.currentUser', { name }) : name}</Text>
-                <Text variant="caption" color="muted">
+                <Row wrap gap="none" style={styles.details}>
                     <Text variant="caption" weight="semibold" color={member.role === 'owner' ? 'gold' : 'secondary'}>
                         {TEAM_ROLE_LABELS[member.role][language]}
                     </Text>
-                    {member.contact && ` · ${formatPhoneNumber(member.contact)}`}
-                </Text>
+                    {member.contact !== null && (
+                        <Text variant="caption" color="muted">
+                            {formatPhoneNumber(member.contact)}
+                        </Text>
+                    )}
+                </Row>
             </Stack>
             {onManage && !isCurrentUser && (
                 <IconButton icon="ellipsis-horizontal" label={t('team.manage', { name })} onPress={onManage} />
@@ -110,4 +114,4 @@ export function MemberList({
     );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: spacing.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: spacing.md }, details: { columnGap: spacing.sm } });

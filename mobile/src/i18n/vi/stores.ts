@@ -67,7 +67,7 @@ export const stores = {
     },
     application: {
         title: 'Mở cửa hàng',
-        introTitle: 'Bán phụ tùng trên Kho Zin',
+        introTitle: 'Bán phụ tùng trên Kho\u00a0Zin',
         introMessage: 'Đưa kho hàng của bạn đến thợ, gara và cửa hàng ở 34 tỉnh thành. Đăng ký miễn phí.',
         benefits: {
             badge: { title: 'Gian hàng có dấu xác minh', message: 'Hàng của bạn hiện trong tìm kiếm và trên sơ đồ' },
@@ -82,7 +82,7 @@ export const stores = {
         sent: 'Đã gửi hồ sơ',
         details: 'Thông tin đăng ký',
         states: {
-            submitted: { title: 'Hồ sơ đang chờ xác minh', message: 'Bạn sẽ nhận thông báo ngay khi có kết quả.' },
+            submitted: { title: 'Hồ sơ đang chờ xác minh', message: 'Bạn sẽ được báo khi có kết quả.' },
             declined: { title: 'Hồ sơ chưa được duyệt', message: 'Hãy sửa theo lý do bên dưới rồi gửi lại.' },
             verified: { title: 'Cửa hàng đã được xác minh', message: '{{name}} đã có mặt trên Kho Zin.' },
             suspended: { title: 'Cửa hàng đang tạm ngưng', message: 'Bạn vẫn xử lý được các đơn đã nhận.' },
@@ -93,7 +93,7 @@ export const stores = {
             review: 'Kho Zin xác minh',
             reviewHint: 'Đối chiếu giấy phép và mã số thuế',
             open: 'Mở bán',
-            openHint: 'Đặt phí giao, thêm tài khoản nhận tiền và đăng hàng'
+            openHint: 'Hoàn thiện gian hàng và đăng sản phẩm'
         },
         declineReason: 'Lý do chưa duyệt',
         correct: 'Sửa và gửi lại',
@@ -138,7 +138,7 @@ export const stores = {
         month: 'Tháng này',
         period: 'Khoảng thời gian',
         days: '{{count}} ngày',
-        basis: 'Tiền hàng của {{quantity}} đơn đã giao, chưa gồm phí giao',
+        basis: 'Tiền hàng của {{quantity}} đơn đã giao',
         empty: 'Doanh số được tính khi đơn đã giao xong.',
         placedToday: '{{quantity}} đơn mới hôm nay',
         placedAmount: 'Tiền hàng {{amount}}'

@@ -62,8 +62,8 @@ export function requireConversationParty(actor: Actor, conversation: OwnedRecord
     return requireParty(actor, conversation, ['buyer', 'staff']);
 }
 
-/** `ownerIds` is needed because an applicant is not staff until the store is verified. */
-export function assertCanReadStoreLicense(actor: Actor, ownerIds: string[]): void {
+/** `ownerIds` are the store's current owners. Unlike `actor.store`, they include an applicant and can be read under a lock. */
+export function assertStoreOwnerOrAdmin(actor: Actor, ownerIds: string[]): void {
     if (!actor.isAdmin && !ownerIds.includes(actor.userId))
         throw new AppError('forbidden', "The caller must be this store's owner or an admin.");
 }

@@ -9,7 +9,7 @@ import {
 import { runInTransaction, type Context } from '../../context';
 import { createId } from '../../db';
 import { AppError, requireFound } from '../../errors';
-import { assertCanReadStoreLicense, type Actor } from '../access';
+import { assertStoreOwnerOrAdmin, type Actor } from '../access';
 import { deleteFiles, encodeImage, readPrivateFile, storeFile, type EncodedImage, type FileContent } from '../files';
 import { runIdempotently, type IdempotencyKey } from '../idempotency';
 import { sendNotification } from '../notifications';
@@ -198,7 +198,7 @@ export async function readStoreLicense(
     { id, fileId }: { id: string; fileId: string },
     variant: ImageVariant
 ): Promise<FileContent> {
-    assertCanReadStoreLicense(actor, await findOwnerIds(context, id));
+    assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, id));
     if ((await findLicenseId(context.db, id)) !== fileId)
         throw new AppError('not_found', `File ${fileId} is not the license of store ${id}.`);
     return readPrivateFile(context, fileId, variant);

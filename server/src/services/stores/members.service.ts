@@ -1,7 +1,7 @@
 import type { StoreMember, StoreRole } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
-import type { Actor } from '../access';
+import { assertStoreOwnerOrAdmin, type Actor } from '../access';
 import { sendNotification } from '../notifications';
 import { deleteMember, findMembers, updateMemberRole, type MemberRecord } from './members.repository';
 import { assertCanBeOwner, findOwnerIds, releaseOwnership } from './memberships';
@@ -29,6 +29,8 @@ export async function listStoreMembers({ db }: Context, storeId: string): Promis
 export function setStoreMemberRole(context: Context, actor: Actor, key: MemberKey, role: StoreRole): Promise<void> {
     const { storeId, userId } = key;
     return runWithStoreLock(context, storeId, async (context, store) => {
+        // The caller may have been demoted while this request waited for the lock.
+        assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
         const member = await getMember(context, key);
         if (member.role === role) return;
         if (role === 'owner') assertCanBeOwner(member);
@@ -55,6 +57,7 @@ export function removeStoreMember(context: Context, actor: Actor, key: MemberKey
     const { storeId, userId } = key;
     const isLeaving = actor.userId === userId;
     return runWithStoreLock(context, storeId, async (context, store) => {
+        if (!isLeaving) assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
         const member = await getMember(context, key);
         if (member.role === 'owner') await releaseOwnership(context, storeId, userId);
 

@@ -1,7 +1,7 @@
 import { MAX_TEAM_SIZE, type Invitation, type ManagedStore, type StoreTeam } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { AppError } from '../../errors';
-import { canManageStoreTeam, type Actor, type StaffActor } from '../access';
+import { assertStoreOwnerOrAdmin, canManageStoreTeam, type Actor, type StaffActor } from '../access';
 import { createInvitation, listInvitations, redeemInvitation, revokeInvitation } from '../invitations';
 import { sendNotification } from '../notifications';
 import { listStoreMembers } from './members.service';
@@ -24,6 +24,7 @@ export async function getStoreTeam(context: Context, actor: StaffActor): Promise
 
 export function createStoreInvitation(context: Context, actor: StaffActor): Promise<Invitation> {
     return runWithStoreLock(context, actor.store.id, async (context, store) => {
+        assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, store.id));
         await assertTeamHasRoom(context, store.id);
         await recordStoreAudit(context, store, { actorId: actor.userId, action: 'store.create_invitation' });
         return createInvitation(context, { teamType: 'store', teamId: store.id });

@@ -9,7 +9,7 @@ export function publishStoreChange({ events }: Context, storeId: string): void {
     events.publish({ type: 'data.changed', topic: 'account', audience: { storeId } });
 }
 
-/** Runs `work` in a transaction that holds the store's row lock. Every write of this area goes through it. */
+/** Runs `work` in a transaction that holds the store's row lock. It publishes the change after the commit. */
 export function runWithStoreLock<Result>(
     context: Context,
     storeId: string,
