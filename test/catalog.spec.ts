@@ -2,7 +2,10 @@ import { catalogRoutes, formatMoney } from '@kho-zin/contract';
 import { createProduct, createStore } from '../server/test/support';
 import { expect, getField, submitSignIn, test } from './support';
 
-test('a guest goes from Home to a product, signs in, and has it in the cart at their tier price', async ({ openApp, api }) => {
+test('a guest goes from Home to a product, signs in, and has it in the cart at their tier price', async ({
+    openApp,
+    api
+}) => {
     const [product] = (await (await api('c04')).call(catalogRoutes.getHome)).bestSellers;
     const page = await openApp();
     await page.getByTestId('product-card').getByText(product!.partNo, { exact: true }).click();

@@ -24,7 +24,10 @@ test("a stale edit keeps what was typed and takes the store's change", async ({ 
     const { sku } = await createProduct(server, store.id);
     const panel = await openPanel({ path: `/products/${sku}` });
     await getField(panel, 'Tên sản phẩm').fill('Bố thắng trước');
-    await store.owner.call(catalogRoutes.updateListing, { params: { sku }, body: { version: 1, retailPrice: 110_000 } });
+    await store.owner.call(catalogRoutes.updateListing, {
+        params: { sku },
+        body: { version: 1, retailPrice: 110_000 }
+    });
 
     await panel.getByRole('button', { name: 'Lưu sản phẩm' }).click();
     await expect(panel.getByText('Dữ liệu vừa được người khác thay đổi')).toBeVisible();
@@ -62,7 +65,10 @@ test('a bulk price change is previewed and then applied', async ({ openPanel, se
     await expect(panel.getByText('112.000 ₫', { exact: true })).toBeVisible();
 });
 
-test('a workbook imports with a corrected column, and its export previews as unchanged', async ({ openPanel, server }) => {
+test('a workbook imports with a corrected column, and its export previews as unchanged', async ({
+    openPanel,
+    server
+}) => {
     const store = await createStore(server, { name: 'Kho nhập tệp' });
     const panel = await openPanel({ path: '/imports' });
     await selectOption(panel, 'Cửa hàng', store.name);

@@ -87,8 +87,13 @@ test('panel import', async ({ openPanel, server }) => {
     const page = await openPanel({ path: '/imports' });
     await selectOption(page, 'Cửa hàng', 'Phụ tùng Chợ Lớn');
     await captureScreen(page, 'panel-imports');
-    const buffer = Buffer.concat([readFixture('price-list-faults.csv').bytes, Buffer.from(`${BRAKE_PAD_SKU},,199000,,500`)]);
-    await page.locator('input[type=file]').setInputFiles({ name: 'Bảng giá tháng 1.csv', mimeType: 'text/csv', buffer });
+    const buffer = Buffer.concat([
+        readFixture('price-list-faults.csv').bytes,
+        Buffer.from(`${BRAKE_PAD_SKU},,199000,,500`)
+    ]);
+    await page
+        .locator('input[type=file]')
+        .setInputFiles({ name: 'Bảng giá tháng 1.csv', mimeType: 'text/csv', buffer });
     await expect(page.getByText('Cột trong tệp')).toBeVisible();
     await captureScreen(page, 'panel-import-columns');
     await page.getByRole('button', { name: 'Xem trước', exact: true }).click();

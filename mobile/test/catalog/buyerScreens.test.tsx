@@ -1,5 +1,6 @@
-import { MAX_ORDER_LINES, type Listing, type User } from '@kho-zin/contract';
+import { catalogRoutes, MAX_ORDER_LINES, type Listing, type User } from '@kho-zin/contract';
 import { screen, userEvent } from '@testing-library/react-native';
+import { setTimeout } from 'node:timers/promises';
 import { addCartLines, useCartStore } from '../../src/stores/cartStore';
 import { buildListing, CATALOG_STORE, getListings, toProduct } from '../support/fixtures/catalog';
 import { HOTLINE } from '../support/fixtures/settings';
@@ -7,11 +8,14 @@ import { fillField, submitSignIn } from '../support/forms';
 import { renderApp } from '../support/renderApp';
 import { buildStaffUser, buildUser } from '../support/users';
 
+const REPLY_DELAY_MS = 200;
+
 function renderCatalog(path: string, listings: Listing[], user?: User) {
     return renderApp({ user, path, prepare: ({ api }) => void getListings(api).push(...listings) });
 }
 
-const renderProduct = (listings: Listing[], user?: User) => renderCatalog(`products/${listings[0]!.sku}`, listings, user);
+const renderProduct = (listings: Listing[], user?: User) =>
+    renderCatalog(`products/${listings[0]!.sku}`, listings, user);
 const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 const getCartLines = () => useCartStore.getState().lines;
 
@@ -32,10 +36,12 @@ describe('Home', () => {
 describe('adding to the cart', () => {
     test("a guest signs in, and the part is added at the account's price", async () => {
         const user = buildUser({ tier: 'C04' });
-        const app = await renderProduct([buildListing()]);
-        app.api.users.push(user);
+        const listing = buildListing();
+        const { api } = await renderProduct([listing]);
+        api.users.push(user);
         await pressButton('Tăng số lượng');
         await pressButton('Thêm vào giỏ');
+        api.handle(catalogRoutes.getProduct, (request) => setTimeout(REPLY_DELAY_MS, toProduct(listing, request.user)));
         await submitSignIn(user);
         expect(await screen.findByText('Trong giỏ: 2')).toBeOnTheScreen();
         expect(getCartLines()).toMatchObject([{ qty: 2, product: { price: 95_000 } }]);
@@ -68,20 +74,32 @@ describe('adding to the cart', () => {
 
     test('a full cart takes more of a part that it has, and no new part', () => {
         const buildLine = (index: number) => ({ product: toProduct(buildListing({ sku: `A-${index}` })), qty: 1 });
-        addCartLines(Array.from({ length: MAX_ORDER_LINES }, (_, index) => buildLine(index)), null);
-        expect(addCartLines([buildLine(0), buildLine(MAX_ORDER_LINES)], null)).toMatchObject([{ addedQty: 1 }, { addedQty: 0, limit: 'cartFull' }]);
+        addCartLines(
+            Array.from({ length: MAX_ORDER_LINES }, (_, index) => buildLine(index)),
+            null
+        );
+        expect(addCartLines([buildLine(0), buildLine(MAX_ORDER_LINES)], null)).toMatchObject([
+            { addedQty: 1 },
+            { addedQty: 0, limit: 'cartFull' }
+        ]);
     });
 });
 
 describe('Product', () => {
-    test.each([['RETAIL', 1], ['C04', 0]] as const)('a %s buyer sees %d free-installation note', async (tier, expectedCount) => {
+    test.each([
+        ['RETAIL', 1],
+        ['C04', 0]
+    ] as const)('a %s buyer sees %d free-installation note', async (tier, expectedCount) => {
         await renderProduct([buildListing()], buildUser({ tier }));
         await screen.findByRole('button', { name: 'Thêm vào giỏ' });
         expect(screen.queryAllByText('Lắp đặt miễn phí')).toHaveLength(expectedCount);
     });
 
     test('an archived listing leads to a substitute in stock', async () => {
-        await renderProduct([buildListing({ isArchived: true, substitutes: ['NEW-1'] }), buildListing({ sku: 'NEW-1', name: 'Má phanh đời mới' })]);
+        await renderProduct([
+            buildListing({ isArchived: true, substitutes: ['NEW-1'] }),
+            buildListing({ sku: 'NEW-1', name: 'Má phanh đời mới' })
+        ]);
         expect(await screen.findByText('Sản phẩm đã ngừng bán')).toBeOnTheScreen();
         expect(screen.queryByRole('button', { name: 'Thêm vào giỏ' })).toBeNull();
         await pressButton('Xem');

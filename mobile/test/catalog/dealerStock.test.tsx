@@ -8,7 +8,11 @@ import { buildStaffUser } from '../support/users';
 async function renderStockTab() {
     const listing = buildListing();
     const user = buildStaffUser({ storeId: CATALOG_STORE.id });
-    const app = await renderApp({ user, path: 'dealer/stock', prepare: ({ api }) => void getListings(api).push(listing) });
+    const app = await renderApp({
+        user,
+        path: 'dealer/stock',
+        prepare: ({ api }) => void getListings(api).push(listing)
+    });
     await screen.findByText('Tồn 48');
     return { ...app, listing };
 }
@@ -66,5 +70,7 @@ test('a new listing is published with its photo', async () => {
     await screen.findByRole('button', { name: 'Ảnh 1' });
     await pressButton('Đăng bán');
     expect(await screen.findByText('Tồn 12')).toBeOnTheScreen();
-    expect(api.getRequests(catalogRoutes.createListing)).toMatchObject([{ body: { partNo: 'LG-01', retailPrice: 95_000, imageIds: [expect.any(String)] } }]);
+    expect(api.getRequests(catalogRoutes.createListing)).toMatchObject([
+        { body: { partNo: 'LG-01', retailPrice: 95_000, imageIds: [expect.any(String)] } }
+    ]);
 });

@@ -13,8 +13,8 @@ export interface CatalogPart {
     /** What southern shops call the part. */
     streetName: string;
     unit: string;
-    /** Path under dev/art; null where no picture shows the part. */
-    image: string | null;
+    /** Paths under dev/art; empty where no picture shows the part. */
+    images: string[];
     basePrice: number;
     modelCodes: string[];
     isWearPart: boolean;
@@ -35,6 +35,8 @@ const BODY_STYLES_BY_GROUP: Record<string, BodyStyle[]> = {
     cooled: ['scooter', 'sport_scooter', 'sport_underbone']
 };
 const PANEL_COLORS = ['màu đen', 'màu đỏ', 'màu trắng', 'màu xanh', 'màu bạc'];
+const COLOR_SUFFIXES = ['ZA', 'ZB', 'ZC', 'ZD', 'ZE'];
+const YAMAHA_SECTION_LETTERS = 'WEEHFFFFF';
 const VARIANT_SUFFIX = / (màu .+|cốt \d.*|lò xo (đen|đỏ)|tiêu chuẩn|iridium)$/;
 const DIAGRAM_WEAR_PART = /^(Bộ má phanh|Dây curoa|Tấm lọc gió|Xích tải|Bugi|Lốp|Bộ bố ba càng|Đĩa phanh|Giảm xóc sau)/;
 
@@ -57,11 +59,17 @@ function listModels(bikeGroup: string): SampleModel[] {
     return SAMPLE_MODELS.filter((model) => BODY_STYLES_BY_GROUP[bikeGroup]?.includes(model.bodyStyle));
 }
 
+/** Yamaha numbers have a letter for the part's section, and a "P" suffix for its paint. */
+function formatYamahaNumber(code: string, { prefix, variants }: ModelPartRow, variantIndex: number): string {
+    const sectionDigit = Number(prefix[0]);
+    const paintSuffix = variants ? `-P${variantIndex}` : '';
+    return `${code}-${YAMAHA_SECTION_LETTERS[sectionDigit]}${prefix.slice(1)}-${sectionDigit}1${paintSuffix}`;
+}
+
 function formatPartNumber({ maker, code }: SampleModel, row: ModelPartRow, variantIndex: number): string {
     if (row.brand) return `${row.prefix}-${code}-G02`;
-    if (maker === 'Yamaha')
-        return `${code}-${'WEEHFFFFF'[Number(row.prefix[0])]}${row.prefix.slice(1)}-${row.prefix[0]}1${row.variants ? `-P${variantIndex}` : ''}`;
-    const partNo = `${row.prefix}-${code}-V02${row.variants ? `Z${'ABCDE'[variantIndex]}` : ''}`;
+    if (maker === 'Yamaha') return formatYamahaNumber(code, row, variantIndex);
+    const partNo = `${row.prefix}-${code}-V02${row.variants ? COLOR_SUFFIXES[variantIndex] : ''}`;
     return PART_NUMBER_OVERRIDES[partNo] ?? partNo;
 }
 
@@ -75,7 +83,7 @@ function buildModelParts(row: ModelPartRow): CatalogPart[] {
                 name: `${row.name} ${suffix}`,
                 streetName: `${row.streetName} ${suffix}`,
                 unit: row.unit,
-                image: row.image ? `${row.image}.webp` : null,
+                images: row.image ? [`${row.image}.webp`] : [],
                 basePrice: (Number(row.price) * model.engineCc) / 125,
                 modelCodes: [model.code],
                 isWearPart: row.isWearPart === 'yes',
@@ -95,7 +103,7 @@ function buildGoodsPart({ partNo, brand, name, unit, ...row }: GoodsRow): Catalo
         unit,
         name: brandedName,
         streetName: brandedName,
-        image: `${row.image}.webp`,
+        images: [`${row.image}.webp`],
         basePrice: Number(row.price),
         modelCodes: models.map((model) => model.code),
         isWearPart: row.isWearPart === 'yes',
@@ -110,7 +118,7 @@ function buildDiagramPart({ name, image, basePrice, modelCodes, ...part }: Sampl
         name,
         streetName: name,
         unit: name.startsWith('Bộ ') ? 'Bộ' : DEFAULT_LISTING_UNIT,
-        image,
+        images: [image, image.replace(/^parts(.+)-\d+/, 'diagrams$1')],
         basePrice,
         modelCodes,
         isWearPart: DIAGRAM_WEAR_PART.test(name),
@@ -124,7 +132,7 @@ function buildAirFilter({ modelLine, ...part }: (typeof EXTRA_AIR_FILTERS)[numbe
         name: `Tấm lọc khí ${modelLine}`,
         streetName: `Lọc gió ${modelLine}`,
         unit: DEFAULT_LISTING_UNIT,
-        image: 'parts/air-cleaner-5.webp',
+        images: ['parts/air-cleaner-5.webp'],
         basePrice: 128_000,
         isWearPart: true,
         hasBarcode: false

@@ -1,27 +1,25 @@
 import { foldText, getPartKey } from '@kho-zin/contract';
+import { subYears } from 'date-fns/subYears';
 import { sql } from 'kysely';
 import { insertListings, loadFitmentIndex, mergeFitment } from '../../../../server/src/services/catalog';
 import { storeFile } from '../../../../server/src/services/files';
 import { buildSampleDiagrams, type SamplePart } from '../diagram-parts';
 import { readArtFile, type SampleContext } from '../sample-context';
 import { buildCatalogParts, listHondaPrefixes, type CatalogPart } from './catalog-parts';
+import { seedImportHistory } from './import-history';
 import { buildOffers, type SampleOffer } from './offers';
 
-const PART_IMAGE_SIZE = 480;
+const PART_IMAGE_SIZE = { width: 480, height: 480 };
+const ASSEMBLY_IMAGE_SIZE = { width: 1600, height: 1100 };
 
-/** The part pictures are small WebP files already; encoding them again would take half of the load time. */
-async function storePartImages(context: SampleContext, parts: CatalogPart[]): Promise<Map<string | null, string[]>> {
-    const imageIdsByPath = new Map<string | null, string[]>();
-    for (const path of new Set(parts.flatMap((part) => part.image ?? []))) {
+/** The pictures are small WebP files already; encoding them again would take half of the load time. */
+async function storePartImages(context: SampleContext, parts: CatalogPart[]): Promise<Map<string, string>> {
+    const imageIdsByPath = new Map<string, string>();
+    for (const path of new Set(parts.flatMap((part) => part.images))) {
         const bytes = await readArtFile(path);
-        const image = {
-            bytes,
-            thumbnailBytes: bytes,
-            contentType: 'image/webp',
-            width: PART_IMAGE_SIZE,
-            height: PART_IMAGE_SIZE
-        };
-        imageIdsByPath.set(path, [await storeFile(context, image, { isPublic: true, ownerId: null })]);
+        const size = path.startsWith('diagrams/') ? ASSEMBLY_IMAGE_SIZE : PART_IMAGE_SIZE;
+        const image = { bytes, thumbnailBytes: bytes, contentType: 'image/webp', ...size };
+        imageIdsByPath.set(path, await storeFile(context, image, { isPublic: true, ownerId: null }));
     }
     return imageIdsByPath;
 }
@@ -30,7 +28,7 @@ async function buildAllOffers(context: SampleContext, parts: CatalogPart[]): Pro
     const imageIdsByPath = await storePartImages(context, parts);
     const fitmentIndex = await loadFitmentIndex(context.db);
     return parts.flatMap((part, partIndex) => {
-        const imageIds = imageIdsByPath.get(part.image) ?? [];
+        const imageIds = part.images.flatMap((path) => imageIdsByPath.get(path) ?? []);
         const fitment = mergeFitment(
             { modelLineIds: [], modelCodes: [] },
             { modelCodes: part.modelCodes },
@@ -63,6 +61,7 @@ async function seedPrefixes(context: SampleContext, diagramParts: SamplePart[]):
 }
 
 export async function seedCatalog(context: SampleContext): Promise<void> {
+    context.clock.set(subYears(context.clock.now(), 1));
     const { parts: diagramParts } = buildSampleDiagrams();
     const offers = await buildAllOffers(context, buildCatalogParts(diagramParts));
     await seedSubstitutes(context, diagramParts);
@@ -73,4 +72,5 @@ export async function seedCatalog(context: SampleContext): Promise<void> {
     }
     // The later seeders query these tables in the same transaction, before autovacuum can see the rows.
     await sql`analyze products, stock`.execute(context.db);
+    await seedImportHistory(context);
 }

@@ -14,6 +14,7 @@ const STORE_PROFILES = [
     { coverage: 0.22, markup: 1.08, usesStreetNames: true }
 ];
 const TIER_DISCOUNTS: PriceRule = { kind: 'tier_discounts', discounts: { C04: 5, C03: 8, C02: 12, C01: 16 } };
+const ARCHIVED_SHARE = 0.005;
 const MIN_SERVICEABLE_PRICE = getMinServiceablePrice(DEFAULT_PLATFORM_SETTINGS.installRewardPoints);
 
 export interface SampleOffer {
@@ -76,6 +77,7 @@ export function buildOffers(part: CatalogPart, partIndex: number): SampleOffer[]
                 description: describePart(part),
                 barcode: part.hasBarcode && isMainSeller ? createEan13(partIndex) : '',
                 isRetailServiceable: part.isWearPart && retailPrice >= MIN_SERVICEABLE_PRICE,
+                isArchived: part.images.length === 0 && getRandom() < ARCHIVED_SHARE,
                 onHand: pickStock(getRandom()) + (isMainSeller ? 400 : 0),
                 soldCount: Math.floor(estimateDemand(part) * profile.coverage * (0.3 + getRandom()))
             }

@@ -74,7 +74,7 @@ export const catalog: Translation<typeof vietnamese> = {
     },
     stock: {
         title: 'Stock',
-        searchPlaceholder: 'Find a name or code in stock',
+        searchPlaceholder: 'Name or code',
         add: 'Add a listing',
         onHand: '{{quantity}} on hand',
         reserved: '{{quantity}} reserved',

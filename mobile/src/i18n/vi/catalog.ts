@@ -69,7 +69,7 @@ export const catalog = {
     },
     stock: {
         title: 'Kho hàng',
-        searchPlaceholder: 'Tìm tên, mã hàng trong kho',
+        searchPlaceholder: 'Tìm tên, mã hàng',
         add: 'Thêm sản phẩm',
         onHand: 'Tồn {{quantity}}',
         reserved: 'Đang giữ {{quantity}}',

@@ -10,6 +10,7 @@ import {
     type PriceRule
 } from '@kho-zin/contract';
 import { Group, NumberInput, SegmentedControl, Select, Text } from '@mantine/core';
+import { hashKey } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { createOptions, FormModal, MoneyInput } from '../../components';
 import { hasErrorCode, useApiMutation, useSchemaForm, type SchemaForm } from '../../hooks';
@@ -96,7 +97,9 @@ interface PriceChangeModalProps {
 
 /** The first submission previews the change, and the second applies it. Editing a field discards the preview. */
 export function PriceChangeModal({ filter, skus, onClose }: PriceChangeModalProps): ReactElement {
-    const [previewed, setPreviewed] = useState<{ values: RuleValues; preview: PriceChangePreview }>();
+    const [previewed, setPreviewed] = useState<{ values: RuleValues; preview?: PriceChangePreview }>({
+        values: INITIAL_VALUES
+    });
     const loadPreview = useApiMutation(catalogRoutes.previewPriceChange);
     const apply = useApiMutation(catalogRoutes.applyPriceChange, {
         invalidates: LISTING_ROUTES,
@@ -105,11 +108,11 @@ export function PriceChangeModal({ filter, skus, onClose }: PriceChangeModalProp
     });
     const form: SchemaForm<RuleValues> = useSchemaForm({
         schema: priceRuleSchema,
-        initialValues: INITIAL_VALUES,
+        initialValues: previewed.values,
         toInput: toRule,
         onSubmit: submitRule
     });
-    const preview = previewed?.values === form.values ? previewed.preview : undefined;
+    const preview = hashKey([form.values]) === hashKey([previewed.values]) ? previewed.preview : undefined;
 
     async function submitRule(rule: PriceRule): Promise<void> {
         const body = {
@@ -123,7 +126,7 @@ export function PriceChangeModal({ filter, skus, onClose }: PriceChangeModalProp
         try {
             await apply.mutateAsync({ body: { ...body, fingerprint: preview.fingerprint } });
         } catch (error) {
-            if (hasErrorCode(error, 'stale_version')) setPreviewed(undefined);
+            if (hasErrorCode(error, 'stale_version')) setPreviewed({ values: form.values });
             throw error;
         }
     }

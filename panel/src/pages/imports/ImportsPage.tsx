@@ -53,7 +53,7 @@ function ImportGuide({ kind }: { kind: ImportKind }): ReactElement {
     );
     return (
         <SectionCard title="Cách soạn tệp" actions={templateButton} h="100%">
-            <List spacing="xs" size="sm" pl={4}>
+            <List spacing="xs" size="sm">
                 {KIND_NOTES[kind].map((note) => (
                     <List.Item key={note}>{note}</List.Item>
                 ))}

@@ -10,7 +10,7 @@ import type { ReactElement } from 'react';
 import { SectionCard } from '../../components';
 
 const SAMPLE_COUNT = 3;
-const HEADER_OPTION_LENGTH = 40;
+const HEADER_OPTION_LENGTH = 16;
 
 interface SheetLayoutCardProps {
     kind: ImportKind;
@@ -82,7 +82,7 @@ export function SheetLayoutCard({
     const { sheet, layout, onChange } = props;
     const headerOptions = sheet.topRows.map(({ number, cells }) => ({
         value: String(number),
-        label: `Tiêu đề ở dòng ${number}: ${cells.filter(Boolean).join(', ').slice(0, HEADER_OPTION_LENGTH)}`
+        label: `Tiêu đề ở dòng ${number}: ${cells.filter(Boolean).join(', ').slice(0, HEADER_OPTION_LENGTH)}…`
     }));
     const controls = (
         <>
