@@ -33,13 +33,13 @@ for (const { suffix, options } of VARIANTS) {
 }
 
 test('viewer modes', async ({ openApp, api }) => {
-    const { id, rows } = await findSampleDiagram(await api(), 'E-5');
+    const { id } = await findSampleDiagram(await api(), 'E-5');
     const page = await openApp({ account: 'c04', path: `/diagrams/${id}?calloutNo=9` });
     await expect(page.getByText('Cốt 0')).toBeInViewport();
     await captureScreen(page, 'diagrams-variants');
 
     await page.getByRole('button', { name: 'Chọn nhiều' }).click();
-    for (const no of [1, 6, 7, 8, 10, rows.find((row) => !row.offer)!.no]) {
+    for (const no of [1, 6, 7, 8, 10, 11, 4]) {
         await page
             .getByRole('button', { name: `Số ${no}:` })
             .first()
@@ -49,6 +49,16 @@ test('viewer modes', async ({ openApp, api }) => {
     await page.getByRole('button', { name: 'Hủy', exact: true }).click();
     await page.getByRole('button', { name: 'Xem toàn màn hình' }).click();
     await captureScreen(page, 'diagrams-full-screen');
+});
+
+test('parts that nobody sells', async ({ openApp, api }) => {
+    const { id, rows } = await findSampleDiagram(await api(), 'F-8');
+    const page = await openApp({ path: '/diagrams' });
+    for (const { no, name, substitute } of rows.filter((row) => !row.offer)) {
+        await page.goto(`/diagrams/${id}?calloutNo=${no}`);
+        await expect(page.getByText(name, { exact: true })).toBeInViewport();
+        await captureScreen(page, substitute ? 'diagrams-superseded' : 'diagrams-unsold');
+    }
 });
 
 test("a guest's first bike", async ({ openApp }) => {
@@ -95,7 +105,15 @@ test('panel editor', async ({ openPanel, api }) => {
 
 test('panel lists', async ({ openPanel }) => {
     const page = await openPanel({ path: '/diagrams', width: 1280 });
-    for (const path of ['diagrams', 'diagrams/lines', 'diagrams/makers', 'reference', 'diagrams/models']) {
+    for (const path of [
+        'diagrams',
+        'diagrams/lines',
+        'diagrams/makers',
+        'reference',
+        'reference/parts',
+        'reference/substitutes',
+        'diagrams/models'
+    ]) {
         await page.goto(`/admin/${path}`);
         await expect(page.getByRole('row').nth(2)).toBeVisible();
         await captureScreen(page, `panel-${path.replace('/', '-')}`);

@@ -1,4 +1,5 @@
 import {
+    catalogRoutes,
     MAX_SAVED_BIKES,
     removeBike,
     upsertBike,
@@ -24,7 +25,7 @@ function toBikeInput({ model, ...bike }: SavedBike): IdentifiedBikeInput {
 function useListUpdateOptions() {
     const queryClient = useQueryClient();
     return {
-        invalidates: [vehicleRoutes.listSavedBikes],
+        invalidates: [vehicleRoutes.listSavedBikes, catalogRoutes.getHome],
         onSuccess: (reply: Page<SavedBike>) =>
             queryClient.setQueryData(getQueryKey(vehicleRoutes.listSavedBikes, {}), reply)
     };

@@ -26,6 +26,7 @@ interface DiagramViewport {
 
 export function useDiagramViewport(layout: CanvasLayout, initialScale: number): DiagramViewport {
     const viewport = useSharedValue(centerViewport(layout, initialScale));
+    const firstTap = useSharedValue<Point>({ x: 0, y: 0 });
 
     return useMemo(() => {
         const animateTo = (target: Viewport): void => {
@@ -41,13 +42,20 @@ export function useDiagramViewport(layout: CanvasLayout, initialScale: number): 
                 const { scale, x, y } = viewport.get();
                 viewport.set(clampViewport({ scale, x: x + changeX, y: y + changeY }, layout));
             });
-        const pinch = Gesture.Pinch().onChange(({ focalX, focalY, scaleChange }) => {
-            viewport.set(clampViewport(zoomViewport(viewport.get(), { x: focalX, y: focalY }, scaleChange), layout));
-        });
+        const pinch = Gesture.Pinch()
+            .withTestId('diagram-pinch')
+            .onChange(({ focalX, focalY, scaleChange }) => {
+                viewport.set(
+                    clampViewport(zoomViewport(viewport.get(), { x: focalX, y: focalY }, scaleChange), layout)
+                );
+            });
         const doubleTap = Gesture.Tap()
             .numberOfTaps(2)
             .maxDistance(DOUBLE_TAP_MAX_DISTANCE)
+            .onBegin(({ x, y }) => firstTap.set({ x, y }))
             .onStart(({ x, y }) => {
+                // Quick taps on two callouts are not a double tap; `maxDistance` only limits movement within a tap.
+                if (Math.hypot(x - firstTap.get().x, y - firstTap.get().y) > DOUBLE_TAP_MAX_DISTANCE) return;
                 const { scale } = viewport.get();
                 animateTo(
                     zoomViewport(viewport.get(), { x, y }, scale < DOUBLE_TAP_SCALE ? DOUBLE_TAP_SCALE : 1 / scale)
@@ -61,5 +69,5 @@ export function useDiagramViewport(layout: CanvasLayout, initialScale: number): 
             zoomBy: (factor) => animateTo(zoomViewport(viewport.get(), canvasCenter, factor)),
             reveal: (spots) => animateTo(revealSpots(spots, viewport.get(), layout))
         };
-    }, [layout, viewport]);
+    }, [layout, viewport, firstTap]);
 }

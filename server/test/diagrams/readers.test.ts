@@ -10,6 +10,10 @@ describe('parsePartsList', () => {
     ];
 
     test.each([
+        [
+            'full-width digits and control characters',
+            '１\t22100-K66-V00\tChuông nồi\u0007\t１\n2\t22123-K66-V00\tBi nồi\t6'
+        ],
         ['tabs without a header', '1\t22100-K66-V00\tChuông nồi\t1\n2\t22123-K66-V00\tBi nồi\t6'],
         [
             'a title, semicolons, empty rows and a total',

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Touchable, type ButtonAction } from '../ui';
 
 /** The area, from a corner, in which three buttons would overlap a callout. */
-export const CONTROLS_FOOTPRINT = { width: 146, height: 54 };
+export const CONTROLS_FOOTPRINT = { width: 141, height: 54 };
 
 export function CanvasControls({ actions, style }: { actions: Required<ButtonAction>[]; style: ViewStyle }): ReactNode {
     return (
@@ -21,7 +21,7 @@ export function CanvasControls({ actions, style }: { actions: Required<ButtonAct
 }
 
 const styles = StyleSheet.create({
-    bar: { position: 'absolute', flexDirection: 'row', marginHorizontal: 10, marginVertical: 4 },
+    bar: { position: 'absolute', flexDirection: 'row', margin: 4 },
     target: { width: MIN_TOUCH_TARGET, height: MIN_TOUCH_TARGET, padding: 5 },
     button: {
         flex: 1,

@@ -46,7 +46,9 @@ function ZoomableDrawing({
     const { viewport, gesture, zoomBy, reveal } = useDiagramViewport(layout, initialScale);
     const [hasImageFailed, setHasImageFailed] = useState(false);
 
-    const revealSelection = useEffectEvent(() => reveal(callouts.filter(({ no }) => no === selection?.no)));
+    const revealSelection = useEffectEvent(() => {
+        if (selection) reveal(callouts.filter(({ no }) => no === selection.no));
+    });
     useEffect(() => revealSelection(), [layout]);
     useEffect(() => {
         // The drawing must not move under the finger that has just tapped it.

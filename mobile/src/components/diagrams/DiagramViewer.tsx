@@ -1,4 +1,5 @@
 import { listCalloutNumbers, type DiagramDetail, type DiagramRow, type ProductSummary } from '@kho-zin/contract';
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -28,6 +29,7 @@ interface DiagramViewerProps {
 export function DiagramViewer({ diagram, calloutNo, navigation, onRefresh }: DiagramViewerProps): ReactNode {
     const { t } = useTranslation('diagrams');
     const requireSignIn = useRequireSignIn();
+    const isFocused = useIsFocused();
     const canvasHeight = useCanvasHeight();
     const state = useDiagramSelection(diagram.rows, calloutNo);
     const [isFullScreen, setIsFullScreen] = useState(false);
@@ -35,11 +37,9 @@ export function DiagramViewer({ diagram, calloutNo, navigation, onRefresh }: Dia
     const rowHandlers = useMemo(
         () => ({
             onOpenProduct({ sku }: ProductSummary) {
-                setIsFullScreen(false);
                 navigation.push('Product', { sku });
             },
             onAskDealer({ no, offer }: DiagramRow) {
-                setIsFullScreen(false);
                 requireSignIn(() =>
                     navigation.push('ChatThread', { storeId: offer?.storeId, diagramId: diagram.id, calloutNo: no })
                 );
@@ -69,7 +69,8 @@ export function DiagramViewer({ diagram, calloutNo, navigation, onRefresh }: Dia
                     }
                 />
             )}
-            {isFullScreen && (
+            {/* The modal would cover a screen that opens above this one, such as sign-in. */}
+            {isFullScreen && isFocused && (
                 <FullScreenDiagram
                     diagram={diagram}
                     state={state}

@@ -1,13 +1,11 @@
 import { MIN_TOUCH_TARGET, radii, spacing, type ProductSummary } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createStyles } from '../../hooks/useTheme';
 import { PriceText, ProductImage, StockLabel } from '../product';
 import { Row, Stack, Text, Touchable } from '../ui';
-
-/** Below this width, relative to the text size, the price moves under the name. */
-const MIN_PRICE_COLUMN_WIDTH = 360;
 
 interface PartLineProps {
     title: string;
@@ -23,8 +21,7 @@ interface PartLineProps {
 export function PartLine({ title, partNo, picture, note, offer, onPress, action }: PartLineProps): ReactNode {
     const { t } = useTranslation('diagrams');
     const styles = useStyles();
-    const { width, fontScale } = useWindowDimensions();
-    const hasPriceColumn = width / fontScale >= MIN_PRICE_COLUMN_WIDTH;
+    const hasPriceColumn = !useIsNarrowWindow();
     const price = offer && (
         <View style={hasPriceColumn ? styles.priceColumn : styles.priceRow}>
             <PriceText price={offer.price} size="small" />

@@ -22,15 +22,17 @@ export function PartsList({ rows, state, onRefresh, ...handlers }: PartsListProp
     const refreshControl = useRefreshControl(onRefresh);
     const [isMeasured, setIsMeasured] = useState(false);
     const selectedIndex = callouts.findIndex(({ no }) => no === selection?.no);
+    const hasVariants = (callouts[selectedIndex]?.rows.length ?? 0) > 1;
 
     useEffect(() => {
         if (!isMeasured || selectedIndex < 0 || selection?.source === 'list') return;
         void listRef.current?.scrollToIndex({
             index: selectedIndex,
-            viewPosition: 0.35,
+            // Variants may need the list's whole height.
+            viewPosition: hasVariants ? 0 : 0.35,
             animated: selection?.source === 'drawing'
         });
-    }, [isMeasured, selectedIndex, selection]);
+    }, [isMeasured, selectedIndex, hasVariants, selection]);
 
     return (
         <FlashList

@@ -3,14 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { DiagramSelection } from '../../hooks/useDiagramSelection';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createStyles } from '../../hooks/useTheme';
 import { TierChip } from '../product';
-import { Button, Row, Text } from '../ui';
+import { Button, IconButton, Row, Text } from '../ui';
 
 export function PartsToolbar({ partCount, state }: { partCount: number; state: DiagramSelection }): ReactNode {
     const { t } = useTranslation('diagrams');
     const styles = useStyles();
     const tier = useCurrentUser()?.tier ?? 'RETAIL';
+    const isNarrow = useIsNarrowWindow();
+    const selectAction = { label: t('rows.selectMany'), onPress: state.openChecklist };
     return (
         <Row style={styles.bar}>
             <Text role="heading" variant="heading" numberOfLines={1} style={styles.title}>
@@ -28,7 +31,11 @@ export function PartsToolbar({ partCount, state }: { partCount: number; state: D
                     <Row style={styles.tier}>
                         <TierChip tier={tier} />
                     </Row>
-                    <Button label={t('rows.selectMany')} variant="text" size="small" onPress={state.openChecklist} />
+                    {isNarrow ? (
+                        <IconButton {...selectAction} icon="checkbox-outline" color="brand" />
+                    ) : (
+                        <Button {...selectAction} variant="text" size="small" />
+                    )}
                 </>
             )}
         </Row>

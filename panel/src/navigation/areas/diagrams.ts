@@ -18,8 +18,10 @@ export const diagramsArea: PanelArea = {
             path: '/reference',
             load: () => import('../../pages/reference/ReferencePage'),
             children: [
-                { path: '', load: () => import('../../pages/reference/PartsTab') },
-                { path: 'models', load: () => import('../../pages/diagrams/ModelCodesTab') }
+                { path: '', load: () => import('../../pages/reference/PrefixesTab') },
+                { path: 'parts', load: () => import('../../pages/reference/PartsTab') },
+                { path: 'models', load: () => import('../../pages/diagrams/ModelCodesTab') },
+                { path: 'substitutes', load: () => import('../../pages/reference/SubstitutesTab') }
             ]
         }
     ],

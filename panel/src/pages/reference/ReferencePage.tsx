@@ -3,8 +3,10 @@ import { Outlet } from 'react-router';
 import { PageHeader, PageTabs } from '../../components';
 
 const TABS = [
-    { label: 'Phụ tùng', to: '/reference' },
-    { label: 'Mã xe', to: '/reference/models' }
+    { label: 'Đầu mã', to: '/reference' },
+    { label: 'Phụ tùng', to: '/reference/parts' },
+    { label: 'Mã xe', to: '/reference/models' },
+    { label: 'Mã thay thế', to: '/reference/substitutes' }
 ];
 
 export default function ReferencePage(): ReactElement {

@@ -62,7 +62,7 @@ function splitLines(text: string, delimiter: string): Line[] {
             relax_quotes: true,
             relax_column_count: true,
             on_record: (cells: string[], { lines: number }) => {
-                lines.push({ number, cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()) });
+                lines.push({ number, cells: cells.map((cell) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim()) });
                 return null;
             }
         });
@@ -84,7 +84,7 @@ function readHeader({ cells }: Line): ColumnIndexes | undefined {
 
 /** Reads "2", "02", "(2)", "2." and "2,0". Three decimals would be ambiguous with a thousands separator. */
 function parseCount(text: string): number {
-    return Number(/^\(?(\d+)(?:[.,]0{0,2})?\)?$/.exec(text)?.[1]);
+    return Number(/^\(?(\d+)(?:[.,]0{0,2})?\)?$/.exec(text.normalize('NFKC'))?.[1]);
 }
 
 function isPartNumber(text = ''): boolean {
@@ -134,6 +134,7 @@ function parseRow(cells: Record<Column, string>): DiagramRowInput | Column {
 export function parsePartsList(text: string): ParsedPartsList {
     const { columns, lines } = findTable(text);
     const partLines = lines.filter(isPartLine);
+    if (partLines.length === 0) throw new AppError('parts_list_unreadable', 'text has a header but no rows.');
     if (partLines.length > MAX_DIAGRAM_ROWS) {
         throw new AppError(
             'parts_list_too_long',

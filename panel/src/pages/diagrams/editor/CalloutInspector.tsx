@@ -87,7 +87,7 @@ export function CalloutInspector({ editor }: { editor: DiagramEditorState }): Re
     return (
         <SectionCard className={classes.inspector}>
             {editor.selected ? (
-                <CalloutForm key={editor.selected.no} editor={editor} callout={editor.selected} />
+                <CalloutForm key={editor.selected.spotIndex} editor={editor} callout={editor.selected} />
             ) : (
                 <ShortcutHelp />
             )}

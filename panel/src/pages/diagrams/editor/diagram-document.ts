@@ -79,5 +79,6 @@ export function replaceImage(
     { spots }: DiagramDocument,
     { image, detectedSpots }: UploadedDiagramImage
 ): DocumentChanges {
-    return { image, spots: detectedSpots.length > 0 ? detectedSpots : spots, needsReview: spots.length > 0 };
+    const keptSpots = spots.filter((spot) => !detectedSpots.some(({ no }) => no === spot.no));
+    return { image, spots: [...keptSpots, ...detectedSpots], needsReview: spots.length > 0 };
 }
