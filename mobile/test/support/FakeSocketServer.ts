@@ -19,7 +19,7 @@ export class FakeSocketServer implements SocketGateway {
     /** The token of each connection attempt, oldest first; null for a guest. */
     readonly attemptedTokens: (string | null)[] = [];
     private readonly clients = new Set<SocketHandlers>();
-    private readonly handlers = new Map<string, (payload: never) => unknown>([['stock.watch', () => ({})]]);
+    private readonly handlers = new Map<string, (payload: never) => unknown>();
     private readonly eventLog: { name: string; payload: unknown }[] = [];
 
     constructor(private readonly api: FakeApi) {}

@@ -30,6 +30,7 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
     const processId = randomUUID();
     const pendingEvents: DomainEvent[] = [];
     let batchNumber = 0;
+    let batchTimer: NodeJS.Timeout | undefined;
     let isClosed = false;
 
     /** An empty batch is a heartbeat. */
@@ -41,15 +42,24 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
         io.serverSideEmit(CLUSTER_EVENT_NAME, header, pendingEvents.splice(0));
     }
 
+    /** Waits for the previous NOTIFY, so that under load the batches grow instead of queueing for the connection. */
+    function scheduleBatch(): void {
+        batchTimer ??= setTimeout(() => {
+            batchTimer = undefined;
+            if (adapter.isPublishing()) scheduleBatch();
+            else sendBatch();
+        }, BATCH_INTERVAL_MS).unref();
+    }
+
     sendBatch();
     const heartbeatTimer = setInterval(() => {
-        sendBatch();
+        scheduleBatch();
         if (peerMonitor.detectLoss()) dispatchEvent({ type: 'events.missed' });
     }, HEARTBEAT_INTERVAL_MS).unref();
 
     return {
         publish(event) {
-            if (pendingEvents.length === 0) setTimeout(sendBatch, BATCH_INTERVAL_MS);
+            scheduleBatch();
             pendingEvents.push(event);
             dispatchEvent(event);
         },

@@ -19,7 +19,7 @@ export async function attachPostgresAdapter(
     databaseUrl: string,
     logger: Logger,
     onReconnect: () => void
-): Promise<{ close(): Promise<void> }> {
+): Promise<{ isPublishing(): boolean; close(): Promise<void> }> {
     const pool = createPool(databaseUrl, CONNECTION_COUNT, logger);
     const acquiredClients = new Set<pg.PoolClient>();
     let isInterrupted = false;
@@ -47,13 +47,18 @@ export async function attachPostgresAdapter(
     );
     await pool.query('select 1');
 
+    function isPublishing(): boolean {
+        return pool.waitingCount > 0 || pool.totalCount - pool.idleCount > 1;
+    }
+
     /** The adapter does not await its NOTIFY calls, and a CLI command must not exit before they are sent. */
     async function drainPool(): Promise<void> {
         do await delay(DRAIN_POLL_MS);
-        while (pool.waitingCount > 0 || pool.totalCount - pool.idleCount > 1);
+        while (isPublishing());
     }
 
     return {
+        isPublishing,
         async close() {
             await drainPool();
             await io.sockets.adapter.close();

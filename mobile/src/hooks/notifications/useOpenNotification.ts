@@ -1,5 +1,6 @@
 import { notificationRoutes, type NotificationTarget, type UserNotification } from '@kho-zin/contract';
 import { navigationRef } from '../../navigation/navigationRef';
+import { useAppModeStore } from '../../stores/appModeStore';
 import { useApiMutation } from '../useApiMutation';
 import { useAppMode } from '../useAppMode';
 
@@ -56,7 +57,11 @@ export function useOpenNotification(): (notification: UserNotification) => void 
     return ({ id, readAt, target }) => {
         if (!readAt) markRead.mutate({ body: { ids: [id] } });
         const tab = TARGET_TABS[target.type];
-        if (tab && tab.mode !== mode && availableModes.includes(tab.mode)) navigationRef.navigate(tab.name);
+        if (tab && tab.mode !== mode && availableModes.includes(tab.mode)) {
+            // The tab would set the mode on focus, but the target covers it at once.
+            useAppModeStore.setState({ mode: tab.mode });
+            navigationRef.navigate(tab.name);
+        }
         navigateToTarget(target);
     };
 }

@@ -1,0 +1,141 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { chatRoutes, MAX_MESSAGE_LENGTH } from '@kho-zin/contract';
+import { sql } from 'kysely';
+import { PeerMonitor } from '../../src/events/peer-monitor';
+import { createStore, createUser, setUpTestServer, waitUntil } from '../support';
+import { joinConversation } from '../support/chat';
+
+const STARTUP_TIMEOUT_MS = 90_000;
+
+const server = setUpTestServer();
+const runningProcesses = new Set<ChildProcess>();
+
+async function killProcess(child: ChildProcess) {
+    runningProcesses.delete(child);
+    if (child.kill('SIGKILL')) await once(child, 'exit');
+}
+
+/** Starts the dev server on the test database. It loads no sample data once a user exists. */
+async function startServerProcess() {
+    const env = {
+        ...process.env,
+        DATABASE_URL: server.databaseUrl,
+        FILES_DIRECTORY: server.filesDirectory,
+        PORT: '0',
+        RATE_LIMIT_FACTOR: '1000'
+    };
+    const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
+        env,
+        stdio: ['ignore', 'pipe', 'inherit']
+    });
+    runningProcesses.add(child);
+    let output = '';
+    child.stdout.on('data', (chunk) => (output += chunk));
+    const findUrl = () => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
+    await waitUntil(findUrl, 'the server process to start', STARTUP_TIMEOUT_MS);
+    return { child, url: findUrl()! };
+}
+
+async function createParticipants() {
+    const [store, buyer] = await Promise.all([createStore(server), createUser(server)]);
+    const { id } = await buyer.call(chatRoutes.openConversation, { body: { storeId: store.id } });
+    return {
+        store,
+        connectBuyer: (target: { url: string }) => joinConversation(target, buyer, id),
+        connectStaff: (target: { url: string }) => joinConversation(target, store.owner, id)
+    };
+}
+
+// The tests share the two processes, so the destructive ones come last.
+describe('two server processes', () => {
+    let first: Awaited<ReturnType<typeof startServerProcess>>;
+    let second: typeof first;
+
+    beforeAll(async () => {
+        await createUser(server);
+        [first, second] = await Promise.all([startServerProcess(), startServerProcess()]);
+    }, STARTUP_TIMEOUT_MS);
+    afterAll(() => Promise.all([...runningProcesses].map(killProcess)));
+
+    test('deliver messages to each other, also those too large for one NOTIFY', async () => {
+        const { connectBuyer, connectStaff } = await createParticipants();
+        const [buyer, staff] = [await connectBuyer(first), await connectStaff(second)];
+        const question = await buyer.sendMessage('ệ'.repeat(MAX_MESSAGE_LENGTH));
+        expect(await staff.waitForEvents('message.new')).toEqual([question]);
+        const answer = await staff.sendMessage('Dạ');
+        expect(await buyer.waitForEvents('message.new', 2)).toEqual([question, answer]);
+    });
+
+    test('share whether a store is online', async () => {
+        const { store, connectBuyer, connectStaff } = await createParticipants();
+        const buyer = await connectBuyer(first);
+        await buyer.socket.emitWithAck('presence.watch', {});
+        await connectStaff(second);
+        expect(await buyer.waitForEvents('presence.update')).toEqual([{ storeId: store.id, isOnline: true }]);
+    });
+
+    test('apply a revocation that another process published', async () => {
+        const staff = await (await createParticipants()).connectStaff(second);
+        const disconnection = new Promise((resolve) => staff.socket.once('disconnect', resolve));
+        server.context.events.publish({ type: 'access.changed', userIds: [staff.id] });
+        expect(await disconnection).toBe('io server disconnect');
+    });
+
+    test('lose and double nothing when one is killed mid-conversation', async () => {
+        const { connectBuyer, connectStaff } = await createParticipants();
+        const [buyer, staff] = [await connectBuyer(first), await connectStaff(second)];
+        const clientIds = Array.from({ length: 90 }, (_, index) => `message-${index + 1}`);
+        const attempts = clientIds.map((clientId) => buyer.sendMessage('a', { clientId }));
+        const settledAttempts = Promise.allSettled(attempts);
+        await attempts[9];
+        await killProcess(first.child);
+
+        const results = await settledAttempts;
+        const reconnectedBuyer = await connectBuyer(second);
+        for (const clientId of clientIds.filter((_, index) => results[index]!.status === 'rejected')) {
+            await reconnectedBuyer.sendMessage('a', { clientId });
+        }
+        // The survivor cannot know which events died with the other process, so it makes its clients catch up.
+        await waitUntil(() => staff.socket.disconnected, 'the survivor to notice the dead process', 40_000);
+
+        const storedMessages = await staff.listMessages();
+        const heardSeqs = staff.getPayloads('message.new').map(({ seq }) => seq);
+        expect(storedMessages.map(({ seq, clientId }) => [seq, clientId])).toEqual(
+            clientIds.map((clientId, index) => [index + 1, clientId])
+        );
+        expect(new Set(heardSeqs).size).toBe(heardSeqs.length);
+        expect(await staff.getConversation()).toMatchObject({ unreadCount: clientIds.length });
+    });
+
+    test('make their clients catch up and deliver again after the database connections are cut', async () => {
+        const { connectBuyer, connectStaff } = await createParticipants();
+        const staff = await connectStaff(second);
+        await sql`
+            select pg_terminate_backend(pid) from pg_stat_activity
+            where datname = current_database() and pid <> pg_backend_pid()`.execute(server.context.db);
+        await waitUntil(() => staff.socket.disconnected, 'the server to ask for a catch-up');
+
+        const deliveredTexts: string[] = [];
+        server.context.events.subscribe('message.created', ({ message }) => deliveredTexts.push(message.text));
+        // A second catch-up can follow the first, so the buyer retries as a phone does.
+        const trySending = async () => (await connectBuyer(second)).sendMessage('Sau sự cố', { clientId: '1' });
+        await waitUntil(() => trySending().catch(() => false), 'the message to be acknowledged');
+        await waitUntil(() => deliveredTexts.length > 0, 'the message to cross processes');
+        expect(deliveredTexts).toEqual(['Sau sự cố']);
+    });
+});
+
+describe('PeerMonitor', () => {
+    function countLosses(batchNumbers: number[], finalBatchNumber?: number) {
+        const monitor = new PeerMonitor();
+        for (const batchNumber of batchNumbers) {
+            monitor.recordBatch({ processId: 'peer', batchNumber, isFinal: batchNumber === finalBatchNumber });
+        }
+        return Array.from({ length: 20 }, () => monitor.detectLoss()).filter(Boolean).length;
+    }
+
+    test('accepts reordered batches and a clean stop', () => expect(countLosses([5, 7, 8, 6], 8)).toBe(0));
+    test('reports a dropped batch once', () => expect(countLosses([1, 3], 3)).toBe(1));
+    test('reports a process that falls silent once', () => expect(countLosses([1, 2])).toBe(1));
+});
