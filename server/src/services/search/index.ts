@@ -1,5 +1,6 @@
 export * from './indexing.service';
 export { invalidateSearchLexicon } from './lexicon.service';
+export * from './miss-erasure.repository';
 export { findSearchMissPage } from './misses.repository';
 export { deleteExpiredSearchMisses, dismissSearchMiss, recordSearchMiss } from './misses.service';
 export * from './search.service';
