@@ -48,7 +48,7 @@ function estimateDemand(part: CatalogPart): number {
         SAMPLE_MODELS.findIndex((model) => part.modelCodes.includes(model.code))
     );
     const baseDemand = part.isWearPart ? 2000 : 150;
-    return (part.image ? baseDemand : 25) / (1 + modelIndex / 12);
+    return (part.images.length > 0 ? baseDemand : 25) / (1 + modelIndex / 12);
 }
 
 function describePart(part: CatalogPart): string {
