@@ -28,8 +28,9 @@ const COLUMNS: TableColumn<ManagedStore>[] = [
 ];
 
 function ApplicationModal({ store, onClose }: { store: ManagedStore; onClose: () => void }): ReactElement {
+    // Escape belongs to the license viewer, which opens above this modal.
     return (
-        <Modal opened title={`Xác minh ${store.name}`} size={880} onClose={onClose}>
+        <Modal opened title={`Xác minh ${store.name}`} size={880} closeOnEscape={false} onClose={onClose}>
             <SimpleGrid cols={2} spacing="lg">
                 {store.licenseUrl && <ProtectedImage url={store.licenseUrl} alt="Giấy phép kinh doanh" height={480} />}
                 <Stack>
