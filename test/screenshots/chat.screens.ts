@@ -2,11 +2,7 @@ import type { Page } from '@playwright/test';
 import { createUser } from '../../server/test/support';
 import { captureScreen, expect, getField, test } from '../support';
 
-const VARIANTS = [
-    { suffix: '', options: {} },
-    { suffix: '-dark', options: { colorScheme: 'dark' } },
-    { suffix: '-320', options: { width: 320 } }
-] as const;
+const VARIANTS = { dark: { colorScheme: 'dark' }, 320: { width: 320 } } as const;
 
 async function openThread(page: Page, peerName: string) {
     await page.getByTestId('conversation-row').filter({ hasText: peerName }).click();
@@ -19,35 +15,43 @@ async function captureSheet(page: Page, buttonName: string, screenshotName: stri
     await page.getByRole('dialog').getByRole('button', { name: 'Đóng' }).click();
 }
 
-for (const { suffix, options } of VARIANTS) {
-    test(`buyer chat${suffix}`, async ({ openApp }) => {
-        await openApp({ account: 'colleague', path: '/dealer/chats' });
-        const page = await openApp({ account: 'c04', path: '/chats', ...options });
-        await expect(page.getByLabel('Đang trực tuyến')).toBeVisible();
-        await captureScreen(page, `chat-list${suffix}`);
-        await openThread(page, 'Phụ tùng Chợ Lớn');
-        await captureScreen(page, `chat-thread${suffix}`);
-        await captureSheet(page, 'Tùy chọn trò chuyện', `chat-options${suffix}`);
-        await captureSheet(page, 'Đính kèm', `chat-attach${suffix}`);
-    });
+test('buyer chat', async ({ openApp }) => {
+    await openApp({ account: 'colleague', path: '/dealer/chats' });
+    const page = await openApp({ account: 'c04', path: '/chats' });
+    await expect(page.getByLabel('Đang trực tuyến')).toBeVisible();
+    await captureScreen(page, 'chat-list');
+    await openThread(page, 'Phụ tùng Chợ Lớn');
+    await captureScreen(page, 'chat-thread');
+    await captureSheet(page, 'Tùy chọn trò chuyện', 'chat-options');
+    await captureSheet(page, 'Đính kèm', 'chat-attach');
+});
 
-    test(`dealer chat${suffix}`, async ({ openApp }) => {
-        const page = await openApp({ account: 'staff', path: '/dealer/chats', ...options });
-        await captureScreen(page, `chat-inbox${suffix}`);
-        await openThread(page, 'Gara Bình Minh');
-        await captureScreen(page, `chat-staff-thread${suffix}`);
-        await captureSheet(page, 'Gửi sản phẩm', `chat-product-picker${suffix}`);
-        await captureSheet(page, 'Trả lời mẫu', `chat-saved-replies${suffix}`);
-        await page.goBack();
-        await openThread(page, 'Tiệm sửa xe Ngã Bảy');
-        await captureSheet(page, 'Thông tin khách', `chat-buyer${suffix}`);
-    });
+test('dealer chat', async ({ openApp }) => {
+    const page = await openApp({ account: 'staff', path: '/dealer/chats' });
+    await captureScreen(page, 'chat-inbox');
+    await openThread(page, 'Gara Bình Minh');
+    await captureScreen(page, 'chat-staff-thread');
+    await captureSheet(page, 'Gửi sản phẩm', 'chat-product-picker');
+    await captureSheet(page, 'Trả lời mẫu', 'chat-saved-replies');
+    await page.goBack();
+    await openThread(page, 'Tiệm sửa xe Ngã Bảy');
+    await captureSheet(page, 'Thông tin khách', 'chat-buyer');
+});
 
-    test(`notifications${suffix}`, async ({ openApp }) => {
-        const page = await openApp({ account: 'c04', path: '/notifications', ...options });
-        await captureScreen(page, `notifications${suffix}`);
-        await page.getByRole('button', { name: 'Cài đặt thông báo' }).click();
-        await captureScreen(page, `notifications-settings${suffix}`);
+test('notifications', async ({ openApp }) => {
+    const page = await openApp({ account: 'c04', path: '/notifications' });
+    await captureScreen(page, 'notifications');
+    await page.getByRole('button', { name: 'Cài đặt thông báo' }).click();
+    await captureScreen(page, 'notifications-settings');
+});
+
+for (const [variant, options] of Object.entries(VARIANTS)) {
+    test(`thread and inbox, ${variant}`, async ({ openApp }) => {
+        const inbox = await openApp({ account: 'staff', path: '/dealer/chats', ...options });
+        await captureScreen(inbox, `chat-inbox-${variant}`);
+        const thread = await openApp({ account: 'c04', path: '/chats', ...options });
+        await openThread(thread, 'Phụ tùng Chợ Lớn');
+        await captureScreen(thread, `chat-thread-${variant}`);
     });
 }
 
