@@ -1,4 +1,4 @@
-import { catalogRoutes, settingsRoutes } from '@kho-zin/contract';
+import { catalogRoutes, referenceRoutes, settingsRoutes } from '@kho-zin/contract';
 import { findOrCreateModelLines, upsertModelCodes } from '../../src/services/vehicles';
 import {
     createAdmin,
@@ -93,6 +93,25 @@ describe('product detail', () => {
             otherSellers: [{ sku: 'SHARED-1-B' }],
             substitutes: [{ partNo: 'SHARED-2', product: null }]
         });
+    });
+});
+
+describe('reference data', () => {
+    test('a removed substitute is no longer offered', async () => {
+        await createProduct(server, store.id, { partNo: 'GONE-1' });
+        await createProduct(server, store.id, { partNo: 'GONE-2' });
+        await linkSubstitutes('GONE-1', 'GONE-2');
+        await admin.call(catalogRoutes.removeSubstitute, { params: { partNo: 'gone1', substituteNo: 'GONE-2' } });
+        expect((await getProduct('GONE-1')).substituteSkus).toEqual([]);
+    });
+
+    test('a prefix is listed from when it is saved until it is removed', async () => {
+        const prefix = { prefix: '06455', maker: 'Honda', name: 'Má phanh trước' };
+        const listPrefixes = async () => (await guest.call(referenceRoutes.listReferencePrefixes)).items;
+        await admin.call(catalogRoutes.savePartPrefix, { body: prefix });
+        expect(await listPrefixes()).toEqual([prefix]);
+        await admin.call(catalogRoutes.removePartPrefix, { params: prefix });
+        expect(await listPrefixes()).toEqual([]);
     });
 });
 

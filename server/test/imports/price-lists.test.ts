@@ -215,6 +215,8 @@ describe('files as shops write them', () => {
         ['a price in thousands', 'A-2,Còi,185,1,', 'Giá lẻ'],
         ['a fractional quantity', 'A-2,Còi,85000,1.5,', 'Tồn kho'],
         ['a barcode that Excel shortened', 'A-2,Còi,85000,1,8.93E+12', 'Mã vạch'],
+        ['two codes in one cell', '"A-2\nA-3",Còi,85000,1,', 'Mã hàng'],
+        ['markup around a code', '<b>A-2</b>,Còi,85000,1,', 'Mã hàng'],
         ['a missing code', ',Còi,85000,1,', 'Mã hàng'],
         ['an unquoted comma', 'A-2,Còi,200,000,1,', 'Mã hàng']
     ])('%s is a row error', async (_description, line, column) => {

@@ -6,9 +6,8 @@ const NO_VALUE_MARK = /^(N\/A|NULL|[-–—]+)$/i;
 const TEXT_MARK = /^="(.*)"$|^'(\d.*)$/;
 
 export function getCellText(cell: Cell | undefined): string {
-    return String(cell ?? '')
-        .normalize('NFC')
-        .replace(TEXT_MARK, '$1$2');
+    if (typeof cell === 'number') return String(cell);
+    return cell ? cell.replace(TEXT_MARK, '$1$2') : '';
 }
 
 /** True for a formula error such as #N/A, and for a dash in place of a value. */

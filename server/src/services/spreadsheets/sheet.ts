@@ -36,5 +36,5 @@ export function assertRowLimit(rowCount: number, maxRows: number): void {
 const INVISIBLE_CHARACTERS = /(?![\t\n]|\u200d\p{Extended_Pictographic})[\p{Cc}\p{Cf}\p{Cs}]/gu;
 
 export function cleanCellText(text: string): string {
-    return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').trim();
+    return text.replace(/\r\n?/g, '\n').replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim();
 }
