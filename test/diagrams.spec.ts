@@ -45,7 +45,9 @@ test('a buyer goes from Home through a zoomed diagram to the cart', async ({ ope
 
     await part.click();
     await getButton(page, 'Thêm vào giỏ').click();
-    await expect(getButton(page, 'Giỏ hàng, 1')).toBeVisible();
+    await getButton(page, 'Xem giỏ').click();
+    await expect(page.getByRole('heading', { name: 'Giỏ hàng' })).toBeVisible();
+    await expect(page.getByText('Chốt dẫn hướng puly').filter({ visible: true })).toHaveCount(1);
 });
 
 test('a link opens a diagram on its callout with one diagram request', async ({ openApp, api }) => {

@@ -1,4 +1,5 @@
 import type { DiagramDetail } from '@kho-zin/contract';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,45 +25,48 @@ export function FullScreenDiagram({ diagram, state, onClose, ...handlers }: Full
     const rows = diagram.rows.filter(({ no }) => no === selection?.no);
     return (
         <AppModal label={diagram.group} onRequestClose={onClose}>
-            <Screen
-                isScrollable={false}
-                header={
-                    <ScreenHeader
-                        title={diagram.group}
-                        subtitle={`${diagram.modelName} · ${diagram.modelCode}`}
-                        leading="close"
-                        onBack={onClose}
-                    />
-                }
-            >
-                <DiagramCanvas
-                    diagram={diagram}
-                    state={state}
-                    initialScale={INITIAL_SCALE}
-                    action={{ icon: 'contract', label: t('viewer.exitFullScreen'), onPress: onClose }}
-                    style={styles.canvas}
-                />
-                <Divider />
-                {selection && rows.length > 0 ? (
-                    <ScrollView alwaysBounceVertical={false} style={styles.rows}>
-                        <CalloutRows
-                            no={selection.no}
-                            rows={rows}
-                            isSelected
-                            checklist={checklist}
-                            onSelect={state.selectInList}
-                            {...handlers}
+            {/* The modal covers the tab bar, so the screen must clear the home indicator itself. */}
+            <BottomTabBarHeightContext value={undefined}>
+                <Screen
+                    isScrollable={false}
+                    header={
+                        <ScreenHeader
+                            title={diagram.group}
+                            subtitle={`${diagram.modelName} · ${diagram.modelCode}`}
+                            leading="close"
+                            onBack={onClose}
                         />
-                    </ScrollView>
-                ) : (
-                    <Stack padding="xl">
-                        <Text variant="small" color="muted" align="center">
-                            {t('viewer.hint')}
-                        </Text>
-                    </Stack>
-                )}
-                {checklist && <ChecklistFooter checklist={checklist} onAdded={state.closeChecklist} />}
-            </Screen>
+                    }
+                >
+                    <DiagramCanvas
+                        diagram={diagram}
+                        state={state}
+                        initialScale={INITIAL_SCALE}
+                        action={{ icon: 'contract', label: t('viewer.exitFullScreen'), onPress: onClose }}
+                        style={styles.canvas}
+                    />
+                    <Divider />
+                    {selection && rows.length > 0 ? (
+                        <ScrollView alwaysBounceVertical={false} style={styles.rows}>
+                            <CalloutRows
+                                no={selection.no}
+                                rows={rows}
+                                isSelected
+                                checklist={checklist}
+                                onSelect={state.selectInList}
+                                {...handlers}
+                            />
+                        </ScrollView>
+                    ) : (
+                        <Stack padding="xl">
+                            <Text variant="small" color="muted" align="center">
+                                {t('viewer.hint')}
+                            </Text>
+                        </Stack>
+                    )}
+                    {checklist && <ChecklistFooter checklist={checklist} onAdded={state.closeChecklist} />}
+                </Screen>
+            </BottomTabBarHeightContext>
         </AppModal>
     );
 }

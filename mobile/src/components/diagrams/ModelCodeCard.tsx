@@ -36,7 +36,6 @@ export function ModelCodeCard({ model, isSaved, onPress }: ModelCodeCardProps): 
                         {model.diagramCount > 0 && (
                             <Chip shape="tag" tone="brand" label={t('diagramCount', { count: model.diagramCount })} />
                         )}
-                        {isSaved && <Chip shape="tag" tone="gold" label={t('models.mine')} />}
                     </Row>
                 </Stack>
                 <Icon name="chevron-forward" size={18} color="muted" />

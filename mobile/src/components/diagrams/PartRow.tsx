@@ -83,12 +83,13 @@ function AskButton({ name, isCompact, onPress }: { name: string; isCompact: bool
             icon="chatbubble-ellipses-outline"
             label={label}
             variant="tonal"
+            tone="gold"
             shape="square"
             size={36}
             onPress={onPress}
         />
     ) : (
-        <Button label={t('rows.ask')} aria-label={label} variant="tonal" size="small" onPress={onPress} />
+        <Button label={t('rows.ask')} aria-label={label} variant="tonal" tone="gold" size="small" onPress={onPress} />
     );
 }
 

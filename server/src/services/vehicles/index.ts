@@ -4,5 +4,5 @@ export { findModelCode, lockModelCode, selectModelCodes } from './model-codes.re
 export * from './model-codes.service';
 export { findManagedModelLinePage, selectModelLines } from './model-lines.repository';
 export * from './model-lines.service';
-export { findPrimaryBike, findSavedBikes } from './saved-bikes.repository';
+export { findPrimaryBike } from './saved-bikes.repository';
 export * from './saved-bikes.service';
