@@ -5,6 +5,7 @@ jest.mock('@react-native-community/netinfo', () => require('@react-native-commun
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('expo-camera', () => require('./fakeCamera'));
 jest.mock('expo-crypto', () => ({
     getRandomBytes: (count) => new Uint8Array(require('node:crypto').randomBytes(count))
 }));

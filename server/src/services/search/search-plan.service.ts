@@ -104,8 +104,10 @@ async function dropUnmatchedTerms(
     const isSubject = ({ type }: QueryTerm) => type === 'partNumber' || type === 'symptom' || type === 'part';
     if (keptTerms.some(isSubject)) return keptTerms;
     // A dropped number must not leave the neighbouring numbers as results.
-    const isEssentialDropped = droppedTerms.some((term) => isSubject(term) || hasDigit(term.label));
-    return isEssentialDropped || droppedTerms.length > keptTerms.length ? undefined : keptTerms;
+    if (droppedTerms.some((term) => hasDigit(term.label)) || droppedTerms.length > keptTerms.length) return undefined;
+    // Without its part, a query is worth answering only if the other words can name a part that the lexicon lacks.
+    const keptWordCount = keptTerms.filter(({ type }) => type === 'word').length;
+    return droppedTerms.some(isSubject) && keptWordCount < 2 ? undefined : keptTerms;
 }
 
 /** Finds the first reading of the criteria that has results, giving up the buyer's bike and then words if it must. */

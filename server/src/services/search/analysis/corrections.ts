@@ -1,5 +1,5 @@
 import { isSyllable } from './input-methods';
-import { COSTS, findCorrections, type PhraseMatch } from './phrase-matcher';
+import { COSTS, findCorrections, hasExtraMarks, type PhraseMatch } from './phrase-matcher';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
 import type { Token } from './tokenizer';
 import type { Meaning, Vocabulary } from './vocabulary';
@@ -41,11 +41,12 @@ export function correctSegments(
     const hasMalformedWord = ({ start, end }: PhraseMatch<Meaning>) =>
         tokens.slice(start, end).some((token) => !isSyllable(token.folded));
     const hasPart = segments.some((segment) => getMeaning(segment)?.type === 'part');
+    // Well-formed words are edited only into a phrase with the typed accents, and a lone one only when no part is named.
+    const isPlausibleSlip = ({ start, end, phrase }: PhraseMatch<Meaning>) =>
+        (!hasPart || end - start > 1) && !hasExtraMarks(tokens.slice(start, end), phrase.tokens);
     const corrections = findCorrections(tokens, { suspectIndexes, unknownIndexes }, vocabulary)
         .filter(({ phrase }) => phrase.meaning.type !== 'filler')
-        .filter(
-            (match) => !hasPart || match.end - match.start > 1 || match.cost < COSTS.oneEdit || hasMalformedWord(match)
-        );
+.filter((match) => match.cost < COSTS.oneEdit || hasMalformedWord(match) || isPlausibleSlip(match));
     const correctedSegments = segmentTokens(tokens.length, [...matches, ...corrections]);
     if (listUnknownSyllables(tokens, correctedSegments).length === 0) return correctedSegments;
 

@@ -44,7 +44,7 @@ function mergeMarks(tokens: Token[]): number {
     return tokens.reduce((marks, token) => marks | token.marks, 0);
 }
 
-function hasExtraMarks(typed: Token[], expected: Token[]): boolean {
+export function hasExtraMarks(typed: Token[], expected: Token[]): boolean {
     return (mergeMarks(typed) & ~mergeMarks(expected)) !== 0;
 }
 

@@ -25,7 +25,7 @@ const LEADING_KIND_COUNT = 3;
 const INFIX_TOKENS = tokenize(COMPLAINT_INFIXES);
 const MARKER_TOKENS = tokenize(COMPLAINT_MARKERS);
 let builtInSymptoms: SymptomIndex | undefined;
-let symptomsByWord: PhraseIndex<SymptomDefinition> | undefined;
+let symptomsByWord: SymptomIndex | undefined;
 
 export function indexSymptoms(symptoms: SymptomDefinition[]): SymptomIndex {
     const index = new PhraseIndex<Keyword>();
@@ -39,16 +39,9 @@ export function getBuiltInSymptoms(): SymptomIndex {
     return (builtInSymptoms ??= indexSymptoms(SYMPTOMS));
 }
 
-function indexSymptomWords(): PhraseIndex<SymptomDefinition> {
-    const index = new PhraseIndex<SymptomDefinition>();
-    for (const symptom of SYMPTOMS)
-        index.addPatterns(
-            tokenize(symptom[1].join())
-                .map((token) => token.text)
-                .join(),
-            symptom
-        );
-    return index;
+function indexSymptomWords(): SymptomIndex {
+    const splitIntoWords = (keywords: string) => tokenize(keywords).map((token) => token.text).join();
+    return indexSymptoms(SYMPTOMS.map(([label, keywordGroups, kinds]) => [label, keywordGroups.map(splitIntoWords), kinds]));
 }
 
 /** Rejects words that belong to something else: "nhiệt" in "cảm biến nhiệt độ", or "bo" (bộ, not bó) in "bo phanh". */
@@ -66,8 +59,8 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     return type === 'part' && segment.end - segment.start === 1;
 }
 
-/** Returns the symptom that has a keyword of every group in the text. The one that covers the most tokens wins. */
-function findKeywordSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
+/** Returns the symptoms that have a keyword of every group in the text. Those that cover more tokens come first. */
+function findKeywordSymptoms(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch[] {
     const matchesBySymptom = new Map<SymptomDefinition, PhraseMatch<Keyword>[]>();
     for (const match of findInterruptedMatches(tokens, indexes, INFIX_TOKENS)) {
         const { symptom } = match.phrase.meaning;
@@ -75,14 +68,13 @@ function findKeywordSymptom(tokens: Token[], segments: Segment[], indexes: Sympt
             matchesBySymptom.set(symptom, [...(matchesBySymptom.get(symptom) ?? []), match]);
     }
 
-    let bestMatch: SymptomMatch | undefined;
+    const symptoms: SymptomMatch[] = [];
     for (const [[label, keywordGroups, kinds], matches] of matchesBySymptom) {
         if (new Set(matches.map((match) => match.phrase.meaning.groupIndex)).size < keywordGroups.length) continue;
         const keywordIndexes = new Set(matches.flatMap(listIndexes));
-        if (keywordIndexes.size < keywordGroups.length) continue;
-        if (keywordIndexes.size > (bestMatch?.keywordIndexes.size ?? 0)) bestMatch = { label, kinds, keywordIndexes };
+        if (keywordIndexes.size >= keywordGroups.length) symptoms.push({ label, kinds, keywordIndexes });
     }
-    return bestMatch;
+    return symptoms.sort((first, second) => second.keywordIndexes.size - first.keywordIndexes.size);
 }
 
 /** Returns the symptom that shares the most words with a complaint, in any order. A rarer word weighs more. */
@@ -90,12 +82,14 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
     if (!tokens.some((token) => MARKER_TOKENS.some((marker) => isTypedFormOf(token, marker)))) return undefined;
     symptomsByWord ??= indexSymptomWords();
     const overlaps = new Map<SymptomDefinition, { similarity: number; keywordIndexes: Set<number> }>();
-    for (const [index, token] of tokens.entries()) {
+    const symptomsWithSubject = new Set<SymptomDefinition>();
+ for (const [index, token] of tokens.entries()) {
         if (ignoredIndexes.has(index) || tokens.findIndex(({ text }) => text === token.text) < index) continue;
         const words = symptomsByWord
             .findByKey(token.folded)
             ?.filter((word) => word.tokens.every((form) => isTypedFormOf(token, form)));
-        const symptoms = new Set(words?.map((word) => word.meaning));
+        const symptoms = new Set(words?.map((word) => word.meaning.symptom));
+ for (const { meaning } of words ?? []) if (meaning.groupIndex === 0) symptomsWithSubject.add(meaning.symptom);
         for (const symptom of symptoms) {
             const { similarity = 0, keywordIndexes = new Set<number>() } = overlaps.get(symptom) ?? {};
             overlaps.set(symptom, {
@@ -105,7 +99,7 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
         }
     }
 
-    const [closest] = [...overlaps]
+    const [closest] = [...overlaps].filter(([symptom]) => symptomsWithSubject.has(symptom))
         .filter(
             ([, { similarity, keywordIndexes }]) =>
                 similarity >= MIN_SIMILARITY && keywordIndexes.size >= MIN_SHARED_WORDS
@@ -118,8 +112,11 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
 
 /** Finds a symptom by its keywords. When the rest of the sentence resembles another, its likeliest parts are added. */
 export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
-    const symptom = findKeywordSymptom(tokens, segments, indexes);
+    const [symptom, ...otherSymptoms] = findKeywordSymptoms(tokens, segments, indexes);
     if (!symptom) return undefined;
-    const otherKinds = findSimilarSymptom(tokens, symptom.keywordIndexes)?.kinds.slice(0, 2) ?? [];
+    const secondSymptom =
+        otherSymptoms.find(({ label, keywordIndexes }) => label !== symptom.label && [...keywordIndexes].some((index) => !symptom.keywordIndexes.has(index))) ??
+        findSimilarSymptom(tokens, symptom.keywordIndexes);
+    const otherKinds = secondSymptom?.kinds.slice(0, 2) ?? [];
     return { ...symptom, kinds: symptom.kinds.toSpliced(LEADING_KIND_COUNT, 0, ...otherKinds) };
 }
