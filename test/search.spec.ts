@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { vehicleRoutes } from '@kho-zin/contract';
 import { createUser } from '../server/test/support';
 import { expect, test } from './support';
@@ -31,7 +32,8 @@ test('choosing a model line replaces the typed one', async ({ openApp }) => {
 
 test("the primary bike presets the filter and leads to that bike's diagram", async ({ openApp, server }) => {
     const rider = await createUser(server);
-    await rider.call(vehicleRoutes.createSavedBike, { body: { modelCode: 'K66' } });
+    const body = { modelCode: 'K66', nickname: '', year: null, isPrimary: true };
+    await rider.call(vehicleRoutes.saveBike, { params: { id: randomUUID() }, body });
     const page = await openApp({ account: rider, path: '/search?q=dây curoa' });
 
     await expect(page.getByRole('button', { name: 'Air Blade 125', exact: true })).toBeVisible();

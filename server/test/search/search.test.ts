@@ -92,16 +92,19 @@ describe('fitment', () => {
             { name: 'Lọc gió khác', modelLineIds: [lines.lead] }
         );
 
-    test('a year ranks its generation first and other generations last', async () => {
+    test('a year ranks its generation first and leaves out other generations', async () => {
         const shop = await createFilterShop();
         expect(await shop.findNames({ q: 'lọc gió vision 2022' })).toEqual([
-            'Lọc gió mới',
-            'Lọc gió chung',
-            'Lọc gió cũ'
+            'Lọc gió mới', 'Lọc gió chung'
         ]);
     });
 
-    test('a year and an engine size keep listings that name only the line', async () => {
+    test('a year that only other generations answer is dropped and reported', async () => {
+ const shop = await createShop({ name: 'Lọc gió', modelLineIds: [lines.vision], modelCodes: ['K44'] });
+ expect(await shop.search({ q: 'lọc gió vision 2022' })).toMatchObject({ items: [{ name: 'Lọc gió' }], ignoredWords: ['2022'] });
+});
+
+test('a year and an engine size keep listings that name only the line', async () => {
         const shop = await createFilterShop();
         expect(await shop.findNames({ q: 'lọc gió lead 125 2019' })).toEqual(['Lọc gió khác']);
     });
@@ -109,9 +112,7 @@ describe('fitment', () => {
     test("the buyer's bike ranks its model code first", async () => {
         const shop = await createFilterShop();
         expect(await shop.findNames({ q: 'lọc gió', bike: 'K44' })).toEqual([
-            'Lọc gió cũ',
-            'Lọc gió chung',
-            'Lọc gió mới'
+            'Lọc gió cũ', 'Lọc gió chung'
         ]);
     });
 

@@ -72,7 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
         borderRadius: radii.field,
         backgroundColor: colors.goldWash
     },
-    editButton: { marginVertical: -13 },
+    editButton: { marginVertical: -13, marginRight: -spacing.sm },
     chips: { rowGap: 0, columnGap: 6 },
     chipTarget: { minHeight: MIN_TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
     chip: {

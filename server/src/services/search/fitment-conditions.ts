@@ -10,7 +10,7 @@ export interface FitmentConditions {
     exact: string;
     /** It states the model, and no other year or engine size. */
     plausible: string;
-    /** It states any generation of the model, or the model's family. */
+    /** It states the model or its family. Its name may have another year, but its model codes may not. */
     sameLine: string;
     /** It states no model, as oils do. */
     universal: string;
@@ -36,17 +36,18 @@ function isGenerationTerm({ type }: QueryTerm): boolean {
 
 function isInGeneration({ yearFrom, yearTo, engineCc }: ModelCodeRow, { type, ids }: QueryTerm): boolean {
     const value = Number(ids[0]);
-    return type === 'year' ? yearFrom <= value && value <= (yearTo ?? value) : engineCc === value;
+    return type === 'year' ? yearFrom <= value && value <= (yearTo ?? value) : (engineCc ?? value) === value;
 }
 
-/** Returns when a listing states the term's year or engine size, and when it states none at all. */
-function matchGeneration(term: QueryTerm, lineCodes: ModelCodeRow[]): { stated: string; unstated: string } {
+/** Returns when a listing states the term's year or engine size, when it states none, and the codes that have it. */
+function matchGeneration(term: QueryTerm, lineCodes: ModelCodeRow[]): { stated: string; unstated: string; codes: ModelCodeRow[] } {
     const value = Number(term.ids[0]);
     const isYear = term.type === 'year';
     const codes = lineCodes.filter((code) => isInGeneration(code, term));
     return {
         stated: matchAny(matchCodes(codes), isYear ? LEXEMES.namedYear(value) : LEXEMES.namedEngineSize(value)),
-        unstated: matchNone(matchCodes(lineCodes), isYear ? FLAGS.hasNamedYear : FLAGS.hasNamedEngineSize)
+        unstated: matchNone(matchCodes(lineCodes), isYear ? FLAGS.hasNamedYear : FLAGS.hasNamedEngineSize),
+        codes
     };
 }
 
@@ -81,7 +82,7 @@ export function buildFitmentConditions(
     const lineCodes = listLineCodes(modelIds, lexicon);
     const generations = terms.filter(isGenerationTerm).map((term) => matchGeneration(term, lineCodes));
     if (bike && generations.length === 0) {
-        generations.push({ stated: matchCodes([bike]), unstated: matchNone(matchCodes(lineCodes)) });
+        generations.push({ stated: matchCodes([bike]), unstated: matchNone(matchCodes(lineCodes)), codes: [bike] });
     }
 
     const hasModel = modelIds.length > 0;
@@ -90,7 +91,8 @@ export function buildFitmentConditions(
     return {
         exact: matchAll(model, ...generations.map(({ stated }) => stated)),
         plausible: matchAll(model, ...generations.map(({ stated, unstated }) => matchAny(stated, unstated))),
-        sameLine: matchAny(model, ...families.map((id) => matchModel(id, lexicon))),
+        sameLine: matchAll(matchAny(model, ...families.map((id) => matchModel(id, lexicon))),
+ ...generations.filter(({ codes }) => codes.length > 0).map(({ stated }) => matchAny(stated, matchNone(matchCodes(lineCodes))))),
         universal: hasModel ? matchAny(FLAGS.universal, ...lexicon.universalLineIds.map(LEXEMES.fittedLine)) : NOTHING
     };
 }

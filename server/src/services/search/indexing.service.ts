@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { runInTransaction, type Context } from '../../context';
 import { analyzeListing } from './analysis';
-import { findIndexedListings, lockStaleProductIds, upsertSearchDocuments } from './documents.repository';
+import { findIndexedListings, lockStaleProductIds, upsertSearchDocuments, type SearchDocument } from './documents.repository';
 import * as lexicon from './lexicon';
 import { loadListingVocabulary } from './lexicon.service';
 
@@ -18,11 +19,15 @@ const BATCH_SIZE = 1000;
 export async function indexProducts(context: Context, productIds: number[]): Promise<void> {
     const vocabulary = await loadListingVocabulary(context);
     const sortedIds = productIds.toSorted((first, second) => first - second);
+    let documents: SearchDocument[] = [];
+    const saveDocuments = () => documents.length > 0 && upsertSearchDocuments(context.db, documents, LEXICON_VERSION);
     for (let offset = 0; offset < sortedIds.length; offset += BATCH_SIZE) {
         const listings = await findIndexedListings(context.db, sortedIds.slice(offset, offset + BATCH_SIZE));
-        const documents = listings.map((listing) => ({ id: listing.id, ...analyzeListing(listing, vocabulary) }));
-        await upsertSearchDocuments(context.db, documents, LEXICON_VERSION);
+        const analyzeBatch = () => listings.map((listing) => ({ id: listing.id, ...analyzeListing(listing, vocabulary) }));
+        // PostgreSQL writes the previous batch while this one is analyzed.
+        [, documents] = await Promise.all([saveDocuments(), setImmediate().then(analyzeBatch)]);
     }
+    await saveDocuments();
 }
 
 /** Rebuilds the documents that predate a change of the lexicon, and returns their number. */

@@ -14,7 +14,8 @@ import { IS_ON_SALE, selectProductSummaries, selectTierPrice } from '../listings
 export interface RankedProduct {
     productId: number;
     rank: number;
-}
+ /** Set by a walk that was given a tier. */
+ summary?: ProductSummary; }
 
 export interface MatchParams {
     tsquery: string;
@@ -30,6 +31,8 @@ export interface WalkParams extends MatchParams {
     storeId?: string;
     /** How many documents to read at most. */
     walkLimit: number;
+ /** Also reads each listing at this tier's price, which saves a second query. */
+ tier?: Tier;
 }
 
 function buildEligibleCondition(param: ParamFactory<MatchParams>) {
@@ -38,26 +41,47 @@ function buildEligibleCondition(param: ParamFactory<MatchParams>) {
         and store_id <> all(array(select id from stores where status <> 'verified')))`;
 }
 
-function defineWalk(scope?: 'kind' | 'storeId') {
-    return definePreparedQuery<WalkParams, RankedProduct>(
-        (_db, param) => sql`
-            select product_id, rank from (
-                select * from search_documents
-                where ${scope ? sql`${sql.ref(scope)} = ${param(scope)}` : sql`true`}
-                    and rank > ${param('afterRank')} and rank < ${param('beforeRank')}
-                order by rank limit ${param('walkLimit')}
-            ) as documents
-            where lexemes @@ ${param('tsquery')}::tsquery and ${buildEligibleCondition(param)}
-            order by rank limit ${param('limit')}`
-    );
+function selectSummary(db: Database, tier: Tier, productId: string) {
+    // The limit keeps the lateral subquery a lookup by key.
+    return selectProductSummaries(db, tier).where('products.id', '=', sql.ref<number>(productId)).limit(sql.lit(1));
 }
 
-const WALKS = { kind: defineWalk('kind'), store: defineWalk('storeId'), all: defineWalk() };
+function mapTiers<Value>(createValue: (tier: Tier) => Value): Record<Tier, Value> {
+    return Object.fromEntries(TIERS.map((tier) => [tier, createValue(tier)])) as Record<Tier, Value>;
+}
+
+function defineWalks(scope?: 'kind' | 'storeId') {
+    // Subqueries hide the values from the planner, which would otherwise plan again for each of them.
+    const buildWalk = (param: ParamFactory<WalkParams>) => sql<RankedProduct>`
+        select product_id, rank from (
+            select * from search_documents
+            where ${scope ? sql`${sql.ref(scope)} = ${param(scope)}` : sql`true`}
+                and rank > (select ${param('afterRank')}::bigint) 
+            order by rank limit (select ${param('walkLimit')}::bigint)
+        ) as documents
+        where lexemes @@ (select ${param('tsquery')}::tsquery) and ${buildEligibleCondition(param)}
+            and rank < (select ${param('beforeRank')}::bigint)
+        order by rank limit (select ${param('limit')}::integer)`;
+    return {
+        ranks: definePreparedQuery<WalkParams, RankedProduct>((_db, param) => buildWalk(param)),
+        summaries: mapTiers((tier) =>
+            definePreparedQuery<WalkParams, RankedProduct & ProductSummary>(
+                (db, param) => sql`
+                    select * from (${buildWalk(param)}) as matches,
+                    lateral ${selectSummary(db, tier, 'matches.productId')} as summary order by rank`
+            )
+        )
+    };
+}
+
+const WALKS = { kind: defineWalks('kind'), store: defineWalks('storeId'), all: defineWalks() };
 
 /** Reads documents in rank order until `limit` of them match. Fast when matches are common. */
-export function walkDocuments(db: Database, params: WalkParams): Promise<RankedProduct[]> {
-    if (params.kind) return WALKS.kind(db, params);
-    return params.storeId ? WALKS.store(db, params) : WALKS.all(db, params);
+export async function walkDocuments(db: Database, params: WalkParams): Promise<RankedProduct[]> {
+    const walks = (params.kind && WALKS.kind) || (params.storeId && WALKS.store) || WALKS.all;
+    if (!params.tier) return walks.ranks(db, params);
+    const rows = await walks.summaries[params.tier](db, params);
+    return rows.map(({ productId, rank, ...summary }) => ({ productId, rank, summary }));
 }
 
 // The CTE is materialized so that the planner does not answer its limit with a sequential scan.
@@ -101,19 +125,13 @@ export async function hasEligibleDocument(db: Database, params: MatchParams): Pr
     return (await findAnyMatch(db, params)).length > 0;
 }
 
-function defineSummaryQuery(tier: Tier) {
-    return definePreparedQuery<{ productIds: number[] }, ProductSummary>((db, param) => {
-        const summary = selectProductSummaries(db, tier).where('products.id', '=', sql<number>`input.id`);
-        return sql`
+const SUMMARY_QUERIES = mapTiers((tier) =>
+    definePreparedQuery<{ productIds: number[] }, ProductSummary>(
+        (db, param) => sql`
             select summary.* from unnest((select ${param('productIds')}::integer[])) with ordinality as input (id, ordinal),
-            lateral ${summary.limit(sql.lit(1))} as summary order by ordinal`;
-    });
-}
-
-const SUMMARY_QUERIES = Object.fromEntries(TIERS.map((tier) => [tier, defineSummaryQuery(tier)])) as Record<
-    Tier,
-    ReturnType<typeof defineSummaryQuery>
->;
+            lateral ${selectSummary(db, tier, 'input.id')} as summary order by ordinal`
+    )
+);
 
 /** Returns the listings with their live price and stock, in the order of `productIds`. */
 export function findSummariesInOrder(db: Database, productIds: number[], tier: Tier): Promise<ProductSummary[]> {

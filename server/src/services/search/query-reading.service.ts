@@ -65,7 +65,9 @@ export async function listQueryReadings(
     }
     const readings: [ParsedQuery, ...ParsedQuery[]] = [inferredReading];
     if (literalIndexes.length > 0) readings.unshift(parseQuery(query, lexicon, literalIndexes));
-    const complaintReading = parseVagueComplaint(inferredReading);
+    const correctedIndexes = inferredReading.terms.filter(({ type, isInferred }) => isInferred && type !== 'symptom').flatMap(listIndexes);
+ if (correctedIndexes.length > literalIndexes.length) readings.push({ ...parseQuery(query, lexicon, correctedIndexes), needsEveryTerm: true });
+ const complaintReading = parseVagueComplaint(inferredReading);
     if (complaintReading) readings.push(complaintReading);
     for (const term of readings.flatMap((reading) => reading.terms)) {
         if (term.type === 'partNumber') term.ids = await listCurrentPartKeys(context, term.label);

@@ -11,7 +11,7 @@ import {
     type RankedProduct
 } from './matches.repository';
 import { matchAnyStage, type Stage } from './ranking-stages';
-import { NOTHING } from './tsquery';
+import { ANYTHING, NOTHING } from './tsquery';
 
 export interface SearchPlan {
     stages: Stage[];
@@ -19,6 +19,8 @@ export interface SearchPlan {
     pinnedIds: number[];
     storeId?: string;
     inStock?: boolean;
+ /** Set when the matches will be shown at this tier's prices. */
+ tier?: Tier;
 }
 
 /** The position of a result. Pinned listings are stage -1, ranked by their index. */
@@ -31,6 +33,8 @@ export type Match = RankedProduct & MatchPosition;
 const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
 const SHORT_WALK_LIMIT = 2000;
 const MAX_LOOKUP_MATCHES = 3000;
+// With this many matches in a short walk, a walk of the price index also ends early.
+const DENSE_MATCH_COUNT = 60;
 // get_search_rank puts every sold-out listing above this value.
 const SOLD_OUT_RANK = 64 * 2 ** 32;
 
@@ -62,10 +66,11 @@ async function findStageMatches(
         storeId: plan.storeId
     };
     if (isFirstStage) {
-        const matches = await walkDocuments(db, { ...params, walkLimit: SHORT_WALK_LIMIT });
+        const matches = await walkDocuments(db, { ...params, walkLimit: SHORT_WALK_LIMIT, tier: plan.tier });
         if (matches.length === limit) return matches;
     }
-    const matches = await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
+    // Without a lexeme to look up, GIN would read its whole index.
+ const matches = tsquery === ANYTHING ? undefined : await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
     return matches ?? walkDocuments(db, { ...params, walkLimit: Number.MAX_SAFE_INTEGER });
 }
 
@@ -85,7 +90,7 @@ export async function findMatches(
         const position = stageIndex === after.stageIndex ? after : { stageIndex, rank: -1 };
         const options = { limit: limit - matches.length, isFirstStage: stageIndex === firstIndex };
         const stageMatches = await findStageMatches(context, plan, position, options);
-        matches.push(...stageMatches.map(({ productId, rank }) => ({ productId, rank, stageIndex })));
+        matches.push(...stageMatches.map(({ productId, rank, summary }) => ({ productId, rank, summary, stageIndex })));
     }
     return matches;
 }
@@ -98,7 +103,9 @@ export async function findMatchesByPrice(
     tier: Tier
 ): Promise<Page<ProductSummary>> {
     const tsquery = matchAnyStage(plan.stages);
-    const matches = await lookUpDocuments(db, createMatchParams(plan, tsquery, MAX_LOOKUP_MATCHES), MAX_LOOKUP_MATCHES);
+    const params = createMatchParams(plan, tsquery, MAX_LOOKUP_MATCHES);
+    const sample = await walkDocuments(db, { ...params, limit: DENSE_MATCH_COUNT, walkLimit: SHORT_WALK_LIMIT });
+    const matches = sample.length < DENSE_MATCH_COUNT && (await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES));
     const condition = matches
         ? matchProductIds(matches.map((match) => match.productId))
         : matchProductDocuments(tsquery);

@@ -1,7 +1,7 @@
 import { getNameKey, type ProductSearchCriteria } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { findModelLineId } from '../vehicles';
-import { FLAGS, hasDigit, LEXEMES, type ParsedQuery, type QueryTerm } from './analysis';
+import { FLAGS, hasDigit, isQualifier, LEXEMES, type ParsedQuery, type QueryTerm } from './analysis';
 import { isHardwareKind } from './lexicon';
 import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
 import { listQueryReadings } from './query-reading.service';
@@ -95,7 +95,10 @@ async function dropUnmatchedTerms(
     const getPriority = ({ type, ids }: QueryTerm) =>
         TERM_PRIORITY.indexOf(type === 'part' && ids.every(isHardwareKind) ? 'size' : type);
     let keptTerms: QueryTerm[] = [];
-    for (const candidate of input.terms.toSorted((first, second) => getPriority(first) - getPriority(second))) {
+    const candidates = input.terms.toSorted((first, second) => getPriority(first) - getPriority(second));
+    // A qualifier alone matches nearly everything, so it gets a second turn after the words.
+    for (const candidate of [...candidates, ...candidates.filter(isQualifier)]) {
+        if (keptTerms.includes(candidate) || (keptTerms.length === 0 && isQualifier(candidate))) continue;
         const terms = input.terms.filter((term) => term === candidate || keptTerms.includes(term));
         if (await hasMatch(context, buildPlan({ ...input, terms }, scope))) keptTerms = terms;
     }
@@ -104,7 +107,7 @@ async function dropUnmatchedTerms(
     const isSubject = ({ type }: QueryTerm) => type === 'partNumber' || type === 'symptom' || type === 'part';
     if (keptTerms.some(isSubject)) return keptTerms;
     // A dropped number must not leave the neighbouring numbers as results.
-    if (droppedTerms.some((term) => hasDigit(term.label)) || droppedTerms.length > keptTerms.length) return undefined;
+    if (droppedTerms.some((term) => !isQualifier(term) && hasDigit(term.label)) || droppedTerms.length > keptTerms.length) return undefined;
     // Without its part, a query is worth answering only if the other words can name a part that the lexicon lacks.
     const keptWordCount = keptTerms.filter(({ type }) => type === 'word').length;
     return droppedTerms.some(isSubject) && keptWordCount < 2 ? undefined : keptTerms;
@@ -113,8 +116,7 @@ async function dropUnmatchedTerms(
 /** Finds the first reading of the criteria that has results, giving up the buyer's bike and then words if it must. */
 export async function resolveSearch(
     context: Context,
-    criteria: ProductSearchCriteria,
-    limit: number
+    criteria: ProductSearchCriteria, limit: number, tier?: Tier
 ): Promise<ResolvedSearch> {
     const lexicon = await getSearchLexicon(context);
     const scope = await buildScope(context, criteria, lexicon);
@@ -138,7 +140,7 @@ export async function resolveSearch(
         for (const bike of new Set([buyerBike, undefined])) {
             const input = { terms, bike, lexicon };
             const plan = { ...buildPlan(input, scope), pinnedIds: await findSymptomLeads(context, input, scope) };
-            const matches = await findMatches(context, plan, limit);
+            const matches = await findMatches(context, { ...plan, tier }, limit);
             if (matches.length > 0) return { ...input, reading, plan, matches };
         }
         return undefined;
@@ -148,7 +150,7 @@ export async function resolveSearch(
         const search = await searchTerms(reading, reading.terms);
         if (search) return search;
     }
-    for (const reading of readings.filter(({ terms }) => terms.length > 1)) {
+    for (const reading of readings.filter(({ terms, needsEveryTerm }) => terms.length > 1 && !needsEveryTerm)) {
         const terms = await dropUnmatchedTerms(context, { terms: reading.terms, lexicon }, scope);
         const search = terms && (await searchTerms(reading, terms));
         if (search) return search;

@@ -46,7 +46,7 @@ export function correctSegments(
         (!hasPart || end - start > 1) && !hasExtraMarks(tokens.slice(start, end), phrase.tokens);
     const corrections = findCorrections(tokens, { suspectIndexes, unknownIndexes }, vocabulary)
         .filter(({ phrase }) => phrase.meaning.type !== 'filler')
-.filter((match) => match.cost < COSTS.oneEdit || hasMalformedWord(match) || isPlausibleSlip(match));
+        .filter((match) => match.cost < COSTS.oneEdit || hasMalformedWord(match) || isPlausibleSlip(match));
     const correctedSegments = segmentTokens(tokens.length, [...matches, ...corrections]);
     if (listUnknownSyllables(tokens, correctedSegments).length === 0) return correctedSegments;
 

@@ -3,7 +3,7 @@ import { AMBIGUOUS_NOUNS, isHardwareKind, KINDS_BY_HONDA_PREFIX, KINDS_BY_SIZE }
 import { isSyllable } from './input-methods';
 import { FLAGS, getAccentedLexeme, LEXEMES } from './lexemes';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
-import { createToken, hasDigit, parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
+import { createToken,  parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
 import { findVocabularyMatches, getRelatedKinds, type Vocabulary } from './vocabulary';
 
 export interface IndexedListing {
@@ -115,7 +115,7 @@ export function analyzeListing(listing: IndexedListing, vocabulary: Vocabulary):
     for (const [index, token] of [...tokens, ...brandTokens].entries()) {
         lexemes.push(`${LEXEMES.word(token.folded)}:${index + 1}`);
         if (token.marks) lexemes.push(`${getAccentedLexeme(token)}:${index + 1}`);
-        if (hasDigit(token.folded)) lexemes.push(...listSizePieces(token).map(LEXEMES.word));
+        if (/\d\D|\D\d/.test(token.folded)) lexemes.push(...listSizePieces(token).map(LEXEMES.word));
     }
     const firstWord = tokens[segments.find((segment) => getMeaning(segment)?.type !== 'filler')?.start ?? 0];
     if (firstWord) lexemes.push(LEXEMES.firstWord(firstWord.folded));

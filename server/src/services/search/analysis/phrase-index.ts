@@ -35,7 +35,8 @@ export class PhraseIndex<Meaning> {
     private readonly phrasesBySecondWord = new Map<string, Phrase<Meaning>[]>();
     private readonly words = new Map<string, { token: Token; soundKey: string }>();
     private readonly marksByFoldedWord = new Map<string, number[]>();
-    private phraseCount = 0;
+    private readonly keyPrefixes = new Set<string>();
+ private phraseCount = 0;
 
     addPatterns(patterns: PhrasePatterns, meaning: Meaning): void {
         for (const text of new Set(patterns.split(',').flatMap(expandChoices))) {
@@ -46,7 +47,11 @@ export class PhraseIndex<Meaning> {
     addPhrase(wordTexts: string[], meaning: Meaning): void {
         const words = wordTexts.map((text) => this.internWord(text));
         const tokens = words.map((word) => word.token);
-        const key = tokens.map((token) => token.folded).join('');
+        let key = '';
+ for (const token of tokens) {
+ this.keyPrefixes.add(key);
+ key += token.folded;
+ }
         const phrase = { tokens, key, meaning, priority: this.phraseCount++ };
         appendToGroup(this.phrasesByKey, key, phrase);
         appendToGroup(this.phrasesBySound, words.map((word) => word.soundKey).join(' '), phrase);
@@ -59,7 +64,12 @@ export class PhraseIndex<Meaning> {
         return this.marksByFoldedWord.get(folded)?.includes(marks) ?? false;
     }
 
-    findByKey(key: string): Phrase<Meaning>[] | undefined {
+    /** Reports whether a longer phrase begins with the words of `key`. */
+ continuesKey(key: string): boolean {
+ return this.keyPrefixes.has(key);
+ }
+
+ findByKey(key: string): Phrase<Meaning>[] | undefined {
         return this.phrasesByKey.get(key);
     }
 

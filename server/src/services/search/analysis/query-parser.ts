@@ -21,7 +21,8 @@ export interface QueryTerm extends Span {
 export interface ParsedQuery {
     tokens: Token[];
     terms: QueryTerm[];
-}
+ /** The reading is too unlikely to be searched with terms left out. */
+ needsEveryTerm?: boolean; }
 
 export interface QueryLexicon {
     vocabulary: Vocabulary;
@@ -32,6 +33,10 @@ const MAX_QUERY_TOKENS = 40;
 const MAX_QUERY_TERMS = 12;
 const MAX_SYMPTOM_KINDS = 7;
 const MIN_COMPLAINT_WORDS = 2;
+
+export function isQualifier({ type }: QueryTerm): boolean {
+ return type === 'attribute' || type === 'year' || type === 'engineSize';
+}
 
 function createWordTerm(token: QueryToken, start: number, hasModel: boolean): QueryTerm {
     const term = { start, end: start + 1, tokens: [token], ids: [], label: token.text, isInferred: false };
@@ -106,7 +111,7 @@ export function parseQuery(
     if (symptom) return { tokens, terms: createSymptomTerms(tokens, terms, symptom) };
 
     // Fillers, attributes and years only qualify something else; on their own they are plain words.
-    const hasSubject = terms.some(({ type }) => !['attribute', 'year', 'engineSize'].includes(type));
+    const hasSubject = !terms.every(isQualifier);
     const subjectTerms = hasSubject
         ? terms
         : tokens.map((token, index): QueryTerm => ({ ...createWordTerm(token, index, false), type: 'word' }));

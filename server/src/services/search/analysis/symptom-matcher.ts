@@ -40,8 +40,13 @@ export function getBuiltInSymptoms(): SymptomIndex {
 }
 
 function indexSymptomWords(): SymptomIndex {
-    const splitIntoWords = (keywords: string) => tokenize(keywords).map((token) => token.text).join();
-    return indexSymptoms(SYMPTOMS.map(([label, keywordGroups, kinds]) => [label, keywordGroups.map(splitIntoWords), kinds]));
+    const splitIntoWords = (keywords: string) =>
+        tokenize(keywords)
+            .map((token) => token.text)
+            .join();
+    return indexSymptoms(
+        SYMPTOMS.map(([label, keywordGroups, kinds]) => [label, keywordGroups.map(splitIntoWords), kinds])
+    );
 }
 
 /** Rejects words that belong to something else: "nhiệt" in "cảm biến nhiệt độ", or "bo" (bộ, not bó) in "bo phanh". */
@@ -83,13 +88,13 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
     symptomsByWord ??= indexSymptomWords();
     const overlaps = new Map<SymptomDefinition, { similarity: number; keywordIndexes: Set<number> }>();
     const symptomsWithSubject = new Set<SymptomDefinition>();
- for (const [index, token] of tokens.entries()) {
+    for (const [index, token] of tokens.entries()) {
         if (ignoredIndexes.has(index) || tokens.findIndex(({ text }) => text === token.text) < index) continue;
         const words = symptomsByWord
             .findByKey(token.folded)
             ?.filter((word) => word.tokens.every((form) => isTypedFormOf(token, form)));
         const symptoms = new Set(words?.map((word) => word.meaning.symptom));
- for (const { meaning } of words ?? []) if (meaning.groupIndex === 0) symptomsWithSubject.add(meaning.symptom);
+        for (const { meaning } of words ?? []) if (meaning.groupIndex === 0) symptomsWithSubject.add(meaning.symptom);
         for (const symptom of symptoms) {
             const { similarity = 0, keywordIndexes = new Set<number>() } = overlaps.get(symptom) ?? {};
             overlaps.set(symptom, {
@@ -99,7 +104,8 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
         }
     }
 
-    const [closest] = [...overlaps].filter(([symptom]) => symptomsWithSubject.has(symptom))
+    const [closest] = [...overlaps]
+        .filter(([symptom]) => symptomsWithSubject.has(symptom))
         .filter(
             ([, { similarity, keywordIndexes }]) =>
                 similarity >= MIN_SIMILARITY && keywordIndexes.size >= MIN_SHARED_WORDS
@@ -115,8 +121,10 @@ export function findSymptom(tokens: Token[], segments: Segment[], indexes: Sympt
     const [symptom, ...otherSymptoms] = findKeywordSymptoms(tokens, segments, indexes);
     if (!symptom) return undefined;
     const secondSymptom =
-        otherSymptoms.find(({ label, keywordIndexes }) => label !== symptom.label && [...keywordIndexes].some((index) => !symptom.keywordIndexes.has(index))) ??
-        findSimilarSymptom(tokens, symptom.keywordIndexes);
+        otherSymptoms.find(
+            ({ label, keywordIndexes }) =>
+                label !== symptom.label && [...keywordIndexes].some((index) => !symptom.keywordIndexes.has(index))
+        ) ?? findSimilarSymptom(tokens, symptom.keywordIndexes);
     const otherKinds = secondSymptom?.kinds.slice(0, 2) ?? [];
     return { ...symptom, kinds: symptom.kinds.toSpliced(LEADING_KIND_COUNT, 0, ...otherKinds) };
 }

@@ -27,6 +27,10 @@ const INTERCHANGEABLE_Y = /(?<=[bcdghklmnprstvx]|qu)y/g;
 const TOKEN = /\d{2,3}\/(?:[6-9]0|100)(?:-\d\d)?(?!\d)|\d\.\d\d-\d\d|[\p{L}\p{N}][\p{L}\p{N}\p{M}]{0,63}/gu;
 const SIZE = /^(\d+[/.]\d+(-\d+)?|\d+w\d0|\d+(ml|v|ah|mm|w))$/;
 
+// Folding is the slow step of indexing, and a catalog repeats a few thousand words.
+const MAX_FOLDED_WORDS = 10_000;
+const foldedWords = new Map<string, Token>();
+
 /** Gives tyre sizes, oil grades and units one spelling each: "90 90 14" is "90/90-14" and "0,8L" is "800ml". */
 function normalizeSizes(text: string): string {
     return text
@@ -41,8 +45,7 @@ function normalizeSizes(text: string): string {
         .replace(/\b2k([012]\d)\b/g, '20$1');
 }
 
-export function createToken(text: string): Token {
-    if (/^[ -x]*$/.test(text)) return { text, folded: text, marks: 0 };
+function foldWord(text: string): Token {
     const decomposedText = text.normalize('NFD');
     return {
         text,
@@ -52,6 +55,15 @@ export function createToken(text: string): Token {
             0
         )
     };
+}
+
+export function createToken(text: string): Token {
+    if (/^[ -x]*$/.test(text)) return { text, folded: text, marks: 0 };
+    if (foldedWords.size >= MAX_FOLDED_WORDS) foldedWords.clear();
+    let word = foldedWords.get(text);
+    if (!word) foldedWords.set(text, (word = foldWord(text)));
+    // A copy, because the tokens of a text are told apart by identity.
+    return { ...word };
 }
 
 export function tokenize(text: string): Token[] {
