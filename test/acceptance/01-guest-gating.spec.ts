@@ -16,13 +16,19 @@ test('a guest sees retail prices, and adding to the cart opens sign-in', async (
         await expect(card).toContainText(formatMoney(retailPrice));
     }
 
-    await cards.first().getByRole('button', { name: /vào giỏ$/ }).click();
+    await cards
+        .first()
+        .getByRole('button', { name: /vào giỏ$/ })
+        .click();
     await expect(getField(page, 'Mật khẩu')).toBeVisible();
 });
 
 test('signing in finishes the addition on the same results', async ({ openApp }) => {
     const page = await openApp({ path: '/search?q=má phanh' });
-    await page.getByRole('button', { name: /vào giỏ$/ }).first().click();
+    await page
+        .getByRole('button', { name: /vào giỏ$/ })
+        .first()
+        .click();
     await submitSignIn(page, 'c04');
 
     await expect(page.getByRole('button', { name: 'Giỏ hàng, 1' })).toBeVisible();

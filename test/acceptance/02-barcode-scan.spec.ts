@@ -4,12 +4,23 @@ import { expect, test } from '../support';
 import { drawBarcode } from '../support/barcode';
 
 const LABELS = [
-    { title: "a maker's Code 39 with the dashless number", symbology: 'code39', text: '06455ZZAT01', partNo: '06455-ZZA-T01' },
+    {
+        title: "a maker's Code 39 with the dashless number",
+        symbology: 'code39',
+        text: '06455ZZAT01',
+        partNo: '06455-ZZA-T01'
+    },
     { title: 'a Code 128', symbology: 'code128', text: 'SCAN-128', partNo: 'SCAN-128' },
     { title: 'a QR code', symbology: 'qrcode', text: 'SCAN-QR-1', partNo: 'SCAN-QR-1' },
     { title: 'a Data Matrix', symbology: 'datamatrix', text: 'SCAN-DM-1', partNo: 'SCAN-DM-1' },
     { title: 'an EAN-13', symbology: 'ean13', text: '2999999999991', partNo: 'SCAN-EAN', barcode: '2999999999991' },
-    { title: 'a UPC-A that is stored as an EAN-13', symbology: 'upca', text: '400000000015', partNo: 'SCAN-UPC', barcode: '0400000000015' }
+    {
+        title: 'a UPC-A that is stored as an EAN-13',
+        symbology: 'upca',
+        text: '400000000015',
+        partNo: 'SCAN-UPC',
+        barcode: '0400000000015'
+    }
 ];
 
 for (const { title, symbology, text, partNo, barcode } of LABELS) {

@@ -94,26 +94,25 @@ describe('fitment', () => {
 
     test('a year ranks its generation first and leaves out other generations', async () => {
         const shop = await createFilterShop();
-        expect(await shop.findNames({ q: 'lọc gió vision 2022' })).toEqual([
-            'Lọc gió mới', 'Lọc gió chung'
-        ]);
+        expect(await shop.findNames({ q: 'lọc gió vision 2022' })).toEqual(['Lọc gió mới', 'Lọc gió chung']);
     });
 
     test('a year that only other generations answer is dropped and reported', async () => {
- const shop = await createShop({ name: 'Lọc gió', modelLineIds: [lines.vision], modelCodes: ['K44'] });
- expect(await shop.search({ q: 'lọc gió vision 2022' })).toMatchObject({ items: [{ name: 'Lọc gió' }], ignoredWords: ['2022'] });
-});
+        const shop = await createShop({ name: 'Lọc gió', modelLineIds: [lines.vision], modelCodes: ['K44'] });
+        expect(await shop.search({ q: 'lọc gió vision 2022' })).toMatchObject({
+            items: [{ name: 'Lọc gió' }],
+            ignoredWords: ['2022']
+        });
+    });
 
-test('a year and an engine size keep listings that name only the line', async () => {
+    test('a year and an engine size keep listings that name only the line', async () => {
         const shop = await createFilterShop();
         expect(await shop.findNames({ q: 'lọc gió lead 125 2019' })).toEqual(['Lọc gió khác']);
     });
 
     test("the buyer's bike ranks its model code first", async () => {
         const shop = await createFilterShop();
-        expect(await shop.findNames({ q: 'lọc gió', bike: 'K44' })).toEqual([
-            'Lọc gió cũ', 'Lọc gió chung'
-        ]);
+        expect(await shop.findNames({ q: 'lọc gió', bike: 'K44' })).toEqual(['Lọc gió cũ', 'Lọc gió chung']);
     });
 
     test("a model in the query overrides the buyer's bike", async () => {

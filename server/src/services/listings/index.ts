@@ -1,2 +1,3 @@
 export * from './listings.repository';
 export * from './part-offers.service';
+export * from './substitutes.repository';

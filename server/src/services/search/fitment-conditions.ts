@@ -40,7 +40,10 @@ function isInGeneration({ yearFrom, yearTo, engineCc }: ModelCodeRow, { type, id
 }
 
 /** Returns when a listing states the term's year or engine size, when it states none, and the codes that have it. */
-function matchGeneration(term: QueryTerm, lineCodes: ModelCodeRow[]): { stated: string; unstated: string; codes: ModelCodeRow[] } {
+function matchGeneration(
+    term: QueryTerm,
+    lineCodes: ModelCodeRow[]
+): { stated: string; unstated: string; codes: ModelCodeRow[] } {
     const value = Number(term.ids[0]);
     const isYear = term.type === 'year';
     const codes = lineCodes.filter((code) => isInGeneration(code, term));
@@ -91,8 +94,12 @@ export function buildFitmentConditions(
     return {
         exact: matchAll(model, ...generations.map(({ stated }) => stated)),
         plausible: matchAll(model, ...generations.map(({ stated, unstated }) => matchAny(stated, unstated))),
-        sameLine: matchAll(matchAny(model, ...families.map((id) => matchModel(id, lexicon))),
- ...generations.filter(({ codes }) => codes.length > 0).map(({ stated }) => matchAny(stated, matchNone(matchCodes(lineCodes))))),
+        sameLine: matchAll(
+            matchAny(model, ...families.map((id) => matchModel(id, lexicon))),
+            ...generations
+                .filter(({ codes }) => codes.length > 0)
+                .map(({ stated }) => matchAny(stated, matchNone(matchCodes(lineCodes))))
+        ),
         universal: hasModel ? matchAny(FLAGS.universal, ...lexicon.universalLineIds.map(LEXEMES.fittedLine)) : NOTHING
     };
 }

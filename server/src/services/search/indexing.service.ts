@@ -2,7 +2,12 @@ import { createHash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { runInTransaction, type Context } from '../../context';
 import { analyzeListing } from './analysis';
-import { findIndexedListings, lockStaleProductIds, upsertSearchDocuments, type SearchDocument } from './documents.repository';
+import {
+    findIndexedListings,
+    lockStaleProductIds,
+    upsertSearchDocuments,
+    type SearchDocument
+} from './documents.repository';
 import * as lexicon from './lexicon';
 import { loadListingVocabulary } from './lexicon.service';
 
@@ -23,7 +28,8 @@ export async function indexProducts(context: Context, productIds: number[]): Pro
     const saveDocuments = () => documents.length > 0 && upsertSearchDocuments(context.db, documents, LEXICON_VERSION);
     for (let offset = 0; offset < sortedIds.length; offset += BATCH_SIZE) {
         const listings = await findIndexedListings(context.db, sortedIds.slice(offset, offset + BATCH_SIZE));
-        const analyzeBatch = () => listings.map((listing) => ({ id: listing.id, ...analyzeListing(listing, vocabulary) }));
+        const analyzeBatch = () =>
+            listings.map((listing) => ({ id: listing.id, ...analyzeListing(listing, vocabulary) }));
         // PostgreSQL writes the previous batch while this one is analyzed.
         [, documents] = await Promise.all([saveDocuments(), setImmediate().then(analyzeBatch)]);
     }

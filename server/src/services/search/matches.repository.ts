@@ -14,8 +14,9 @@ import { IS_ON_SALE, selectProductSummaries, selectTierPrice } from '../listings
 export interface RankedProduct {
     productId: number;
     rank: number;
- /** Set by a walk that was given a tier. */
- summary?: ProductSummary; }
+    /** Set by a walk that was given a tier. */
+    summary?: ProductSummary;
+}
 
 export interface MatchParams {
     tsquery: string;
@@ -31,13 +32,13 @@ export interface WalkParams extends MatchParams {
     storeId?: string;
     /** How many documents to read at most. */
     walkLimit: number;
- /** Also reads each listing at this tier's price, which saves a second query. */
- tier?: Tier;
+    /** Also reads each listing at this tier's price, which saves a second query. */
+    tier?: Tier;
 }
 
 function buildEligibleCondition(param: ParamFactory<MatchParams>) {
-    return sql`(not lexemes @@ ${param('excludedTsquery')}::tsquery and not is_archived
-        and product_id <> all(${param('excludedIds')}::integer[])
+    return sql`(not lexemes @@ (select ${param('excludedTsquery')}::tsquery) and not is_archived
+        and product_id <> all((select ${param('excludedIds')}::integer[])::integer[])
         and store_id <> all(array(select id from stores where status <> 'verified')))`;
 }
 
@@ -50,12 +51,14 @@ function mapTiers<Value>(createValue: (tier: Tier) => Value): Record<Tier, Value
     return Object.fromEntries(TIERS.map((tier) => [tier, createValue(tier)])) as Record<Tier, Value>;
 }
 
-function defineWalks(scope?: 'kind' | 'storeId') {
+const SCOPE_TYPES = { kind: 'text', storeId: 'uuid' };
+
+function defineWalks(scope?: keyof typeof SCOPE_TYPES) {
     // Subqueries hide the values from the planner, which would otherwise plan again for each of them.
     const buildWalk = (param: ParamFactory<WalkParams>) => sql<RankedProduct>`
         select product_id, rank from (
             select * from search_documents
-            where ${scope ? sql`${sql.ref(scope)} = ${param(scope)}` : sql`true`}
+            where ${scope ? sql`${sql.ref(scope)} = (select ${param(scope)}::${sql.raw(SCOPE_TYPES[scope])})` : sql`true`}
                 and rank > (select ${param('afterRank')}::bigint) 
             order by rank limit (select ${param('walkLimit')}::bigint)
         ) as documents
@@ -112,17 +115,26 @@ export async function lookUpDocuments(
     return (row.productIds ?? []).map((productId, index) => ({ productId, rank: row.ranks?.[index] ?? 0 }));
 }
 
-const findAnyMatch = definePreparedQuery<MatchParams, object>(
+const findMatchingTsqueries = definePreparedQuery<MatchParams & { tsqueries: string[] }, { text: string }>(
     (_db, param) => sql`
-        with matches as materialized (
-            select rank from search_documents
-            where lexemes @@ (select ${param('tsquery')}::tsquery) and ${buildEligibleCondition(param)}
+        select text from unnest((select ${param('tsqueries')}::text[])) as text where exists (
+            with matches as materialized (
+                select rank from search_documents
+                where lexemes @@ (select text::tsquery) and ${buildEligibleCondition(param)}
+            )
+            select from matches where rank < (select ${param('beforeRank')}::bigint)
         )
-        select rank from matches where rank < (select ${param('beforeRank')}::bigint) limit 1`
+        limit (select ${param('limit')}::integer)`
 );
 
-export async function hasEligibleDocument(db: Database, params: MatchParams): Promise<boolean> {
-    return (await findAnyMatch(db, params)).length > 0;
+/** Returns the first `params.limit` of `tsqueries` that match a document. */
+export async function filterMatchingTsqueries(
+    db: Database,
+    tsqueries: string[],
+    params: MatchParams
+): Promise<string[]> {
+    const rows = await findMatchingTsqueries(db, { ...params, tsqueries });
+    return rows.map((row) => row.text);
 }
 
 const SUMMARY_QUERIES = mapTiers((tier) =>

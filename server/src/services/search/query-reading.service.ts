@@ -1,6 +1,5 @@
-import { getPartKey } from '@kho-zin/contract';
 import type { Context } from '../../context';
-import { getPartOffers } from '../listings';
+import { findReachableSubstitutions } from '../listings';
 import {
     createToken,
     getAccentedLexeme,
@@ -27,9 +26,8 @@ function hasListing(context: Context, tsquery: string): Promise<boolean> {
 /** Returns the keys of a typed part number, followed by those of the numbers that supersede it. */
 async function listCurrentPartKeys(context: Context, partNumber: string): Promise<string[]> {
     const partKeys = listPartKeys(partNumber);
-    const offers = await getPartOffers(context, partKeys, 'RETAIL');
-    const substitutes = [...offers.values()].flatMap((offer) => offer.substitutes).slice(0, MAX_SUBSTITUTES);
-    return [...partKeys, ...substitutes.map(({ partNo }) => getPartKey(partNo))];
+    const links = await findReachableSubstitutions(context.db, partKeys);
+    return [...partKeys, ...links.slice(0, MAX_SUBSTITUTES).map((link) => link.substituteKey)];
 }
 
 /** Reads the whole query as one number when a listing has it, because a shop's code such as "AB 125" can look like words. */
@@ -65,9 +63,12 @@ export async function listQueryReadings(
     }
     const readings: [ParsedQuery, ...ParsedQuery[]] = [inferredReading];
     if (literalIndexes.length > 0) readings.unshift(parseQuery(query, lexicon, literalIndexes));
-    const correctedIndexes = inferredReading.terms.filter(({ type, isInferred }) => isInferred && type !== 'symptom').flatMap(listIndexes);
- if (correctedIndexes.length > literalIndexes.length) readings.push({ ...parseQuery(query, lexicon, correctedIndexes), needsEveryTerm: true });
- const complaintReading = parseVagueComplaint(inferredReading);
+    const correctedIndexes = inferredReading.terms
+        .filter(({ type, isInferred }) => isInferred && type !== 'symptom')
+        .flatMap(listIndexes);
+    if (correctedIndexes.length > literalIndexes.length)
+        readings.push({ ...parseQuery(query, lexicon, correctedIndexes), needsEveryTerm: true });
+    const complaintReading = parseVagueComplaint(inferredReading);
     if (complaintReading) readings.push(complaintReading);
     for (const term of readings.flatMap((reading) => reading.terms)) {
         if (term.type === 'partNumber') term.ids = await listCurrentPartKeys(context, term.label);

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { matchProductDocuments } from './documents.repository';
 import {
     findPageByPrice,
-    hasEligibleDocument,
+    filterMatchingTsqueries,
     lookUpDocuments,
     matchProductIds,
     walkDocuments,
@@ -19,8 +19,8 @@ export interface SearchPlan {
     pinnedIds: number[];
     storeId?: string;
     inStock?: boolean;
- /** Set when the matches will be shown at this tier's prices. */
- tier?: Tier;
+    /** Set when the matches will be shown at this tier's prices. */
+    tier?: Tier;
 }
 
 /** The position of a result. Pinned listings are stage -1, ranked by their index. */
@@ -38,7 +38,7 @@ const DENSE_MATCH_COUNT = 60;
 // get_search_rank puts every sold-out listing above this value.
 const SOLD_OUT_RANK = 64 * 2 ** 32;
 
-function createMatchParams(plan: SearchPlan, tsquery: string, limit: number): MatchParams {
+function createMatchParams(plan: Pick<SearchPlan, 'inStock'>, tsquery: string, limit: number): MatchParams {
     const beforeRank = plan.inStock ? SOLD_OUT_RANK : Number.MAX_SAFE_INTEGER;
     return { tsquery, excludedTsquery: NOTHING, excludedIds: [], afterRank: -1, beforeRank, limit };
 }
@@ -51,7 +51,7 @@ async function findStageMatches(
     { db }: Context,
     plan: SearchPlan,
     { stageIndex, rank }: MatchPosition,
-    { limit, isFirstStage }: { limit: number; isFirstStage: boolean }
+    { limit, walksFirst }: { limit: number; walksFirst: boolean }
 ): Promise<RankedProduct[]> {
     const { kind, tsquery = NOTHING } = plan.stages[stageIndex] ?? {};
     const overlappingStages = plan.stages
@@ -65,12 +65,12 @@ async function findStageMatches(
         kind,
         storeId: plan.storeId
     };
-    if (isFirstStage) {
+    if (walksFirst) {
         const matches = await walkDocuments(db, { ...params, walkLimit: SHORT_WALK_LIMIT, tier: plan.tier });
         if (matches.length === limit) return matches;
     }
     // Without a lexeme to look up, GIN would read its whole index.
- const matches = tsquery === ANYTHING ? undefined : await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
+    const matches = tsquery === ANYTHING ? undefined : await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
     return matches ?? walkDocuments(db, { ...params, walkLimit: Number.MAX_SAFE_INTEGER });
 }
 
@@ -88,7 +88,13 @@ export async function findMatches(
     const firstIndex = Math.max(after.stageIndex, 0);
     for (let stageIndex = firstIndex; stageIndex < plan.stages.length && matches.length < limit; stageIndex++) {
         const position = stageIndex === after.stageIndex ? after : { stageIndex, rank: -1 };
-        const options = { limit: limit - matches.length, isFirstStage: stageIndex === firstIndex };
+        const kind = plan.stages[stageIndex]?.kind;
+        const isFirstOfKind =
+            kind !== undefined && plan.stages.findIndex((stage) => stage.kind === kind) === stageIndex;
+        const options = {
+            limit: limit - matches.length,
+            walksFirst: stageIndex === firstIndex || (isFirstOfKind && matches.length === 0)
+        };
         const stageMatches = await findStageMatches(context, plan, position, options);
         matches.push(...stageMatches.map(({ productId, rank, summary }) => ({ productId, rank, summary, stageIndex })));
     }
@@ -113,6 +119,24 @@ export async function findMatchesByPrice(
 }
 
 export async function hasMatch({ db }: Context, plan: SearchPlan): Promise<boolean> {
-    const params = createMatchParams(plan, matchAnyStage(plan.stages), 1);
-    return plan.stages.length > 0 && hasEligibleDocument(db, params);
+    const tsqueries = await filterMatchingTsqueries(
+        db,
+        [matchAnyStage(plan.stages)],
+        createMatchParams(plan, NOTHING, 1)
+    );
+    return tsqueries.length > 0;
+}
+
+/** Returns the first `limit` candidates that match a listing on sale. */
+export async function filterMatchingCandidates<Candidate extends { tsquery: string }>(
+    { db }: Context,
+    candidates: Candidate[],
+    limit: number
+): Promise<Candidate[]> {
+    const tsqueries = await filterMatchingTsqueries(
+        db,
+        candidates.map(({ tsquery }) => tsquery),
+        createMatchParams({}, NOTHING, limit)
+    );
+    return candidates.filter(({ tsquery }) => tsqueries.includes(tsquery)).slice(0, limit);
 }

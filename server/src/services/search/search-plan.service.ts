@@ -1,4 +1,4 @@
-import { getNameKey, type ProductSearchCriteria } from '@kho-zin/contract';
+import { getNameKey, type ProductSearchCriteria, type Tier } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { findModelLineId } from '../vehicles';
 import { FLAGS, hasDigit, isQualifier, LEXEMES, type ParsedQuery, type QueryTerm } from './analysis';
@@ -107,7 +107,11 @@ async function dropUnmatchedTerms(
     const isSubject = ({ type }: QueryTerm) => type === 'partNumber' || type === 'symptom' || type === 'part';
     if (keptTerms.some(isSubject)) return keptTerms;
     // A dropped number must not leave the neighbouring numbers as results.
-    if (droppedTerms.some((term) => !isQualifier(term) && hasDigit(term.label)) || droppedTerms.length > keptTerms.length) return undefined;
+    if (
+        droppedTerms.some((term) => !isQualifier(term) && hasDigit(term.label)) ||
+        droppedTerms.length > keptTerms.length
+    )
+        return undefined;
     // Without its part, a query is worth answering only if the other words can name a part that the lexicon lacks.
     const keptWordCount = keptTerms.filter(({ type }) => type === 'word').length;
     return droppedTerms.some(isSubject) && keptWordCount < 2 ? undefined : keptTerms;
@@ -116,7 +120,9 @@ async function dropUnmatchedTerms(
 /** Finds the first reading of the criteria that has results, giving up the buyer's bike and then words if it must. */
 export async function resolveSearch(
     context: Context,
-    criteria: ProductSearchCriteria, limit: number, tier?: Tier
+    criteria: ProductSearchCriteria,
+    limit: number,
+    tier?: Tier
 ): Promise<ResolvedSearch> {
     const lexicon = await getSearchLexicon(context);
     const scope = await buildScope(context, criteria, lexicon);

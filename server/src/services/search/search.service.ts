@@ -52,9 +52,12 @@ async function fetchRelevancePage(
         : search.matches;
     const productIds = matches.slice(0, limit).map((match) => match.productId);
     const summaries = matches.slice(0, limit).flatMap((match) => match.summary ?? []);
- const lastMatch = matches.length > limit ? matches[limit - 1] : undefined;
+    const lastMatch = matches.length > limit ? matches[limit - 1] : undefined;
     return {
-        items: summaries.length === productIds.length ? summaries : await findSummariesInOrder(context.db, productIds, tier),
+        items:
+            summaries.length === productIds.length
+                ? summaries
+                : await findSummariesInOrder(context.db, productIds, tier),
         nextCursor: lastMatch ? encodeCursor({ stageIndex: lastMatch.stageIndex, rank: lastMatch.rank }) : null
     };
 }
@@ -77,7 +80,9 @@ export async function searchProducts(
     tier: Tier
 ): Promise<ProductSearchPage> {
     const isByRelevance = query.sort === 'relevance';
-    const search = await (isByRelevance && !query.cursor ? resolveSearch(context, query, query.limit + 1, tier) : resolveSearch(context, query, 1));
+    const search = await (isByRelevance && !query.cursor
+        ? resolveSearch(context, query, query.limit + 1, tier)
+        : resolveSearch(context, query, 1));
     const page = await (isByRelevance ? fetchRelevancePage : fetchPricePage)(context, search, query, tier);
     const ignoredWords = search.reading.terms
         .filter((term) => !search.terms.includes(term))

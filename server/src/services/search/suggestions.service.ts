@@ -3,8 +3,8 @@ import type { Context } from '../../context';
 import { findCompletions, getKindLabel, joinFolded, joinText, parseQuery, tokenize, type Token } from './analysis';
 import { POPULAR_KINDS, SYMPTOMS } from './lexicon';
 import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
-import { buildStages } from './ranking-stages';
-import { hasMatch } from './retrieval.service';
+import { buildStages, matchAnyStage } from './ranking-stages';
+import { filterMatchingCandidates } from './retrieval.service';
 import { ANYTHING } from './tsquery';
 
 const MAX_SUGGESTIONS = 8;
@@ -58,13 +58,13 @@ export async function listSearchSuggestions(context: Context, query: string): Pr
         ...listRefinements(query, lexicon)
     ];
 
-    const items: SearchSuggestion[] = [];
-    for (const candidate of candidates.slice(0, MAX_CANDIDATES)) {
-        if (items.length === MAX_SUGGESTIONS) break;
-        if ([query, ...items.map(({ text }) => text)].includes(candidate.text)) continue;
-        const { terms } = parseQuery(candidate.text, lexicon);
-        const stages = buildStages({ terms, lexicon }, ANYTHING).filter((stage) => !stage.isSecondary);
-        if (await hasMatch(context, { stages, pinnedIds: [] })) items.push(candidate);
-    }
-    return { items, nextCursor: null };
+    const searches = candidates
+        .filter(({ text }, index) => text !== query && candidates.findIndex((other) => other.text === text) === index)
+        .slice(0, MAX_CANDIDATES)
+        .map((suggestion) => {
+            const stages = buildStages({ terms: parseQuery(suggestion.text, lexicon).terms, lexicon }, ANYTHING);
+            return { suggestion, tsquery: matchAnyStage(stages.filter((stage) => stage.kind === stages[0]?.kind)) };
+        });
+    const matchingSearches = await filterMatchingCandidates(context, searches, MAX_SUGGESTIONS);
+    return { items: matchingSearches.map(({ suggestion }) => suggestion), nextCursor: null };
 }

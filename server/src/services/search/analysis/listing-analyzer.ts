@@ -3,7 +3,7 @@ import { AMBIGUOUS_NOUNS, isHardwareKind, KINDS_BY_HONDA_PREFIX, KINDS_BY_SIZE }
 import { isSyllable } from './input-methods';
 import { FLAGS, getAccentedLexeme, LEXEMES } from './lexemes';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
-import { createToken,  parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
+import { createToken, parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
 import { findVocabularyMatches, getRelatedKinds, type Vocabulary } from './vocabulary';
 
 export interface IndexedListing {

@@ -36,7 +36,7 @@ export class PhraseIndex<Meaning> {
     private readonly words = new Map<string, { token: Token; soundKey: string }>();
     private readonly marksByFoldedWord = new Map<string, number[]>();
     private readonly keyPrefixes = new Set<string>();
- private phraseCount = 0;
+    private phraseCount = 0;
 
     addPatterns(patterns: PhrasePatterns, meaning: Meaning): void {
         for (const text of new Set(patterns.split(',').flatMap(expandChoices))) {
@@ -48,10 +48,10 @@ export class PhraseIndex<Meaning> {
         const words = wordTexts.map((text) => this.internWord(text));
         const tokens = words.map((word) => word.token);
         let key = '';
- for (const token of tokens) {
- this.keyPrefixes.add(key);
- key += token.folded;
- }
+        for (const token of tokens) {
+            this.keyPrefixes.add(key);
+            key += token.folded;
+        }
         const phrase = { tokens, key, meaning, priority: this.phraseCount++ };
         appendToGroup(this.phrasesByKey, key, phrase);
         appendToGroup(this.phrasesBySound, words.map((word) => word.soundKey).join(' '), phrase);
@@ -65,11 +65,11 @@ export class PhraseIndex<Meaning> {
     }
 
     /** Reports whether a longer phrase begins with the words of `key`. */
- continuesKey(key: string): boolean {
- return this.keyPrefixes.has(key);
- }
+    continuesKey(key: string): boolean {
+        return this.keyPrefixes.has(key);
+    }
 
- findByKey(key: string): Phrase<Meaning>[] | undefined {
+    findByKey(key: string): Phrase<Meaning>[] | undefined {
         return this.phrasesByKey.get(key);
     }
 

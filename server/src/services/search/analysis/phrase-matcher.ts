@@ -72,8 +72,8 @@ export function findPhraseMatches<Meaning>(tokens: Token[], indexes: PhraseIndex
         let key = '';
         for (let end = start + 1; end <= Math.min(tokens.length, start + MAX_PHRASE_TOKENS); end++) {
             // A second token is always tried, because it may be the rest of a split word.
- if (end - start > 2 && !indexes.some((index) => index.continuesKey(key))) break;
- key += tokens[end - 1]?.folded;
+            if (end - start > 2 && !indexes.some((index) => index.continuesKey(key))) break;
+            key += tokens[end - 1]?.folded;
             for (const index of indexes) {
                 index.findByKey(key)?.forEach((phrase) => {
                     const cost = getAccentCost(tokens.slice(start, end), phrase.tokens, isTextAccented);

@@ -21,8 +21,9 @@ export interface QueryTerm extends Span {
 export interface ParsedQuery {
     tokens: Token[];
     terms: QueryTerm[];
- /** The reading is too unlikely to be searched with terms left out. */
- needsEveryTerm?: boolean; }
+    /** The reading is too unlikely to be searched with terms left out. */
+    needsEveryTerm?: boolean;
+}
 
 export interface QueryLexicon {
     vocabulary: Vocabulary;
@@ -35,7 +36,7 @@ const MAX_SYMPTOM_KINDS = 7;
 const MIN_COMPLAINT_WORDS = 2;
 
 export function isQualifier({ type }: QueryTerm): boolean {
- return type === 'attribute' || type === 'year' || type === 'engineSize';
+    return type === 'attribute' || type === 'year' || type === 'engineSize';
 }
 
 function createWordTerm(token: QueryToken, start: number, hasModel: boolean): QueryTerm {
