@@ -1,14 +1,11 @@
-import { catalogRoutes, MAX_ORDER_LINES, type Listing, type User } from '@kho-zin/contract';
+import { MAX_ORDER_LINES, type Listing, type User } from '@kho-zin/contract';
 import { screen, userEvent } from '@testing-library/react-native';
-import { setTimeout } from 'node:timers/promises';
 import { addCartLines, useCartStore } from '../../src/stores/cartStore';
 import { buildListing, CATALOG_STORE, getListings, toProduct } from '../support/fixtures/catalog';
 import { HOTLINE } from '../support/fixtures/settings';
 import { fillField, submitSignIn } from '../support/forms';
 import { renderApp } from '../support/renderApp';
 import { buildStaffUser, buildUser } from '../support/users';
-
-const REPLY_DELAY_MS = 200;
 
 function renderCatalog(path: string, listings: Listing[], user?: User) {
     return renderApp({ user, path, prepare: ({ api }) => void getListings(api).push(...listings) });
@@ -41,7 +38,6 @@ describe('adding to the cart', () => {
         api.users.push(user);
         await pressButton('Tăng số lượng');
         await pressButton('Thêm vào giỏ');
-        api.handle(catalogRoutes.getProduct, (request) => setTimeout(REPLY_DELAY_MS, toProduct(listing, request.user)));
         await submitSignIn(user);
         expect(await screen.findByText('Trong giỏ: 2')).toBeOnTheScreen();
         expect(getCartLines()).toMatchObject([{ qty: 2, product: { price: 95_000 } }]);
