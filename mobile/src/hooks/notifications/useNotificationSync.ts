@@ -17,8 +17,11 @@ const MAX_CATCH_UP_ALERTS = 5;
 
 function shouldAlert({ kind, target, isSilent, readAt }: UserNotification): boolean {
     if (isSilent || readAt) return false;
-    if (kind !== 'chat' || !('conversationId' in target) || !focusManager.isFocused()) return true;
+    if (!focusManager.isFocused()) return true;
     const route = navigationRef.getCurrentRoute();
+    // One order's amount must not appear above the QR code of another.
+    if (kind === 'order') return route?.name !== 'Checkout' && route?.name !== 'Payment';
+    if (kind !== 'chat' || !('conversationId' in target)) return true;
     return !(route?.name === 'ChatThread' && route.params?.conversationId === target.conversationId);
 }
 
