@@ -3,12 +3,14 @@ import { deleteExpiredCredentials } from '../services/auth';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency';
 import type { JobDefinition } from '../services/jobs';
 import { deleteExpiredRateLimits } from '../services/rate-limits';
+import { deleteExpiredLookupFailures } from '../services/redemptions';
 
 async function deleteExpiredRecords(context: Context): Promise<number> {
     const credentialCount = await deleteExpiredCredentials(context);
     const idempotencyKeyCount = await deleteExpiredIdempotencyKeys(context);
     const rateLimitCount = await deleteExpiredRateLimits(context.db);
-    return credentialCount + idempotencyKeyCount + rateLimitCount;
+    const lookupFailureCount = await deleteExpiredLookupFailures(context);
+    return credentialCount + idempotencyKeyCount + rateLimitCount + lookupFailureCount;
 }
 
 export const maintenanceJobs: JobDefinition[] = [

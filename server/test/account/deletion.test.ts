@@ -24,7 +24,7 @@ import {
     shipOrder,
     uploadProof
 } from '../support/orders';
-import { addPartnerMember, createPartner } from './partner-fixture';
+import { addPartnerMember, createPartner } from '../support/partners';
 
 const server = setUpTestServer();
 
@@ -131,15 +131,15 @@ describe('handing over', () => {
 
     test("a partner's only owner must hand over to its mechanics", async () => {
         const owner = await createUser(server);
-        await addPartnerMember(server, await createPartner(server, owner), await createUser(server), 'mechanic');
+        await addPartnerMember(server, (await createPartner(server, {}, owner)).id);
         expect((await owner.call(accountRoutes.previewDeletion)).blockers).toEqual(['partner_owner']);
     });
 
     test('a mechanic who joins during the grace period becomes the owner', async () => {
         const [owner, mechanic] = [await createUser(server), await createUser(server)];
-        const partnerId = await createPartner(server, owner);
+        const partner = await createPartner(server, {}, owner);
         await requestDeletion(owner);
-        await addPartnerMember(server, partnerId, mechanic, 'mechanic');
+        await addPartnerMember(server, partner.id, 'mechanic', mechanic);
         await runErasureAfterGrace();
         expect((await mechanic.call(authRoutes.getCurrentUser)).partner?.role).toBe('owner');
     });

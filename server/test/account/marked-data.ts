@@ -7,6 +7,7 @@ import {
     chatRoutes,
     notificationRoutes,
     orderRoutes,
+    partnerRoutes,
     pointsRoutes,
     searchRoutes,
     storeRoutes,
@@ -25,7 +26,14 @@ import {
 import { joinConversation } from '../support/chat';
 import { createModel } from '../support/diagrams';
 import { buildCheckoutBody, deliverOrder, placeOrder, shipOrder, uploadProof } from '../support/orders';
-import { createPartner } from './partner-fixture';
+import {
+    addPartnerMember,
+    applyAsPartner,
+    createPartner,
+    createVoucherFixture,
+    redeemVoucher,
+    suspendPartner
+} from '../support/partners';
 
 /** Part of every personal text below. It is one ASCII word, so it also survives folding and tokenizing. */
 export const MARKER = 'zqmarker';
@@ -161,8 +169,30 @@ async function seedStoreApplication({ user, admin }: Fixture) {
     await admin.call(storeRoutes.declineStore, { params: { id }, body: { version, reason } });
 }
 
-async function seedPartner({ server, user }: Fixture) {
-    await createPartner(server, user, MARKED_ADDRESS);
+async function seedReversedVoucher({ server, user, admin }: Fixture) {
+    const { voucher } = await createVoucherFixture(server, { user });
+    const { id } = await redeemVoucher((await createPartner(server)).owner, voucher);
+    await admin.call(partnerRoutes.reverseRedemption, { params: { id }, body: { reason } });
+}
+
+async function seedPartner({ server, user, admin }: Fixture) {
+    const partner = await applyAsPartner(user, { ...MARKED_ADDRESS, note });
+    await admin.call(partnerRoutes.decidePartnerStatus, {
+        params: { id: partner.id },
+        body: { action: 'certify', version: partner.version }
+    });
+    await user.call(partnerRoutes.uploadPartnerPhoto, { file: await createMarkedPhoto() });
+
+    const memberParams = { userId: (await addPartnerMember(server, partner.id)).id };
+    await user.call(partnerRoutes.setPartnerMemberRole, { params: memberParams, body: { role: 'owner' } });
+    await user.call(partnerRoutes.removePartnerMember, { params: memberParams });
+
+    const { vouchers } = await createVoucherFixture(server, { voucherCount: 2 });
+    await user.send(partnerRoutes.lookUpVoucher, { params: { code: 'SV-000000' } });
+    await redeemVoucher(user, vouchers[0]!);
+    const { id } = await redeemVoucher(user, vouchers[1]!);
+    await admin.call(partnerRoutes.reverseRedemption, { params: { id }, body: { reason } });
+    await suspendPartner(admin, partner);
 }
 
 async function seedQueuedMail({ server }: Fixture) {
@@ -180,6 +210,7 @@ export const MARKED_DATA_SEEDERS = [
     seedUnconfirmedOrders,
     seedStaffWork,
     seedStoreApplication,
+    seedReversedVoucher,
     seedPartner,
     seedQueuedMail
 ];

@@ -62,13 +62,33 @@ export function requireConversationParty(actor: Actor, conversation: OwnedRecord
     return requireParty(actor, conversation, ['buyer', 'staff']);
 }
 
-/** `ownerIds` are the store's current owners. Unlike `actor.store`, they include an applicant and can be read under a lock. */
-export function assertStoreOwnerOrAdmin(actor: Actor, ownerIds: string[]): void {
+/** `ownerIds` are the current owners. Unlike the roles in `actor`, they include an applicant and can be read under a lock. */
+export function assertTeamOwnerOrAdmin(actor: Actor, ownerIds: string[]): void {
     if (!actor.isAdmin && !ownerIds.includes(actor.userId))
-        throw new AppError('forbidden', "The caller must be this store's owner or an admin.");
+        throw new AppError('forbidden', "The caller must be this team's owner or an admin.");
 }
 
 /** Covers the members' contact details and the unused invitation codes. */
 export function canManageStoreTeam(actor: Actor): boolean {
     return ACCESS_CHECKS.storeOwner(actor);
+}
+
+export function canManagePartnerTeam(actor: Actor): boolean {
+    return ACCESS_CHECKS.partnerOwner(actor);
+}
+
+export function assertCanReadPartnerPhoto(actor: Actor, uploaderId: string): void {
+    if (!actor.isAdmin && actor.userId !== uploaderId)
+        throw new AppError('forbidden', "The caller must be this photo's uploader or an admin.");
+}
+
+/** `members` is the redeeming partner's whole team, so that colleagues cannot redeem for each other. */
+export function assertNoInterestInVoucher(
+    members: { userId: string; storeId: string | null }[],
+    voucher: OwnedRecord
+): void {
+    if (members.some(({ userId }) => userId === voucher.buyerId))
+        throw new AppError('voucher_own', "The voucher's buyer is a member of the caller's partner.");
+    if (members.some(({ storeId }) => storeId === voucher.storeId))
+        throw new AppError('voucher_own_store', "A member of the caller's partner belongs to the selling store.");
 }

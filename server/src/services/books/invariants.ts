@@ -150,4 +150,36 @@ const DELIVERY_INVARIANTS: Invariant[] = [
     }
 ];
 
-export const INVARIANTS = [...MONEY_INVARIANTS, ...POINTS_INVARIANTS, ...DELIVERY_INVARIANTS];
+const REDEMPTION_INVARIANTS: Invariant[] = [
+    {
+        description: 'a voucher is redeemed exactly when it has a redemption that is not reversed',
+        breachQuery: /* sql */ `
+            select code from vouchers
+            left join redemptions on voucher_id = vouchers.id and reversed_at is null
+            where (status = 'redeemed') <> (redemptions.id is not null)`
+    },
+    {
+        description: 'installation rewards and their reversals in the ledger match the redemptions',
+        breachQuery: /* sql */ `
+            select coalesce(expected.id, entries.ref_id) from (
+                select id, mechanic_id, reason, delta from redemptions, lateral (values
+                    ('install_reward', reward_points),
+                    ('install_reversal', case when reversed_at is null then 0 else unrecovered_points - reward_points end)
+                ) as changes (reason, delta)
+                where mechanic_id is not null and delta <> 0
+            ) expected
+            full join (
+                select * from points_transactions where reason in ('install_reward', 'install_reversal')
+            ) entries on entries.ref_id = expected.id and entries.reason = expected.reason
+            where (entries.user_id, entries.delta) is distinct from (expected.mechanic_id, expected.delta)`
+    },
+    {
+        description: "a partner's installation count is its redemptions that are not reversed",
+        breachQuery: /* sql */ `
+            select id from partners where installation_count <> (
+                select count(*) from redemptions where partner_id = partners.id and reversed_at is null
+            )`
+    }
+];
+
+export const INVARIANTS = [...MONEY_INVARIANTS, ...POINTS_INVARIANTS, ...DELIVERY_INVARIANTS, ...REDEMPTION_INVARIANTS];

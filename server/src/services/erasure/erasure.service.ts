@@ -5,6 +5,7 @@ import { endSessions } from '../auth';
 import { deleteFiles } from '../files';
 import { releaseBuyerOrders } from '../orders';
 import { releasePartnerMembership } from '../partners';
+import { redactReversalReasons } from '../redemptions';
 import { deleteMissesNamingUser } from '../search';
 import { releaseStoreMembership } from '../stores';
 import { isPastDeletionGrace, lockUserRecord } from '../users';
@@ -27,7 +28,8 @@ async function eraseAccount(context: Context, userId: string): Promise<void> {
     await endSessions(context, { userId });
     await deleteMissesNamingUser(db, user);
     await releaseStoreMembership(context, userId);
-    await releasePartnerMembership(db, userId);
+    await releasePartnerMembership(context, userId);
+    await redactReversalReasons(db, userId);
     await releaseBuyerOrders(context, userId);
     for (const order of await findOrdersWithUnusedVouchers(db, userId)) await voidOrderVouchers(context, order);
     for (const { id, storeId } of await findBuyerConversations(db, userId)) {

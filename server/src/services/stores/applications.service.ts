@@ -9,14 +9,15 @@ import {
 import { runInTransaction, type Context } from '../../context';
 import { createId } from '../../db';
 import { AppError, requireFound } from '../../errors';
-import { assertStoreOwnerOrAdmin, type Actor } from '../access';
+import { assertTeamOwnerOrAdmin, type Actor } from '../access';
 import { deleteFiles, encodeImage, readPrivateFile, storeFile, type EncodedImage, type FileContent } from '../files';
 import { runIdempotently, type IdempotencyKey } from '../idempotency';
 import { sendNotification } from '../notifications';
 import { consumeRateLimit, type RateLimit } from '../rate-limits';
+import { assertCanBeOwner } from '../teams';
 import { findUserRecord, findUserRecordByLogin, type UserRecord } from '../users';
 import { deleteMember, findMemberStoreId } from './members.repository';
-import { addMember, assertCanBeOwner, findOwnerIds } from './memberships';
+import { addMember, findOwnerIds } from './memberships';
 import { publishStoreChange, recordStoreAudit, runWithStoreLock } from './store-changes';
 import { getManagedStore } from './store-details.service';
 import { storeNotifications } from './store-notifications';
@@ -198,7 +199,7 @@ export async function readStoreLicense(
     { id, fileId }: { id: string; fileId: string },
     variant: ImageVariant
 ): Promise<FileContent> {
-    assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, id));
+    assertTeamOwnerOrAdmin(actor, await findOwnerIds(context, id));
     if ((await findLicenseId(context.db, id)) !== fileId)
         throw new AppError('not_found', `File ${fileId} is not the license of store ${id}.`);
     return readPrivateFile(context, fileId, variant);

@@ -1,10 +1,11 @@
 import type { StoreMember, StoreRole } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
-import { assertStoreOwnerOrAdmin, type Actor } from '../access';
+import { assertTeamOwnerOrAdmin, type Actor } from '../access';
 import { sendNotification } from '../notifications';
+import { assertCanBeOwner } from '../teams';
 import { deleteMember, findMembers, updateMemberRole, type MemberRecord } from './members.repository';
-import { assertCanBeOwner, findOwnerIds, releaseOwnership } from './memberships';
+import { findOwnerIds, releaseOwnership } from './memberships';
 import { recordStoreAudit, runWithStoreLock } from './store-changes';
 import { storeNotifications } from './store-notifications';
 
@@ -30,7 +31,7 @@ export function setStoreMemberRole(context: Context, actor: Actor, key: MemberKe
     const { storeId, userId } = key;
     return runWithStoreLock(context, storeId, async (context, store) => {
         // The caller may have been demoted while this request waited for the lock.
-        assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
+        assertTeamOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
         const member = await getMember(context, key);
         if (member.role === role) return;
         if (role === 'owner') assertCanBeOwner(member);
@@ -57,7 +58,7 @@ export function removeStoreMember(context: Context, actor: Actor, key: MemberKey
     const { storeId, userId } = key;
     const isLeaving = actor.userId === userId;
     return runWithStoreLock(context, storeId, async (context, store) => {
-        if (!isLeaving) assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
+        if (!isLeaving) assertTeamOwnerOrAdmin(actor, await findOwnerIds(context, storeId));
         const member = await getMember(context, key);
         if (member.role === 'owner') await releaseOwnership(context, storeId, userId);
 

@@ -2,22 +2,11 @@ import type { StoreRole } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { AppError } from '../../errors';
 import { revokeAllInvitations } from '../invitations';
-import { findMembers, insertMember, type MemberRecord } from './members.repository';
-
-type AccountState = Pick<MemberRecord, 'suspendedAt' | 'deletionRequestedAt'>;
-
-function canBeOwner({ suspendedAt, deletionRequestedAt }: AccountState): boolean {
-    return suspendedAt === null && deletionRequestedAt === null;
-}
-
-export function assertCanBeOwner(account: AccountState): void {
-    if (!canBeOwner(account))
-        throw new AppError('team_owner_unavailable', 'The account is suspended or has a pending deletion request.');
-}
+import { assertHasOtherOwner, getOwnerIds } from '../teams';
+import { findMembers, insertMember } from './members.repository';
 
 export async function findOwnerIds({ db }: Context, storeId: string): Promise<string[]> {
-    const members = await findMembers(db, storeId);
-    return members.filter((member) => member.role === 'owner').map((member) => member.userId);
+    return getOwnerIds(await findMembers(db, storeId));
 }
 
 export async function addMember(
@@ -32,8 +21,6 @@ export async function addMember(
 
 /** Checks that the store keeps a usable owner without `userId`, and revokes the codes that this owner could read. */
 export async function releaseOwnership(context: Context, storeId: string, userId: string): Promise<void> {
-    const members = await findMembers(context.db, storeId);
-    if (!members.some((member) => member.userId !== userId && member.role === 'owner' && canBeOwner(member)))
-        throw new AppError('team_needs_owner', `User ${userId} is the only active owner of store ${storeId}.`);
+    assertHasOtherOwner(await findMembers(context.db, storeId), userId);
     await revokeAllInvitations(context, { teamType: 'store', teamId: storeId });
 }

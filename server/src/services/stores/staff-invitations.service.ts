@@ -1,19 +1,14 @@
-import { MAX_TEAM_SIZE, type Invitation, type ManagedStore, type StoreTeam } from '@kho-zin/contract';
+import type { Invitation, ManagedStore, StoreTeam } from '@kho-zin/contract';
 import type { Context } from '../../context';
-import { AppError } from '../../errors';
-import { assertStoreOwnerOrAdmin, canManageStoreTeam, type Actor, type StaffActor } from '../access';
+import { assertTeamOwnerOrAdmin, canManageStoreTeam, type Actor, type StaffActor } from '../access';
 import { createInvitation, listInvitations, redeemInvitation, revokeInvitation } from '../invitations';
 import { sendNotification } from '../notifications';
+import { assertBelowMaxTeamSize } from '../teams';
 import { listStoreMembers } from './members.service';
 import { addMember, findOwnerIds } from './memberships';
 import { recordStoreAudit, runWithStoreLock } from './store-changes';
 import { getManagedStore } from './store-details.service';
 import { storeNotifications } from './store-notifications';
-
-async function assertTeamHasRoom(context: Context, storeId: string): Promise<void> {
-    if ((await listStoreMembers(context, storeId)).length >= MAX_TEAM_SIZE)
-        throw new AppError('team_full', `Store ${storeId} has ${MAX_TEAM_SIZE} members.`, { maxCount: MAX_TEAM_SIZE });
-}
 
 export async function getStoreTeam(context: Context, actor: StaffActor): Promise<StoreTeam> {
     const members = await listStoreMembers(context, actor.store.id);
@@ -24,8 +19,8 @@ export async function getStoreTeam(context: Context, actor: StaffActor): Promise
 
 export function createStoreInvitation(context: Context, actor: StaffActor): Promise<Invitation> {
     return runWithStoreLock(context, actor.store.id, async (context, store) => {
-        assertStoreOwnerOrAdmin(actor, await findOwnerIds(context, store.id));
-        await assertTeamHasRoom(context, store.id);
+        assertTeamOwnerOrAdmin(actor, await findOwnerIds(context, store.id));
+        assertBelowMaxTeamSize(await listStoreMembers(context, store.id));
         await recordStoreAudit(context, store, { actorId: actor.userId, action: 'store.create_invitation' });
         return createInvitation(context, { teamType: 'store', teamId: store.id });
     });
@@ -40,7 +35,7 @@ export function revokeStoreInvitation(context: Context, actor: StaffActor, invit
 
 function addInvitedMember(context: Context, { userId, displayName }: Actor, storeId: string): Promise<ManagedStore> {
     return runWithStoreLock(context, storeId, async (context, store) => {
-        await assertTeamHasRoom(context, storeId);
+        assertBelowMaxTeamSize(await listStoreMembers(context, storeId));
         await addMember(context, storeId, userId, 'staff');
         await recordStoreAudit(context, store, {
             actorId: userId,

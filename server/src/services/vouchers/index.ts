@@ -1,1 +1,2 @@
 export * from './voucher-issuance.service';
+export * from './voucher-views.repository';

@@ -1,10 +1,10 @@
 import crypto from 'node:crypto';
+import { formatVoucherCode, VOUCHER_CODE_CAPACITY, type VoucherStatus } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { createId } from '../../db';
 import { sendNotification } from '../notifications';
-import { insertVouchers, voidIssuedVouchers } from './vouchers.repository';
+import { insertVouchers, updateVoucherStatus, voidIssuedVouchers } from './vouchers.repository';
 
-const CODE_DIGIT_COUNT = 6;
 const SECRET_BYTES = 16;
 const MAX_DRAW_ATTEMPTS = 200;
 
@@ -14,10 +14,6 @@ interface VoucherOrder {
     buyerId: string | null;
 }
 
-function generateVoucherCode(): string {
-    return `SV-${String(crypto.randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0')}`;
-}
-
 async function insertWithUniqueCodes(context: Context, order: VoucherOrder, productIds: number[]): Promise<void> {
     let pendingProductIds = productIds;
     for (let attempt = 0; attempt < MAX_DRAW_ATTEMPTS; attempt++) {
@@ -25,7 +21,7 @@ async function insertWithUniqueCodes(context: Context, order: VoucherOrder, prod
             context.db,
             pendingProductIds.map((productId) => ({
                 id: createId(),
-                code: generateVoucherCode(),
+                code: formatVoucherCode(crypto.randomInt(VOUCHER_CODE_CAPACITY)),
                 secret: crypto.randomBytes(SECRET_BYTES).toString('hex'),
                 orderId: order.id,
                 productId,
@@ -69,4 +65,14 @@ export async function issueVouchers(context: Context, order: VoucherOrder, produ
 export async function voidOrderVouchers(context: Context, order: VoucherOrder): Promise<void> {
     await voidIssuedVouchers(context.db, order.id);
     if (order.buyerId) publishVoucherChange(context, order.buyerId);
+}
+
+/** The caller must hold a lock that covers the voucher. */
+export async function setVoucherStatus(
+    context: Context,
+    voucher: { id: string; buyerId: string | null },
+    status: Exclude<VoucherStatus, 'issued'>
+): Promise<void> {
+    await updateVoucherStatus(context.db, voucher.id, status);
+    if (voucher.buyerId) publishVoucherChange(context, voucher.buyerId);
 }

@@ -1,3 +1,4 @@
+import type { VoucherStatus } from '@kho-zin/contract';
 import type { Insertable } from 'kysely';
 import type { Database, Tables } from '../../db';
 
@@ -19,4 +20,8 @@ export async function voidIssuedVouchers(db: Database, orderId: string): Promise
         .where('orderId', '=', orderId)
         .where('status', '=', 'issued')
         .execute();
+}
+
+export async function updateVoucherStatus(db: Database, voucherId: string, status: VoucherStatus): Promise<void> {
+    await db.updateTable('vouchers').set({ status }).where('id', '=', voucherId).execute();
 }

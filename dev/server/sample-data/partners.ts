@@ -1,3 +1,0 @@
-import type { SampleContext } from './sample-context';
-
-export async function seedPartners(_context: SampleContext): Promise<void> {}

@@ -1,0 +1,2 @@
+export { findConsultants } from './consultants.repository';
+export * from './consultants.service';
