@@ -9,22 +9,9 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OWN_STORE_ROUTES } from '../../hooks/stores/useOwnStore';
-import { useApiMutation } from '../../hooks/useApiMutation';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
-import { confirmAction } from '../../stores/dialogStore';
-import {
-    Button,
-    Card,
-    GradientCard,
-    IconCircle,
-    Notice,
-    Row,
-    Stack,
-    Text,
-    Timeline,
-    type IconName,
-    type TimelineStep
-} from '../ui';
+import { ApplicationStatusCard, WithdrawButton } from '../application';
+import { Card, Notice, Timeline, type IconName, type TimelineStep } from '../ui';
 import { StoreIdentityCard } from './StoreIdentityCard';
 import { SuspensionNotice } from './SuspensionNotice';
 
@@ -65,35 +52,6 @@ function ApplicationTimeline({ store: { status, createdAt, statusChangedAt } }: 
     );
 }
 
-function WithdrawButton(): ReactNode {
-    const { t } = useTranslation('stores');
-    const withdraw = useApiMutation(storeRoutes.withdrawStoreApplication, {
-        invalidates: OWN_STORE_ROUTES,
-        successMessage: t('application.withdrawn')
-    });
-
-    async function confirmWithdrawal(): Promise<void> {
-        const isConfirmed = await confirmAction({
-            title: t('application.withdrawTitle'),
-            message: t('application.withdrawMessage'),
-            confirmLabel: t('application.withdraw'),
-            isDestructive: true
-        });
-        if (isConfirmed) withdraw.mutate({});
-    }
-
-    return (
-        <Button
-            label={t('application.withdraw')}
-            variant="text"
-            tone="red"
-            size="medium"
-            isBusy={withdraw.isPending}
-            onPress={() => void confirmWithdrawal()}
-        />
-    );
-}
-
 export function ApplicationProgress({ store }: { store: ManagedStore }): ReactNode {
     const { t } = useTranslation('stores');
     const { status } = store;
@@ -101,26 +59,25 @@ export function ApplicationProgress({ store }: { store: ManagedStore }): ReactNo
     const stateKey = role === 'staff' && status === 'verified' ? 'joined' : status;
     return (
         <>
-            <GradientCard tone={STORE_STATUS_TONES[status]}>
-                <Row gap="md">
-                    <IconCircle icon={APPEARANCES[status].icon} tone="onBrand" size={48} />
-                    <Stack flex>
-                        <Text role="heading" variant="title" color="onBrand">
-                            {t(`application.states.${stateKey}.title`)}
-                        </Text>
-                        <Text variant="small" color="onBrandMuted">
-                            {t(`application.states.${stateKey}.message`, { name: store.name })}
-                        </Text>
-                    </Stack>
-                </Row>
-            </GradientCard>
+            <ApplicationStatusCard
+                tone={STORE_STATUS_TONES[status]}
+                icon={APPEARANCES[status].icon}
+                title={t(`application.states.${stateKey}.title`)}
+                message={t(`application.states.${stateKey}.message`, { name: store.name })}
+            />
             {status === 'declined' && (
                 <Notice tone="red" title={t('application.declineReason')} message={store.statusReason ?? ''} />
             )}
             <SuspensionNotice store={store} />
             {role !== 'staff' && status !== 'suspended' && <ApplicationTimeline store={store} />}
             <StoreIdentityCard store={store} canViewLicense={role === 'owner'} />
-            {!isActiveStoreStatus(status) && <WithdrawButton />}
+            {!isActiveStoreStatus(status) && (
+                <WithdrawButton
+                    route={storeRoutes.withdrawStoreApplication}
+                    invalidates={OWN_STORE_ROUTES}
+                    message={t('application.withdrawMessage')}
+                />
+            )}
         </>
     );
 }

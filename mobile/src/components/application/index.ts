@@ -1,0 +1,3 @@
+export * from './ApplicationOffer';
+export * from './ApplicationStatusCard';
+export * from './WithdrawButton';
