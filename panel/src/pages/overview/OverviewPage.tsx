@@ -5,6 +5,7 @@ import { IoWarningOutline } from 'react-icons/io5';
 import { Link } from 'react-router';
 import { PageHeader, QueryView } from '../../components';
 import { useApiQuery } from '../../hooks';
+import { VoucherCodeAlert } from '../partners/VoucherCodeAlert';
 import { BestSellersCard, LowStockCard } from './ListingCards';
 import { OverviewFigures } from './OverviewFigures';
 import { QueuesCard } from './QueuesCard';
@@ -27,6 +28,7 @@ export default function OverviewPage(): ReactElement {
                                 </Anchor>
                             </Alert>
                         )}
+                        <VoucherCodeAlert />
                         <SetupChecklist completedSteps={overview.completedSetupSteps} />
                         <OverviewFigures overview={overview} />
                         <QueuesCard />
