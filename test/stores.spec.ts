@@ -1,8 +1,6 @@
 import { storeRoutes } from '@kho-zin/contract';
-import type { Locator, Page } from '@playwright/test';
 import {
     createAdmin,
-    createPhotoFile,
     createProduct,
     createStore,
     createStoreMember,
@@ -11,30 +9,7 @@ import {
 } from '../server/test/support';
 import { createStoreApplication } from '../server/test/support/store-applications';
 import { expect, getField, test } from './support';
-
-function clickButton(scope: Page | Locator, name: string | RegExp) {
-    return scope.getByRole('button', { name, exact: true }).click();
-}
-
-function getVisibleText(page: Page, text: string) {
-    return page.getByText(text).filter({ visible: true }).first();
-}
-
-async function chooseOption(page: Page, label: string, optionName: string) {
-    await clickButton(page, label);
-    await page.getByRole('dialog').getByRole('searchbox').fill(optionName);
-    await page.getByRole('radio', { name: optionName }).first().click();
-    await expect(page.getByRole('dialog')).toBeHidden();
-}
-
-async function pickPhoto(page: Page, buttonName: string) {
-    await clickButton(page, buttonName);
-    const fileChooser = page.waitForEvent('filechooser');
-    await clickButton(page, /Chọn từ thư viện/);
-    await (
-        await fileChooser
-    ).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer: (await createPhotoFile()).bytes });
-}
+import { chooseOption, clickButton, getVisibleText, pickPhoto } from './support/controls';
 
 test('a store goes from application to its first staff member through screens alone', async ({
     openApp,
