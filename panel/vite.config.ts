@@ -7,7 +7,7 @@ export default defineConfig({
     base: '/admin/',
     plugins: [react()],
     // Assets stay files, so that the Content-Security-Policy need not allow data: fonts.
-    build: { assetsInlineLimit: 0 },
+    build: { assetsInlineLimit: 0, sourcemap: true },
     server: {
         host: '127.0.0.1',
         proxy: { '/api': { target: apiOrigin }, '/socket.io': { target: apiOrigin, ws: true } }

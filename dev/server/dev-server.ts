@@ -33,7 +33,7 @@ export interface DevServer extends RunningServer {
     outbox: Outbox;
 }
 
-function createWebAppRouter(webAppDirectory: string): express.Router {
+export function createWebAppRouter(webAppDirectory: string): express.Router {
     return express
         .Router()
         .use((_request, response, next) => {

@@ -5,10 +5,13 @@ import path from 'node:path';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/server/databases';
 import { prepareSampleDatabase } from '../../dev/server/sample-data';
 
-function buildWebClients() {
+function buildBundles() {
     // Without EXPO_PUBLIC_API_URL the export calls its own origin, so one export serves every worker's server.
     const env = { ...process.env, EXPO_PUBLIC_API_URL: undefined };
-    execFileSync('npm', ['run', '-s', 'build', '-w', 'dev/mobile', '-w', 'panel'], { env, stdio: 'inherit' });
+    execFileSync('npm', ['run', '-s', 'build', '-w', 'dev/mobile', '-w', 'panel', '-w', 'server'], {
+        env,
+        stdio: 'inherit'
+    });
 }
 
 function publishTemplate(databaseUrl: string, filesDirectory: string) {
@@ -17,13 +20,13 @@ function publishTemplate(databaseUrl: string, filesDirectory: string) {
 }
 
 /**
- * Builds the app and the panel, and fills the template database that each worker clones. SKIP_WEB_BUILD=1 reuses the
+ * Builds app, panel and server, and fills the template database that each worker clones. SKIP_WEB_BUILD=1 reuses the
  * last builds. SAMPLE_DATABASE_URL names an idle database that already holds the sample data, with its files in
  * FILES_DIRECTORY.
  */
 export default async function setUpBrowserTests() {
     const { SKIP_WEB_BUILD, SAMPLE_DATABASE_URL, FILES_DIRECTORY = '.data/files' } = process.env;
-    if (SKIP_WEB_BUILD !== '1') buildWebClients();
+    if (SKIP_WEB_BUILD !== '1') buildBundles();
     if (SAMPLE_DATABASE_URL) return publishTemplate(SAMPLE_DATABASE_URL, FILES_DIRECTORY);
 
     const databaseUrl = await createTemporaryDatabase();

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Language } from '@kho-zin/contract';
 import { test } from '@playwright/test';
-import type { TestServer } from '../../server/test/support';
 import { createSession, type Account } from './accounts';
 import { writeCameraVideo } from './fake-camera';
 import type { PageFactory } from './page-factory';
@@ -31,7 +30,7 @@ async function createCameraArgs({ cameraImage, cameraDenied }: AppOptions) {
 }
 
 /** Returns what an earlier launch of the app would have left in the browser's storage. */
-async function createStoredValues(server: TestServer, { account, language }: AppOptions) {
+async function createStoredValues(server: { url: string }, { account, language }: AppOptions) {
     const values: Record<string, object> = {};
     if (language) values.preferences = { state: { language }, version: 0 };
     if (account) {
@@ -41,7 +40,7 @@ async function createStoredValues(server: TestServer, { account, language }: App
     return Object.entries(values).map(([name, value]) => ({ name, value: JSON.stringify(value) }));
 }
 
-export async function openApp(pages: PageFactory, server: TestServer, options: AppOptions = {}) {
+export async function openApp(pages: PageFactory, server: { url: string }, options: AppOptions = {}) {
     const { path = '/', colorScheme, width = PHONE_VIEWPORT.width, cameraImage } = options;
     const localStorage = await createStoredValues(server, options);
     const page = await pages.openPage(

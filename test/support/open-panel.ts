@@ -1,5 +1,4 @@
 import { authRoutes, buildRouteUrl } from '@kho-zin/contract';
-import type { TestServer } from '../../server/test/support';
 import { getCredentials, type Account } from './accounts';
 import type { PageFactory } from './page-factory';
 
@@ -12,7 +11,7 @@ export interface PanelOptions {
     width?: number;
 }
 
-export async function openPanel(pages: PageFactory, server: TestServer, options: PanelOptions = {}) {
+export async function openPanel(pages: PageFactory, server: { url: string }, options: PanelOptions = {}) {
     const { path = '/', account = 'admin', colorScheme, width = 1440 } = options;
     const page = await pages.openPage({
         baseURL: server.url,

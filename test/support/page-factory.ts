@@ -19,7 +19,8 @@ export class PageFactory {
     /** `browserArgs` apply to a whole Chromium process, so a page that has any gets its own. */
     async openPage(options: BrowserContextOptions, browserArgs: string[] = []) {
         const browser = browserArgs.length > 0 ? await this.launchBrowser(browserArgs) : this.browser;
-        const context = await browser.newContext(options);
+        // The production test's TLS proxy has a self-signed certificate.
+        const context = await browser.newContext({ ...options, ignoreHTTPSErrors: true });
         this.resources.unshift(context);
 
         await context.route(EXTERNAL_URL, (route) => {

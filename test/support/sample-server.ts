@@ -7,7 +7,7 @@ import { createTemporaryDatabase, dropDatabase } from '../../dev/server/database
 import { startDevServer } from '../../dev/server/dev-server';
 import type { TestServer } from '../../server/test/support';
 
-const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url));
+export const WEB_APP_DIRECTORY = fileURLToPath(new URL('../../dev/mobile/dist', import.meta.url));
 
 /** Starts a server on its own copy of the sample data. It serves the app at / and the panel at /admin. */
 export async function startSampleServer(): Promise<TestServer> {
