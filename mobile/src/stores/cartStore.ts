@@ -74,9 +74,10 @@ export function reconcileCart(listings: ProductSummary[]): void {
     const listingsBySku = new Map(listings.map((listing) => [listing.sku, listing]));
     updateCartLines((line) => {
         const product = listingsBySku.get(line.product.sku) ?? { ...line.product, stock: 0 };
-        if (shallow(product, line.product)) return line;
+        const qty = product.stock > 0 ? Math.min(line.qty, product.stock) : line.qty;
+        if (qty === line.qty && shallow(product, line.product)) return line;
 
-        const currentLine = { product, qty: product.stock > 0 ? Math.min(line.qty, product.stock) : line.qty };
+        const currentLine = { product, qty };
         const previous = line.previous ?? { qty: getOrderableQty(line), price: line.product.price };
         const orderableQty = getOrderableQty(currentLine);
         const hasChanged = orderableQty !== previous.qty || (orderableQty > 0 && product.price !== previous.price);
