@@ -3,24 +3,49 @@ import { createProduct, createStore, createUser, runCli, TEST_BANK_ACCOUNT } fro
 import { getFixturePath } from '../server/test/support/imports';
 import { placeOrder } from '../server/test/support/orders';
 import { expect, getField, test } from './support';
-import { blockSocket, createBuyer, dropNextReply, getButton, getVisible, listOrders, openCart, openCheckout, scanTransfer, sendProofPhoto } from './support/orders';
+import {
+    blockSocket,
+    createBuyer,
+    dropNextReply,
+    getButton,
+    getVisible,
+    listOrders,
+    openCart,
+    openCheckout,
+    scanTransfer,
+    sendProofPhoto
+} from './support/orders';
 
-test("a part from a shop's imported price list is found, ordered with points and paid by VietQR", async ({ server, openApp }) => {
+test("a part from a shop's imported price list is found, ordered with points and paid by VietQR", async ({
+    server,
+    openApp
+}) => {
     const store = await createStore(server, { name: 'Phụ tùng Hồ Gươm' });
-    const importResult = await runCli(server, ['import-catalog', getFixturePath('price-list.xlsx'), '--store', store.id]);
+    const importResult = await runCli(server, [
+        'import-catalog',
+        getFixturePath('price-list.xlsx'),
+        '--store',
+        store.id
+    ]);
     expect(importResult).toMatchObject({ exitCode: 0 });
     const buyer = await createUser(server, { tier: 'C04', points: 20_000 });
     const page = await openApp({ account: buyer, path: '/search' });
 
     await page.getByRole('searchbox').fill('06455kvbt01');
     await page.keyboard.press('Enter');
-    await getVisible(page, 'product-card').filter({ hasText: store.name }).getByRole('button', { name: /^Thêm .* vào giỏ$/ }).click();
+    await getVisible(page, 'product-card')
+        .filter({ hasText: store.name })
+        .getByRole('button', { name: /^Thêm .* vào giỏ$/ })
+        .click();
     await getButton(page, 'Xem giỏ').click();
     await getButton(page, /^Tăng số lượng/).click();
     await getButton(page, 'Mua hàng').click();
 
     await page.getByRole('textbox', { name: 'Số điện thoại' }).fill('0900 000 077');
-    for (const [label, name] of [['Tỉnh, thành phố', 'Hà Nội'], ['Phường, xã', 'Phường Ba Đình']] as const) {
+    for (const [label, name] of [
+        ['Tỉnh, thành phố', 'Hà Nội'],
+        ['Phường, xã', 'Phường Ba Đình']
+    ] as const) {
         await page.getByRole('button', { name: new RegExp(`^${label}`) }).click();
         await page.getByRole('dialog').getByRole('searchbox').fill(name);
         await page.getByRole('dialog').getByRole('radio', { name }).click();
@@ -33,7 +58,10 @@ test("a part from a shop's imported price list is found, ordered with points and
     await sendProofPhoto(page);
     await expect(getVisible(page, 'order-hero')).toContainText('Chờ xác nhận');
     const { id, waitingProof, total } = (await listOrders(buyer))[0]!;
-    await store.owner.call(orderRoutes.approveProof, { params: { id, proofId: waitingProof!.id }, body: { amount: total } });
+    await store.owner.call(orderRoutes.approveProof, {
+        params: { id, proofId: waitingProof!.id },
+        body: { amount: total }
+    });
     await expect(getVisible(page, 'order-hero')).toContainText(/Đã xác nhận.*Đã thanh toán 362\.000/);
     expect((await buyer.call(accountRoutes.listAddresses, {})).items).toMatchObject([{ street: '12 Đường Mẫu' }]);
 });
@@ -42,7 +70,10 @@ test('two stores make two orders, each with its share of the points and its own 
     const otherAccount = { ...TEST_BANK_ACCOUNT, accountNumber: '0000000098' };
     const firstStore = await createStore(server);
     const secondStore = await createStore(server, { bankAccount: JSON.stringify(otherAccount) });
-    const products = [await createProduct(server, firstStore.id, { retailPrice: 200_000 }), await createProduct(server, secondStore.id)];
+    const products = [
+        await createProduct(server, firstStore.id, { retailPrice: 200_000 }),
+        await createProduct(server, secondStore.id)
+    ];
     const buyer = await createBuyer(server, { points: 100_000 });
     const page = await openApp({ account: buyer, path: '/cart' });
     await openCheckout(page, buyer, products);
@@ -70,7 +101,10 @@ test('a 409 adjusts the cart, says what changed and asks again', async ({ server
     await page.getByRole('radio', { name: 'COD' }).click();
 
     await placeOrder(await createUser(server), [{ ...product, qty: 7 }]);
-    await Promise.all([page.waitForResponse((response) => response.status() === 409), getButton(page, 'Đặt hàng').click()]);
+    await Promise.all([
+        page.waitForResponse((response) => response.status() === 409),
+        getButton(page, 'Đặt hàng').click()
+    ]);
     await expect(page.getByRole('dialog')).toContainText(/số lượng giảm từ 5 còn 3.*330\.000/);
     expect(await listOrders(buyer)).toEqual([]);
 
@@ -113,7 +147,8 @@ test('a retry after a lost reply and a restart does not order twice', async ({ s
 test('a cart of 500 lines is ordered while only a few rows are mounted', async ({ server, openApp }) => {
     const store = await createStore(server);
     const products = [];
-    for (let index = 0; index < MAX_ORDER_LINES; index += 1) products.push(await createProduct(server, store.id, { name: `Vòng đệm thử ${index}`, retailPrice: 1000 }));
+    for (let index = 0; index < MAX_ORDER_LINES; index += 1)
+        products.push(await createProduct(server, store.id, { name: `Vòng đệm thử ${index}`, retailPrice: 1000 }));
     const buyer = await createBuyer(server);
     const page = await openApp({ account: buyer, path: '/cart' });
     const mountedRows = page.getByText('Vòng đệm thử');

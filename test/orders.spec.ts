@@ -1,16 +1,35 @@
 import { orderRoutes } from '@kho-zin/contract';
 import { readFile } from 'node:fs/promises';
 import { createPhotoFile, createProduct, runJob } from '../server/test/support';
-import { createOrderFixture, deliverOrder, fetchOrder, placeOrder, shipOrder, TEST_TRACKING, uploadProof } from '../server/test/support/orders';
+import {
+    createOrderFixture,
+    deliverOrder,
+    fetchOrder,
+    placeOrder,
+    shipOrder,
+    TEST_TRACKING,
+    uploadProof
+} from '../server/test/support/orders';
 import { expect, getField, test } from './support';
-import { blockSocket, decodeTransfer, getButton, getVisible, listOrders, openCart, scanTransfer } from './support/orders';
+import {
+    blockSocket,
+    decodeTransfer,
+    getButton,
+    getVisible,
+    listOrders,
+    openCart,
+    scanTransfer
+} from './support/orders';
 
 test('the shared QR image holds the same transfer as the screen', async ({ server, openApp }) => {
     const { buyer, order } = await createOrderFixture(server, { payMethod: 'vietqr' });
     const page = await openApp({ account: buyer, path: `/payment/${order.id}` });
 
     const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Lưu mã QR').click()]);
-    expect(await decodeTransfer(await readFile(await download.path()))).toMatchObject({ amount: 230_000, reference: order.code });
+    expect(await decodeTransfer(await readFile(await download.path()))).toMatchObject({
+        amount: 230_000,
+        reference: order.code
+    });
 });
 
 test('the amount is copied as plain digits', async ({ server, openApp }) => {
@@ -72,7 +91,10 @@ test('a handover record opens in the viewer and can be shared', async ({ server,
     const page = await openApp({ account: buyer, path: `/orders/${order.id}` });
 
     await getButton(page, 'Biên bản bàn giao đợt 1').click();
-    await expect(page.frameLocator('iframe').getByRole('img', { name: 'Trang 1' })).toHaveJSProperty('naturalWidth', 64);
+    await expect(page.frameLocator('iframe').getByRole('img', { name: 'Trang 1' })).toHaveJSProperty(
+        'naturalWidth',
+        64
+    );
     const [download] = await Promise.all([page.waitForEvent('download'), getButton(page, 'Chia sẻ tệp').click()]);
     expect(download.suggestedFilename()).toContain(order.code);
 });

@@ -1,8 +1,19 @@
 import { createProduct, createStore } from '../../server/test/support';
 import { expect, getField, test } from '../support';
-import { createBuyer, fetchPoints, getButton, getVisible, listOrders, openCheckout, scanTransfer } from '../support/orders';
+import {
+    createBuyer,
+    fetchPoints,
+    getButton,
+    getVisible,
+    listOrders,
+    openCheckout,
+    scanTransfer
+} from '../support/orders';
 
-test('100,000 points on a subtotal of 80,000 are capped, and only shipping is left to pay', async ({ server, openApp }) => {
+test('100,000 points on a subtotal of 80,000 are capped, and only shipping is left to pay', async ({
+    server,
+    openApp
+}) => {
     const store = await createStore(server);
     const product = await createProduct(server, store.id, { retailPrice: 80_000 });
     const buyer = await createBuyer(server, { points: 100_000 });
@@ -16,6 +27,8 @@ test('100,000 points on a subtotal of 80,000 are capped, and only shipping is le
 
     await getButton(page, 'Đặt hàng').click();
     expect(await scanTransfer(page)).toMatchObject({ amount: 30_000 });
-    expect(await listOrders(buyer)).toMatchObject([{ subtotal: 80_000, pointsUsed: 80_000, shippingFee: 30_000, total: 30_000 }]);
+    expect(await listOrders(buyer)).toMatchObject([
+        { subtotal: 80_000, pointsUsed: 80_000, shippingFee: 30_000, total: 30_000 }
+    ]);
     expect(await fetchPoints(buyer)).toMatchObject({ balance: 20_000 });
 });

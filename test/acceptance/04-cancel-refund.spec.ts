@@ -16,5 +16,9 @@ test('cancelling a pending order returns its 30,000 points', async ({ server, op
     await getButton(page, 'Quay lại').click();
     await expect(getVisible(page, 'points-balance')).toContainText('100.000 điểm');
     await expect(getVisible(page, 'points-row').filter({ hasText: 'Hoàn điểm do hủy đơn' })).toContainText('+30.000');
-    expect((await fetchPoints(buyer)).items[0]).toMatchObject({ reason: 'cancel_refund', delta: 30_000, refId: order.id });
+    expect((await fetchPoints(buyer)).items[0]).toMatchObject({
+        reason: 'cancel_refund',
+        delta: 30_000,
+        refId: order.id
+    });
 });

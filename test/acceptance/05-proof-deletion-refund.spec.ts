@@ -25,7 +25,9 @@ test('deleting the points payment refunds once, even when it is retried', async 
 
     await page.goto('/points');
     await expect(getVisible(page, 'points-balance')).toContainText('100.000 điểm');
-    await expect(getVisible(page, 'points-row').filter({ hasText: 'Hoàn điểm' })).toHaveText([/xóa thanh toán\+30\.000/]);
+    await expect(getVisible(page, 'points-row').filter({ hasText: 'Hoàn điểm' })).toHaveText([
+        /xóa thanh toán\+30\.000/
+    ]);
 
     await page.goto(`/payment/${order.id}`);
     await expect(getVisible(page, 'amount-due')).toContainText('Cần chuyển230.000 ₫');

@@ -1,8 +1,19 @@
 import { createProduct, createStore, TEST_BANK_ACCOUNT } from '../../server/test/support';
 import { expect, test } from '../support';
-import { createBuyer, getButton, getVisible, listOrders, openCheckout, scanTransfer, sendProofPhoto } from '../support/orders';
+import {
+    createBuyer,
+    getButton,
+    getVisible,
+    listOrders,
+    openCheckout,
+    scanTransfer,
+    sendProofPhoto
+} from '../support/orders';
 
-test('VietQR shows a code for the exact total, and a photo moves the order to awaiting confirmation', async ({ server, openApp }) => {
+test('VietQR shows a code for the exact total, and a photo moves the order to awaiting confirmation', async ({
+    server,
+    openApp
+}) => {
     const store = await createStore(server);
     const product = await createProduct(server, store.id, { retailPrice: 185_500 });
     const buyer = await createBuyer(server);

@@ -33,7 +33,10 @@ async function shipInTwoBatches(admin: ApiClient, order: Order) {
     const batches = [await deliverOrder(admin, order, order.items.slice(0, 1)), await shipOrder(admin, order)];
     for (const { id } of batches) {
         const form = await admin.send(orderRoutes.printHandoverForm, { params: { id } });
-        await admin.call(orderRoutes.attachHandover, { params: { id }, file: { name: 'handover.pdf', bytes: form.body } });
+        await admin.call(orderRoutes.attachHandover, {
+            params: { id },
+            file: { name: 'handover.pdf', bytes: form.body }
+        });
     }
 }
 
@@ -60,7 +63,11 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
         await expect(page.getByRole('timer')).toBeVisible();
         await captureScreen(page, `orders-payment-${variant}`);
 
-        for (const [name, path] of Object.entries({ list: '/orders', points: '/points', detail: `/orders/${order.id}` })) {
+        for (const [name, path] of Object.entries({
+            list: '/orders',
+            points: '/points',
+            detail: `/orders/${order.id}`
+        })) {
             await page.goto(path);
             await expect(page.getByText(order.code)).toBeAttached();
             await captureScreen(page, `orders-${name}-${variant}`);
@@ -74,7 +81,11 @@ test('checkout states', async ({ server, openApp }) => {
     const page = await openApp({ account: buyer, path: '/cart' });
     await captureScreen(page, 'orders-cart-empty');
 
-    await openCart(page, buyer, storeEntries.map((entry, index) => ({ ...entry, qty: index === 0 ? entry.stock + 2 : 1 })));
+    await openCart(
+        page,
+        buyer,
+        storeEntries.map((entry, index) => ({ ...entry, qty: index === 0 ? entry.stock + 2 : 1 }))
+    );
     await expect(page.getByText('Giỏ hàng vừa thay đổi')).toBeVisible();
     await captureScreen(page, 'orders-cart-changed');
     await page.getByRole('textbox', { name: 'Số lượng' }).first().fill('2');
@@ -99,8 +110,15 @@ test('checkout states', async ({ server, openApp }) => {
 test('order states', async ({ server, api, openApp }) => {
     const admin = await api('admin');
     const { buyer, storeEntries } = await createShoppingFixture(server, 'RETAIL');
-    const order = await placeOrder(buyer, storeEntries, { payMethod: 'vietqr', pointsUsed: 20_000, note: 'Gọi trước khi giao' });
-    await admin.call(orderRoutes.rejectProof, { params: await uploadProof(buyer, order), body: { reason: 'Ảnh mờ, không rõ số tiền' } });
+    const order = await placeOrder(buyer, storeEntries, {
+        payMethod: 'vietqr',
+        pointsUsed: 20_000,
+        note: 'Gọi trước khi giao'
+    });
+    await admin.call(orderRoutes.rejectProof, {
+        params: await uploadProof(buyer, order),
+        body: { reason: 'Ảnh mờ, không rõ số tiền' }
+    });
     const page = await openApp({ account: buyer, path: `/orders/${order.id}` });
     await expect(getVisible(page, 'order-hero')).toBeVisible();
     await captureScreen(page, 'orders-detail-unpaid');

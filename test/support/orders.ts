@@ -1,12 +1,21 @@
 import { accountRoutes, orderRoutes, pointsRoutes } from '@kho-zin/contract';
 import { expect, type Page } from '@playwright/test';
-import { createPhotoFile, createUser, TEST_ADDRESS, type ApiClient, type TestServer, type TestUser } from '../../server/test/support';
+import {
+    createPhotoFile,
+    createUser,
+    TEST_ADDRESS,
+    type ApiClient,
+    type TestServer,
+    type TestUser
+} from '../../server/test/support';
 import { decodeQrCode } from './qr-code';
 
 /** Creates a user who has a saved address. */
 export async function createBuyer(server: TestServer, attributes?: Parameters<typeof createUser>[1]) {
     const buyer = await createUser(server, attributes);
-    await buyer.call(accountRoutes.createAddress, { body: { ...TEST_ADDRESS, name: attributes?.displayName ?? TEST_ADDRESS.name } });
+    await buyer.call(accountRoutes.createAddress, {
+        body: { ...TEST_ADDRESS, name: attributes?.displayName ?? TEST_ADDRESS.name }
+    });
     return buyer;
 }
 
@@ -22,7 +31,10 @@ export function getVisible(page: Page, testId: string) {
 /** Stores a cart as an earlier launch would have, and opens it. */
 export async function openCart(page: Page, buyer: TestUser, entries: { sku: string; qty?: number }[]) {
     const { listings } = await buyer.call(orderRoutes.quoteCart, { body: { skus: entries.map(({ sku }) => sku) } });
-    const lines = entries.map(({ sku, qty = 1 }) => ({ product: listings.find((listing) => listing.sku === sku), qty }));
+    const lines = entries.map(({ sku, qty = 1 }) => ({
+        product: listings.find((listing) => listing.sku === sku),
+        qty
+    }));
     const entry = { key: `account:${buyer.id}:cart`, value: JSON.stringify({ state: { lines }, version: 0 }) };
     await expect(page.getByRole('heading').first()).toBeVisible();
     await page.evaluate(({ key, value }) => localStorage.setItem(key, value), entry);
@@ -51,7 +63,7 @@ export async function sendProofPhoto(page: Page) {
 /** Splits an EMV string of 2-digit ids and 2-digit lengths, independently of the server's encoder. */
 function parseEmvFields(text = '') {
     const fields: Record<string, string> = {};
-    for (let offset = 0; offset < text.length; ) {
+    for (let offset = 0; offset < text.length;) {
         const endOffset = offset + 4 + Number(text.slice(offset + 2, offset + 4));
         fields[text.slice(offset, offset + 2)] = text.slice(offset + 4, endOffset);
         offset = endOffset;

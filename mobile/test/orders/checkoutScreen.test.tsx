@@ -10,7 +10,10 @@ import { pressButton, renderCheckout } from './renderCart';
 const VAT_DETAILS = { taxCode: '9900000016', company: 'Công ty Mẫu', address: '1 Đường Mẫu' };
 
 test('typed points are capped at the subtotal', async () => {
-    await renderCheckout({ user: buildUser({ pointsBalance: 100_000 }), listings: [buildListing({ retailPrice: 40_000 })] });
+    await renderCheckout({
+        user: buildUser({ pointsBalance: 100_000 }),
+        listings: [buildListing({ retailPrice: 40_000 })]
+    });
     await fillField('Dùng điểm', '100000');
     expect(screen.getByLabelText('Dùng điểm')).toHaveDisplayValue('80.000');
     expect(screen.getByTestId('total-bar')).toHaveTextContent('Tổng cộng30.000 ₫');
@@ -29,7 +32,10 @@ test('a VietQR checkout leads to Payment', async () => {
 });
 
 test('a total of 0 skips Payment', async () => {
-    await renderCheckout({ user: buildUser({ pointsBalance: 200_000 }), stores: [buildCartStore({ sameProvinceFee: 0 })] });
+    await renderCheckout({
+        user: buildUser({ pointsBalance: 200_000 }),
+        stores: [buildCartStore({ sameProvinceFee: 0 })]
+    });
     await pressButton('Tối đa');
     await pressButton('Đặt hàng');
     expect(await screen.findByTestId('order-hero')).toHaveTextContent(/Chờ xác nhận.*Đã trả bằng điểm/);
@@ -61,7 +67,9 @@ test('new invoice details are saved to the account', async () => {
     await fillField('Mã số thuế', '9900000016 001');
     await pressButton('Đặt hàng');
     await screen.findByTestId('amount-due');
-    expect(app.api.getRequests(accountRoutes.updateProfile)).toMatchObject([{ body: { vat: { taxCode: '9900000016-001' } } }]);
+    expect(app.api.getRequests(accountRoutes.updateProfile)).toMatchObject([
+        { body: { vat: { taxCode: '9900000016-001' } } }
+    ]);
 });
 
 test('an invalid tax code blocks the order', async () => {

@@ -25,13 +25,19 @@ function waitForHeroText(text: RegExp) {
 
 describe('Payment', () => {
     test("the countdown follows the server's clock", async () => {
-        const order = buildOrder({ serverTime: '2020-01-01T00:00:00.000Z', paymentDeadline: '2020-01-01T05:30:59.000Z' });
+        const order = buildOrder({
+            serverTime: '2020-01-01T00:00:00.000Z',
+            paymentDeadline: '2020-01-01T05:30:59.000Z'
+        });
         await renderOrders(`payment/${order.id}`, order);
         expect(await screen.findByRole('timer')).toHaveTextContent(/05:30:\d\d/);
     });
 
     test('the QR is withdrawn once the deadline has passed', async () => {
-        const order = buildOrder({ serverTime: '2020-01-01T00:00:00.000Z', paymentDeadline: '2020-01-01T00:00:00.200Z' });
+        const order = buildOrder({
+            serverTime: '2020-01-01T00:00:00.000Z',
+            paymentDeadline: '2020-01-01T00:00:00.200Z'
+        });
         await renderOrders(`payment/${order.id}`, order);
         await screen.findByText('Đã hết hạn thanh toán');
         expect(screen.queryByLabelText('Mã VietQR')).toBeNull();
@@ -44,7 +50,9 @@ describe('Payment', () => {
         await pressButton('Chọn ảnh');
         await pressButton('Gửi cho cửa hàng');
         await waitForHeroText(/Chờ xác nhận/);
-        expect(app.api.getRequests(orderRoutes.uploadProof)).toMatchObject([{ body: { amount: 200_000 }, fileName: 'photo.jpg' }]);
+        expect(app.api.getRequests(orderRoutes.uploadProof)).toMatchObject([
+            { body: { amount: 200_000 }, fileName: 'photo.jpg' }
+        ]);
     });
 });
 
@@ -78,10 +86,15 @@ describe('Order detail', () => {
     });
 
     test('deleting the points payment warns of the new total first', async () => {
-        const order = buildOrder({ pointsUsed: 30_000, proofs: [buildProof({ kind: 'points', status: 'approved', amount: 30_000 })] });
+        const order = buildOrder({
+            pointsUsed: 30_000,
+            proofs: [buildProof({ kind: 'points', status: 'approved', amount: 30_000 })]
+        });
         await renderOrders(`orders/${order.id}`, order);
         await pressButton('Xóa thanh toán bằng điểm');
-        expect(await screen.findByText(/30\.000 điểm sẽ được hoàn lại và tổng đơn tăng lên 230\.000/)).toBeOnTheScreen();
+        expect(
+            await screen.findByText(/30\.000 điểm sẽ được hoàn lại và tổng đơn tăng lên 230\.000/)
+        ).toBeOnTheScreen();
 
         await pressButton('Xóa và hoàn điểm');
         await waitForHeroText(/Cần chuyển 230\.000/);

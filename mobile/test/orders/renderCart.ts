@@ -19,7 +19,11 @@ export async function pressButton(name: string | RegExp) {
 }
 
 /** Opens the cart with 2 of each listing, for a buyer who has one saved address. */
-export async function renderCart({ user = buildUser(), listings = [buildListing()], stores = [buildCartStore()] }: CartOptions = {}) {
+export async function renderCart({
+    user = buildUser(),
+    listings = [buildListing()],
+    stores = [buildCartStore()]
+}: CartOptions = {}) {
     const app = await renderApp({ user, path: 'cart' });
     const address = { ...DELIVERY_ADDRESS, id: randomUUID(), isDefault: true };
     app.api.handle(accountRoutes.listAddresses, () => ({ items: [address], nextCursor: null }));

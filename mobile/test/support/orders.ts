@@ -11,10 +11,24 @@ import { addHours } from 'date-fns/addHours';
 import { randomInt, randomUUID } from 'node:crypto';
 import { CATALOG_STORE } from './fixtures/catalog';
 
-export const DELIVERY_ADDRESS = { name: 'Khách thử', phone: '0900000001', province: '01', ward: '00004', street: '1 Đường Mẫu' };
+export const DELIVERY_ADDRESS = {
+    name: 'Khách thử',
+    phone: '0900000001',
+    province: '01',
+    ward: '00004',
+    street: '1 Đường Mẫu'
+};
 
 export function buildCartStore(overrides: Partial<CartStore> = {}): CartStore {
-    return { ...CATALOG_STORE, sameProvinceFee: 30_000, otherProvinceFee: 45_000, freeShippingFrom: null, acceptsVietQr: true, isOwnStore: false, ...overrides };
+    return {
+        ...CATALOG_STORE,
+        sameProvinceFee: 30_000,
+        otherProvinceFee: 45_000,
+        freeShippingFrom: null,
+        acceptsVietQr: true,
+        isOwnStore: false,
+        ...overrides
+    };
 }
 
 export function buildOrderLine(overrides: Partial<OrderLine> = {}): OrderLine {
@@ -79,7 +93,12 @@ export function buildOrder(overrides: Partial<Order> = {}): Order {
         codToCollect: 0,
         cashAccepted: 0,
         cashRefunded: 0,
-        bankAccount: { bankBin: '000000', bankName: 'Ngân hàng Mẫu', accountNumber: '0000000099', accountHolder: 'DAI LY' },
+        bankAccount: {
+            bankBin: '000000',
+            bankName: 'Ngân hàng Mẫu',
+            accountNumber: '0000000099',
+            accountHolder: 'DAI LY'
+        },
         vietqr: null,
         vat: null,
         note: null,

@@ -13,17 +13,17 @@ interface AddressCardProps {
 export function AddressCard({ address, isDefault, onPress, footer }: AddressCardProps): ReactNode {
     const { t } = useTranslation('account');
     return (
-        <Card onPress={onPress} footer={footer} testID="address-card">
+        <Card padding="md" onPress={onPress} footer={footer} testID="address-card">
             <Row gap="md">
                 <IconCircle icon="location-outline" />
-                <Stack flex gap="xs">
+                <Stack flex>
                     <Row>
                         <Text variant="subheading" flex>
                             {address.name}
                         </Text>
                         {isDefault && <Chip tone="brand" shape="tag" label={t('addresses.default')} />}
                     </Row>
-                    <Text variant="small" color="muted">
+                    <Text variant="caption" color="muted">
                         {formatPhoneNumber(address.phone)} · {formatLocation(address)}
                     </Text>
                 </Stack>

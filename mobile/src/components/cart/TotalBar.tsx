@@ -15,9 +15,13 @@ export function TotalBar({ label, amount, button }: { label: string; amount: num
                     {formatMoney(amount)}
                 </Text>
             </Stack>
-            <Button {...button} style={styles.column} />
+            <Button {...button} style={styles.button} />
         </Row>
     );
 }
 
-const styles = StyleSheet.create({ column: { flexGrow: 1 }, amount: { fontSize: 22, lineHeight: 28 } });
+const styles = StyleSheet.create({
+    column: { flexGrow: 1 },
+    button: { flexGrow: 1, minWidth: 124 },
+    amount: { fontSize: 22, lineHeight: 28 }
+});

@@ -13,7 +13,7 @@ export function OrderDraftCard({ draft, isFeeKnown }: { draft: OrderDraft; isFee
     const feeText =
         shippingFee > 0 ? t('checkout.fee', { amount: formatMoney(shippingFee) }) : t('checkout.freeShipping');
     return (
-        <Card padding="md" gap="xs" testID="order-draft">
+        <Card padding="md" gap="sm" testID="order-draft">
             <StoreHeading store={store}>
                 <Text variant="caption" color={isFeeKnown && shippingFee === 0 ? 'success' : 'muted'}>
                     {isFeeKnown ? feeText : t('checkout.feeUnknown')}

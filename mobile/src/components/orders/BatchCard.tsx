@@ -2,7 +2,6 @@ import {
     BATCH_STATUS_LABELS,
     BATCH_STATUS_TONES,
     formatMoney,
-    formatNumber,
     getRemainingQty,
     spacing,
     type Batch,
@@ -14,9 +13,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
-import { ProductLine } from '../product';
+import { ProductImage } from '../product';
 import { Button, Card, Chip, CopyButton, Row, Stack, Text, ValueRow } from '../ui';
 import { CollapsedLines } from './CollapsedLines';
+import { formatPartQuantity } from './orderText';
 import { PricedLineRow } from './PricedLineRow';
 
 /** The number of batches is known only once every unit is in one. */
@@ -83,18 +83,28 @@ export function BatchCard({ order, batch, children, footer }: BatchCardProps): R
     const tone = BATCH_STATUS_TONES[batch.status];
     const title = formatBatchTitle(order, batch, t);
     const [firstItem] = batch.items;
+    const isSettled = batch.status === 'delivered' && (batch.codAmount === 0 || batch.isCodCollected);
     return (
         <Card edgeTone={tone} padding="none" footer={footer} testID="batch-card">
             <Stack gap="xs" style={styles.content}>
-                <ProductLine
-                    imageUrl={firstItem?.imageUrl ?? null}
-                    imageSize={38}
-                    name={title}
-                    caption={firstItem && `${firstItem.name} × ${formatNumber(firstItem.qty)}`}
-                    right={<Chip label={BATCH_STATUS_LABELS[batch.status][language]} tone={tone} />}
-                />
+                <Row gap="md">
+                    <ProductImage imageUrl={firstItem?.imageUrl ?? null} size={38} />
+                    <Stack flex>
+                        <Row>
+                            <Text flex variant="subheading">
+                                {title}
+                            </Text>
+                            <Chip label={BATCH_STATUS_LABELS[batch.status][language]} tone={tone} />
+                        </Row>
+                        {firstItem && (
+                            <Text variant="caption" color="muted">
+                                {formatPartQuantity(firstItem)}
+                            </Text>
+                        )}
+                    </Stack>
+                </Row>
                 <BatchTracking batch={batch} />
-                {batch.carrier ? <ValueRow label={t('batch.carrier')} value={batch.carrier} /> : null}
+                {batch.carrier && !isSettled ? <ValueRow label={t('batch.carrier')} value={batch.carrier} /> : null}
                 {batch.codAmount > 0 && (
                     <ValueRow
                         label={t(batch.isCodCollected ? 'batch.codCollected' : 'batch.codAmount')}

@@ -1,7 +1,6 @@
 import {
     formatDateTime,
     formatMoney,
-    formatNumber,
     ORDER_STATUS_TONES,
     PAY_METHOD_LABELS,
     spacing,
@@ -14,6 +13,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useLanguage } from '../../hooks/useLanguage';
 import { OrderStatusChip, ProductLine } from '../product';
 import { Card, CardAction, Row, Stack, Text } from '../ui';
+import { formatPartQuantity } from './orderText';
 import { StoreHeading } from './StoreHeading';
 
 /** An order in its buyer's list. */
@@ -42,7 +42,7 @@ export const OrderSummaryCard = memo(function OrderSummaryCard({ order }: { orde
                 {firstItem && (
                     <ProductLine
                         imageUrl={firstItem.imageUrl}
-                        name={`${firstItem.name} × ${formatNumber(firstItem.qty)}`}
+                        name={formatPartQuantity(firstItem)}
                         caption={lineCount > 1 ? t('list.moreLines', { count: lineCount - 1 }) : undefined}
                     />
                 )}

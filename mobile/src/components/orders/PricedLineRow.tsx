@@ -16,6 +16,7 @@ export function PricedLineRow({ line, children, ...rowProps }: PricedLineRowProp
             {...rowProps}
             imageUrl={line.imageUrl}
             name={line.name}
+            nameVariant="label"
             caption={line.partNo}
             right={<Text variant="subheading">{formatMoney(line.unitPrice * line.qty)}</Text>}
         >

@@ -1,6 +1,7 @@
 import {
     formatDateTime,
     formatMoney,
+    formatNumber,
     formatOrderEventTitle,
     sumAmounts,
     type BatchStatus,
@@ -9,6 +10,11 @@ import {
     type OrderEvent
 } from '@kho-zin/contract';
 import type { TFunction } from 'i18next';
+
+/** No-break spaces keep the quantity on the line of the name's last word. */
+export function formatPartQuantity({ name, qty }: { name: string; qty: number }): string {
+    return `${name}\u00a0×\u00a0${formatNumber(qty)}`;
+}
 
 /** Returns the event that cancelled `order`; later events, such as a refund, have the same status. */
 export function findCancellation(order: Order): OrderEvent | undefined {

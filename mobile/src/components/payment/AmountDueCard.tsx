@@ -52,7 +52,7 @@ export function AmountDueCard({ order }: { order: Order }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-    card: { paddingHorizontal: 20, paddingTop: 14, paddingBottom: 10 },
+    card: { paddingHorizontal: 20, paddingTop: 12, paddingBottom: 8 },
     divider: { height: 1, marginVertical: 3, backgroundColor: palette.gold, opacity: 0.5 },
     dueRow: { marginTop: -4, rowGap: 0 }
 });

@@ -106,7 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
         borderColor: colors.border
     },
     qrActions: { flexGrow: 1, flexBasis: 132 },
-    details: { gap: 6, marginBottom: -spacing.xs },
+    details: { gap: spacing.xs, marginBottom: -spacing.sm },
     account: { rowGap: spacing.xs, marginBottom: spacing.xs },
     accountHolder: { minWidth: QR_SIZE + 2, maxWidth: '100%' }
 }));

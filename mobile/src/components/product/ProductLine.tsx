@@ -8,6 +8,7 @@ interface ProductLineProps {
     name: string;
     caption?: string;
     imageSize?: number;
+    nameVariant?: 'subheading' | 'label';
     /** Outside the pressable area, so it may hold buttons. */
     right?: ReactNode;
     onPress?: () => void;
@@ -20,6 +21,7 @@ export function ProductLine({
     name,
     caption,
     imageSize = MIN_TOUCH_TARGET,
+    nameVariant = 'subheading',
     right,
     onPress,
     children
@@ -28,7 +30,7 @@ export function ProductLine({
         <Row gap="md">
             <ProductImage imageUrl={imageUrl} size={imageSize} />
             <Stack flex>
-                <Text variant="subheading" weight="semibold" numberOfLines={2}>
+                <Text variant={nameVariant} weight="semibold" numberOfLines={2}>
                     {name}
                 </Text>
                 {caption ? (
