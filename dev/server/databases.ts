@@ -17,7 +17,7 @@ function getQuotedName(databaseUrl: string): string {
     return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
     return Object.assign(new URL(databaseUrl), { pathname: `/${name}` }).href;
 }
 

@@ -68,11 +68,21 @@ function compareSpecificity(first: RouteHandler, second: RouteHandler): number {
     return getSortKey(first).localeCompare(getSortKey(second));
 }
 
-export function createApiRouter(context: ServerContext): Router {
-    const router = express.Router();
+function getFirstSegment(path: string): string | undefined {
+    return path.split('/', 2)[1];
+}
+
+/** Express tries a router's routes one by one, so each first path segment gets a router of its own. */
+export function createApiRouter(context: ServerContext): RequestHandler {
+    const routersBySegment = new Map<string | undefined, Router>();
     for (const handler of ROUTE_HANDLERS.toSorted(compareSpecificity)) {
-        const method = handler.route.method.toLowerCase() as Lowercase<HttpMethod>;
-        router[method](handler.route.path, createRequestHandler(context, handler));
+        const { method, path } = handler.route;
+        const router = routersBySegment.get(getFirstSegment(path)) ?? express.Router();
+        routersBySegment.set(getFirstSegment(path), router);
+        router[method.toLowerCase() as Lowercase<HttpMethod>](path, createRequestHandler(context, handler));
     }
-    return router;
+    return (request, response, next) => {
+        const router = routersBySegment.get(getFirstSegment(request.path));
+        return router ? router(request, response, next) : next();
+    };
 }

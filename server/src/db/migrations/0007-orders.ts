@@ -58,9 +58,10 @@ create index on orders (created_at, id, store_id) where due < 0;
 create index on orders (buyer_id) where status = 'pending_payment';
 create index on orders (expires_at, id) where status = 'pending_payment' and cash_accepted = 0;
 
--- Tier spend, sales and points statements go by delivery date.
+-- Tier spend and points statements go by delivery date.
 create index on orders (buyer_id, delivered_at) include (subtotal) where status = 'delivered';
-create index on orders (store_id, delivered_at) include (subtotal, points_used) where status = 'delivered';
+create index on orders (store_id, delivered_at, id) where status = 'delivered' and points_used > 0;
+create index on orders (delivered_at, id) where status = 'delivered' and points_used > 0;
 
 create table order_lines (
     order_id uuid not null references orders,

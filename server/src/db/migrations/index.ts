@@ -15,6 +15,7 @@ import vouchers from './0014-vouchers';
 import invoices from './0015-invoices';
 import addresses from './0016-addresses';
 import administration from './0017-administration';
+import dailySales from './0018-daily-sales';
 
 /** SQL by migration name. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -34,5 +35,6 @@ export const MIGRATIONS: Record<string, string> = {
     '0014-vouchers': vouchers,
     '0015-invoices': invoices,
     '0016-addresses': addresses,
-    '0017-administration': administration
+    '0017-administration': administration,
+    '0018-daily-sales': dailySales
 };

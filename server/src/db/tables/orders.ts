@@ -111,6 +111,15 @@ export interface OrdersTables {
         deliveredAt: NullableTimestamp;
     };
     batchItems: { batchId: string; orderId: string; productId: number; qty: number };
+    /** Maintained by a trigger on `orders`. */
+    dailySales: {
+        date: string;
+        storeId: string;
+        hasPoints: boolean;
+        amount: number;
+        orderCount: number;
+        points: number;
+    };
     reviews: {
         id: string;
         orderId: string;

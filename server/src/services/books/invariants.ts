@@ -60,6 +60,18 @@ const MONEY_INVARIANTS: Invariant[] = [
                 where status <> 'returned' and not is_cod_collected group by order_id
             ) uncollected on uncollected.order_id = orders.id
             where uncollected.amount > greatest(due, 0)`
+    },
+    {
+        description: 'daily sales are the sums of the delivered orders',
+        breachQuery: /* sql */ `
+            select store_id || ' ' || date from (
+                select date, store_id, has_points, amount, order_count, points from daily_sales
+                union all
+                select get_sales_date(delivered_at), store_id, points_used > 0, -subtotal, -1, -points_used
+                from orders where status = 'delivered'
+            ) entries
+            group by date, store_id, has_points
+            having (sum(amount), sum(order_count), sum(points)) <> (0, 0, 0)`
     }
 ];
 

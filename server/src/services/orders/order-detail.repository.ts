@@ -5,7 +5,7 @@ import { definePreparedQuery, selectMediaUrl, type Database, type ParamFactory, 
 import { requireFound } from '../../errors';
 import type { OrderRecord } from './order-record';
 
-export type OrderExpressionBuilder = ExpressionBuilder<Tables, 'orders'>;
+type OrderExpressionBuilder = ExpressionBuilder<Tables, 'orders'>;
 
 /** True for an order that is cancelled at `expires_at`. It is the predicate of a partial index. */
 export const IS_EXPIRABLE = sql<SqlBool>`(orders.status = 'pending_payment' and orders.cash_accepted = 0)`;

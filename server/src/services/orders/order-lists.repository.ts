@@ -11,13 +11,15 @@ import {
     type Page
 } from '@kho-zin/contract';
 import { subHours } from 'date-fns/subHours';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { fetchPage, type Database } from '../../db';
-import { LINE_IMAGE_URL, selectOrderHeaders, type OrderExpressionBuilder } from './order-detail.repository';
+import { fetchPage, type Database, type Tables } from '../../db';
+import { LINE_IMAGE_URL, selectOrderHeaders } from './order-detail.repository';
 import { parseOrderSearch } from './order-search';
 
 const PREVIEW_LINE_COUNT = 3;
+const SEARCH_SAMPLE_SIZE = 1000;
+const MIN_COMMON_MATCH_COUNT = 4;
 
 type OrderFilters = Omit<OrderListQuery, 'limit' | 'cursor' | 'sort' | 'direction'>;
 
@@ -42,24 +44,48 @@ function getQueueCondition(queue: OrderQueue, now: Date): Expression<SqlBool> {
     return conditions[queue];
 }
 
-function buildSearchCondition(eb: OrderExpressionBuilder, query: string): Expression<SqlBool> {
+function buildSearchCondition(query: string): Expression<SqlBool> {
+    const eb = expressionBuilder<Tables, 'orders'>();
     const { patterns, total } = parseOrderSearch(query);
     if (patterns.length === 0) return eb.lit(false);
     const matchesText = eb.and(patterns.map((pattern) => eb('searchText', 'like', pattern)));
     return total === undefined ? matchesText : eb.or([matchesText, eb('total', '=', total)]);
 }
 
-function buildFilter(eb: OrderExpressionBuilder, filters: OrderFilters, now: Date): Expression<SqlBool> {
+function buildFilter(filters: OrderFilters, now: Date): Expression<SqlBool> {
+    const eb = expressionBuilder<Tables, 'orders'>();
     const { storeId, buyerId, status, queue, q, from, to } = filters;
     const conditions: Expression<SqlBool>[] = [eb.and({ storeId, buyerId, status })];
     if (queue) conditions.push(getQueueCondition(queue, now));
-    if (q) conditions.push(buildSearchCondition(eb, q));
+    if (q) conditions.push(buildSearchCondition(q));
     if (from) conditions.push(eb('createdAt', '>=', getVietnamDateRange(from).start.toISOString()));
     if (to) conditions.push(eb('createdAt', '<', getVietnamDateRange(to).end.toISOString()));
     return eb.and(conditions);
 }
 
-export function listOrderSummaries(db: Database, query: OrderListQuery, now: Date): Promise<Page<OrderSummaryRow>> {
+/** Reports whether the search text matches several of the newest orders. */
+async function isCommonSearch(db: Database, searchText: string): Promise<boolean> {
+    const newestOrders = db.selectFrom('orders').selectAll().orderBy('createdAt', 'desc').limit(SEARCH_SAMPLE_SIZE);
+    const matches = await db
+        .selectFrom(newestOrders.as('orders'))
+        .select('id')
+        .where(buildSearchCondition(searchText))
+        .limit(MIN_COMMON_MATCH_COUNT)
+        .execute();
+    return matches.length === MIN_COMMON_MATCH_COUNT;
+}
+
+/**
+ * The planner takes words to be independent, so it walks the whole sort index for two common words that never meet.
+ * A rare search therefore collects its matches first, from the trigram index.
+ */
+async function buildListCondition(db: Database, query: OrderListQuery, now: Date): Promise<Expression<SqlBool>> {
+    const filter = buildFilter(query, now);
+    if (!query.q || (await isCommonSearch(db, query.q))) return filter;
+    return sql`orders.id = any(array(select id from orders where ${filter}))`;
+}
+
+export async function listOrderSummaries(db: Database, query: OrderListQuery, now: Date): Promise<Page<OrderSummaryRow>> {
     const summaries = selectOrderHeaders(db)
         .select((eb) => [
             sql<number>`(select count(*) from order_lines where order_id = orders.id)`.as('lineCount'),
@@ -91,7 +117,7 @@ export function listOrderSummaries(db: Database, query: OrderListQuery, now: Dat
                     .limit(1)
             ).as('waitingProof')
         ])
-        .where((eb) => buildFilter(eb, query, now));
+        .where(await buildListCondition(db, query, now));
     return fetchPage(summaries, query, { keys: [`orders.${query.sort}`, 'orders.id'], direction: query.direction });
 }
 
@@ -100,7 +126,7 @@ function selectCappedCount(db: Database, filters: OrderFilters, now: Date) {
     const matches = db
         .selectFrom('orders')
         .select('createdAt')
-        .where((eb) => buildFilter(eb, filters, now))
+        .where(buildFilter(filters, now))
         .orderBy('createdAt')
         .limit(MAX_ORDER_QUEUE_COUNT);
     return db.selectFrom(matches.as('matches')).select((eb) => eb.fn.countAll<number>().as('count'));

@@ -1,5 +1,5 @@
 import {
-    VIETNAM_TIME_ZONE,
+    getVietnamDate,
     type DailySales,
     type Page,
     type PageQuery,
@@ -16,11 +16,12 @@ export interface SalesFilter extends TimeRange {
 }
 
 type OrderQuery = SelectQueryBuilder<Tables, 'orders', object>;
+type DailySalesQuery = SelectQueryBuilder<Tables, 'dailySales', object>;
 
 const TOTALS_COLUMNS = [
-    sql<number>`coalesce(sum(subtotal), 0)`.as('amount'),
-    sql<number>`count(*)`.as('orderCount'),
-    sql<number>`coalesce(sum(points_used), 0)`.as('points')
+    sql<number>`coalesce(sum(amount), 0)`.as('amount'),
+    sql<number>`coalesce(sum(order_count), 0)`.as('orderCount'),
+    sql<number>`coalesce(sum(points), 0)`.as('points')
 ] as const;
 
 function selectOrders(db: Database, storeId: string | undefined): OrderQuery {
@@ -28,29 +29,31 @@ function selectOrders(db: Database, storeId: string | undefined): OrderQuery {
     return storeId ? query.where('storeId', '=', storeId) : query;
 }
 
-function selectDeliveredOrders(db: Database, { storeId, start, end }: SalesFilter): OrderQuery {
-    return selectOrders(db, storeId)
-        .where('status', '=', 'delivered')
-        .where('deliveredAt', '>=', start.toISOString())
-        .where('deliveredAt', '<', end.toISOString());
+function selectDailySales(db: Database, { storeId, start, end }: SalesFilter): DailySalesQuery {
+    return db
+        .selectFrom('dailySales')
+        .where((eb) => eb.and({ storeId }))
+        .where('date', '>=', getVietnamDate(start))
+        .where('date', '<', getVietnamDate(end))
+        .where('orderCount', '>', 0);
 }
 
-function selectStatementOrders(db: Database, filter: SalesFilter): OrderQuery {
-    return selectDeliveredOrders(db, filter).where('pointsUsed', '>', 0);
+function selectStatementSales(db: Database, filter: SalesFilter): DailySalesQuery {
+    return selectDailySales(db, filter).where('hasPoints', '=', true);
 }
 
 /** Days without a delivery are omitted. */
 export function sumSalesByDay(db: Database, filter: SalesFilter): Promise<DailySales[]> {
-    return selectDeliveredOrders(db, filter)
-        .select(sql<string>`(delivered_at at time zone ${sql.lit(VIETNAM_TIME_ZONE)})::date`.as('date'))
-        .select(TOTALS_COLUMNS)
-        .groupBy('date')
-        .execute();
+    return selectDailySales(db, filter).select('date').select(TOTALS_COLUMNS).groupBy('date').execute();
 }
 
 export function sumPlacedOrders(db: Database, { storeId, start, end }: SalesFilter): Promise<SalesTotals> {
     return selectOrders(db, storeId)
-        .select(TOTALS_COLUMNS)
+        .select([
+            sql<number>`coalesce(sum(subtotal), 0)`.as('amount'),
+            sql<number>`count(*)`.as('orderCount'),
+            sql<number>`coalesce(sum(points_used), 0)`.as('points')
+        ])
         .where('status', '<>', 'cancelled')
         .where('createdAt', '>=', start.toISOString())
         .where('createdAt', '<', end.toISOString())
@@ -58,15 +61,20 @@ export function sumPlacedOrders(db: Database, { storeId, start, end }: SalesFilt
 }
 
 export function sumStatementOrders(db: Database, filter: SalesFilter): Promise<SalesTotals> {
-    return selectStatementOrders(db, filter).select(TOTALS_COLUMNS).executeTakeFirstOrThrow();
+    return selectStatementSales(db, filter).select(TOTALS_COLUMNS).executeTakeFirstOrThrow();
 }
 
 export function findStatementEntries(
     db: Database,
-    filter: SalesFilter,
+    { storeId, start, end }: SalesFilter,
     page: PageQuery
 ): Promise<Page<PointsStatementEntry>> {
-    const query = selectStatementOrders(db, filter).select((eb) => [
+    const query = selectOrders(db, storeId)
+        .where('status', '=', 'delivered')
+        .where('pointsUsed', '>', 0)
+        .where('deliveredAt', '>=', start.toISOString())
+        .where('deliveredAt', '<', end.toISOString())
+        .select((eb) => [
         'id as orderId',
         'code as orderCode',
         'subtotal',
@@ -81,7 +89,7 @@ export function sumStatementOrdersByStore(
     range: TimeRange,
     page: PageQuery
 ): Promise<Page<StoreStatementTotals>> {
-    const totals = selectStatementOrders(db, range).select('storeId').select(TOTALS_COLUMNS).groupBy('storeId');
+    const totals = selectStatementSales(db, range).select('storeId').select(TOTALS_COLUMNS).groupBy('storeId');
     const query = db
         .selectFrom(totals.as('totals'))
         .innerJoin('stores', 'stores.id', 'totals.storeId')
