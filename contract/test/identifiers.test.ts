@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import { stdnum } from 'stdnum';
 import { normalizeLogin, normalizePhoneNumber, normalizeTaxCode } from '../src';
 
 test.each(['0900000000', '0900 000 000', '+84 900-000-000', '84900000000', '(+84) 0900.000.000'])(
@@ -30,4 +32,15 @@ test.each([
     ['12345', null]
 ])('the tax code "%s" normalizes to %s', (input, expected) => {
     expect(normalizeTaxCode(input)).toBe(expected);
+});
+
+test('a company tax code is accepted exactly when stdnum accepts it', () => {
+    const codes = fc.stringMatching(/^(00|\d{2})(0{7}|\d{7})\d(000|\d{3}|\d)?$/);
+
+    fc.assert(
+        fc.property(codes, (code) => {
+            expect(normalizeTaxCode(code) !== null).toBe(stdnum.VN!.mst!.validate(code).isValid);
+        }),
+        { seed: 1, numRuns: 3000 }
+    );
 });

@@ -1,29 +1,17 @@
 import { palette } from '@kho-zin/contract';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { createContext, useMemo, type ReactNode } from 'react';
-import {
-    configureFonts,
-    MD3DarkTheme,
-    MD3LightTheme,
-    PaperProvider,
-    type MD3Theme,
-    type ProviderProps
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, ThemeProvider as PaperThemeProvider, type MD3Theme } from 'react-native-paper';
 import { fonts, THEMES, type ColorScheme, type Theme } from '../constants/theme';
 
 export const ThemeContext = createContext<Theme>(THEMES.light);
 
-const PAPER_SETTINGS: ProviderProps['settings'] = {
-    icon: ({ name, color, size }) => <Ionicons name={name} color={color} size={size} />
-};
-
 function createPaperTheme({ isDark, colors }: Theme): MD3Theme {
-    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
     return {
-        ...baseTheme,
+        ...DefaultTheme,
+        dark: isDark,
         fonts: configureFonts({ config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 } }),
         colors: {
-            ...baseTheme.colors,
+            ...DefaultTheme.colors,
             primary: palette.brand,
             onPrimary: palette.white,
             primaryContainer: colors.brandWash,
@@ -53,9 +41,8 @@ export function ThemeProvider({ colorScheme, children }: ThemeProviderProps): Re
     const paperTheme = useMemo(() => createPaperTheme(theme), [theme]);
     return (
         <ThemeContext value={theme}>
-            <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-                {children}
-            </PaperProvider>
+            {/* Not PaperProvider, which bundles a second icon font of 1.3 MB. */}
+            <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
         </ThemeContext>
     );
 }

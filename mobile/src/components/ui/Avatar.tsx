@@ -2,10 +2,9 @@ import { avatarColors, palette } from '@kho-zin/contract';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Avatar as PaperAvatar } from 'react-native-paper';
-import { fonts } from '../../constants/theme';
 import { useServerImage } from '../../hooks/useServerImage';
 import { getInitials, pickByName } from '../../utils/names';
+import { Text } from './Text';
 
 interface AvatarProps {
     name: string;
@@ -16,19 +15,24 @@ interface AvatarProps {
 
 export function Avatar({ name, imageUrl = null, size = 44 }: AvatarProps): ReactNode {
     const imageProps = useServerImage(imageUrl, 'thumbnail');
+    const shape = { width: size, height: size, borderRadius: size / 2 };
     return (
         <View aria-hidden>
             {imageProps ? (
-                <Image {...imageProps} style={[styles.image, { width: size, height: size, borderRadius: size / 2 }]} />
+                <Image {...imageProps} style={[styles.image, shape]} />
             ) : (
-                <PaperAvatar.Text
-                    label={getInitials(name)}
-                    size={size}
-                    color={palette.white}
-                    maxFontSizeMultiplier={1}
-                    style={{ backgroundColor: pickByName(avatarColors, name) }}
-                    labelStyle={{ fontFamily: fonts.bold, fontSize: Math.max(12, size * 0.36), lineHeight: size }}
-                />
+                <View style={[shape, { backgroundColor: pickByName(avatarColors, name) }]}>
+                    <Text
+                        weight="bold"
+                        color="onBrand"
+                        align="center"
+                        numberOfLines={1}
+                        allowFontScaling={false}
+                        style={{ fontSize: Math.max(12, size * 0.36), lineHeight: size }}
+                    >
+                        {getInitials(name)}
+                    </Text>
+                </View>
             )}
         </View>
     );

@@ -1,4 +1,7 @@
-export { Divider } from 'react-native-paper';
+// Paper's Babel plugin rewrites imports only; `export … from` would bundle the whole library.
+import { Divider } from 'react-native-paper';
+
+export { Divider };
 export * from './AppModal';
 export * from './Avatar';
 export * from './Badge';
