@@ -8,6 +8,10 @@ export function registerModal(modalId: string): () => void {
     return () => useModalStore.setState(({ modalIds }) => ({ modalIds: modalIds.filter((id) => id !== modalId) }));
 }
 
+export function isAnyModalOpen(): boolean {
+    return useModalStore.getState().modalIds.length > 0;
+}
+
 /**
  * Reports whether `modalId` is the topmost modal or, without `modalId`, whether no modal is open. A native modal covers
  * the whole view tree, so toasts and dialogs have to render inside the topmost one.

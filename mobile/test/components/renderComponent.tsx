@@ -1,3 +1,4 @@
+import { NavigationContainerRefContext } from '@react-navigation/native';
 import { render } from '@testing-library/react-native';
 import { loadAsync } from 'expo-font';
 import type { ReactElement, ReactNode } from 'react';
@@ -12,10 +13,12 @@ import { hideToast } from '../../src/stores/toastStore';
 // As in the app; otherwise the first icon loads its font and updates after the test has ended.
 beforeAll(() => loadAsync(FONT_SOURCES));
 
+const FOCUSED_NAVIGATION = { isFocused: () => true, addListener: () => () => undefined } as never;
+
 function Providers({ children }: { children: ReactNode }) {
     return (
         <ThemeProvider colorScheme="light">
-            {children}
+            <NavigationContainerRefContext value={FOCUSED_NAVIGATION}>{children}</NavigationContainerRefContext>
             <ToastHost />
             <DialogHost />
         </ThemeProvider>

@@ -1,5 +1,4 @@
 import { listCalloutNumbers, type DiagramDetail, type DiagramRow, type ProductSummary } from '@kho-zin/contract';
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -29,7 +28,6 @@ interface DiagramViewerProps {
 export function DiagramViewer({ diagram, calloutNo, navigation, onRefresh }: DiagramViewerProps): ReactNode {
     const { t } = useTranslation('diagrams');
     const requireSignIn = useRequireSignIn();
-    const isFocused = useIsFocused();
     const canvasHeight = useCanvasHeight();
     const state = useDiagramSelection(diagram.rows, calloutNo);
     const [isFullScreen, setIsFullScreen] = useState(false);
@@ -69,8 +67,7 @@ export function DiagramViewer({ diagram, calloutNo, navigation, onRefresh }: Dia
                     }
                 />
             )}
-            {/* The modal would cover a screen that opens above this one, such as sign-in. */}
-            {isFullScreen && isFocused && (
+            {isFullScreen && (
                 <FullScreenDiagram
                     diagram={diagram}
                     state={state}

@@ -1,11 +1,13 @@
-import { useId, useLayoutEffect, type ReactNode } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useId, useLayoutEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { closeDialog, useDialogStore } from '../../stores/dialogStore';
-import { registerModal, useIsTopLayer } from '../../stores/modalStore';
+import { isAnyModalOpen, registerModal, useIsTopLayer } from '../../stores/modalStore';
 import { ConfirmDialog } from './ConfirmDialog';
 import { ToastOutlet } from './ToastHost';
+import { WindowLayer } from './WindowLayer';
 
 interface AppModalProps {
     label: string;
@@ -13,22 +15,18 @@ interface AppModalProps {
     children: ReactNode;
 }
 
-/**
- * A full-window native modal, open while mounted, with toasts and dialogs above its content. It has no native
- * transition, because iOS refuses to present another modal while one is animating out.
- */
-export function AppModal({ label, onRequestClose, children }: AppModalProps): ReactNode {
+function OpenModal({ label, onRequestClose, children }: AppModalProps): ReactNode {
     const modalId = useId();
+    // Also true when this modal replaces another, which stays registered until the commit.
+    const [isStacked] = useState(isAnyModalOpen);
     const isTopLayer = useIsTopLayer(modalId);
     const dialog = useDialogStore((state) => (isTopLayer ? state.request : null));
     useLayoutEffect(() => registerModal(modalId), [modalId]);
 
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={label}
+        <WindowLayer
+            label={label}
+            isStacked={isStacked}
             onRequestClose={dialog ? () => closeDialog(false) : onRequestClose}
         >
             {/* A modal is a separate native hierarchy, with its own gesture root and insets. */}
@@ -41,8 +39,16 @@ export function AppModal({ label, onRequestClose, children }: AppModalProps): Re
                     <ToastOutlet modalId={modalId} />
                 </SafeAreaProvider>
             </GestureHandlerRootView>
-        </Modal>
+        </WindowLayer>
     );
+}
+
+/**
+ * A full-window modal with toasts and dialogs above its content. It is open while mounted, except while another
+ * screen covers its own: otherwise it would hide sign-in, or the target of a link or notification.
+ */
+export function AppModal(props: AppModalProps): ReactNode {
+    return useIsFocused() ? <OpenModal {...props} /> : null;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { Modal } from 'react-native';
 import { closeDialog, useDialogStore } from '../../stores/dialogStore';
 import { useIsTopLayer } from '../../stores/modalStore';
 import { ConfirmDialog } from './ConfirmDialog';
+import { WindowLayer } from './WindowLayer';
 
 /** Mounted once. Draws the dialog of `confirmAction`, unless an open `AppModal` draws it. */
 export function DialogHost(): ReactNode {
@@ -10,14 +10,8 @@ export function DialogHost(): ReactNode {
     const isTopLayer = useIsTopLayer();
     if (!request || !isTopLayer) return null;
     return (
-        <Modal
-            transparent
-            statusBarTranslucent
-            navigationBarTranslucent
-            aria-label={request.title}
-            onRequestClose={() => closeDialog(false)}
-        >
+        <WindowLayer isStacked label={request.title} onRequestClose={() => closeDialog(false)}>
             <ConfirmDialog {...request} />
-        </Modal>
+        </WindowLayer>
     );
 }
