@@ -12,13 +12,16 @@ export interface SharingGateway {
     deleteSharedFiles: () => Promise<void>;
 }
 
+// Android parses the file's URI strictly, and expo-file-system leaves characters such as "[" and "|" unescaped.
+const UNSAFE_FILE_NAME_CHARACTER = /[^\p{L}\p{N} ._()-]/gu;
+
 function getShareDirectory(): Directory {
     return new Directory(Paths.cache, 'shared');
 }
 
 export const deviceSharing: SharingGateway = {
     async shareFile(fileName, { bytes, mimeType }) {
-        const file = new File(getShareDirectory(), fileName.replace(/[/\\]/g, '-'));
+        const file = new File(getShareDirectory(), fileName.replace(UNSAFE_FILE_NAME_CHARACTER, '-'));
         file.create({ intermediates: true, overwrite: true });
         file.write(bytes);
         await shareAsync(file.uri, { mimeType, dialogTitle: fileName });
