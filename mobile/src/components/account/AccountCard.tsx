@@ -29,14 +29,14 @@ function StatTile({ icon, label, value, onPress }: StatTileProps): ReactNode {
     return (
         <Touchable onPress={onPress} style={styles.tile}>
             <Row gap="xs" justify="space-between">
-                <Text variant="caption" color="onBrandMuted">
+                <Text shrink variant="caption" color="onBrandMuted">
                     {label}
                 </Text>
                 <Icon name="chevron-forward" size={14} color="onBrandMuted" />
             </Row>
             <Row gap="xs">
                 <Icon name={icon} size={18} color="goldOnBrand" />
-                <Text variant="title" color="goldOnBrand">
+                <Text shrink variant="title" color="goldOnBrand">
                     {value}
                 </Text>
             </Row>

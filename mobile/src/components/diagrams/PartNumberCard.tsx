@@ -16,7 +16,7 @@ export function PartNumberCard({
         <Card variant="gold" gap="sm">
             <Row>
                 <Icon name="barcode-outline" size={18} color="gold" />
-                <Text role="heading" variant="label" color="gold">
+                <Text shrink role="heading" variant="label" color="gold">
                     {t('reference.explanation', { maker })}
                 </Text>
             </Row>

@@ -21,7 +21,7 @@ export function Countdown({ deadline }: { deadline: number }): ReactNode {
         <Stack accessible role="timer" style={styles.box}>
             <Row gap="xs">
                 <Icon name="time-outline" size={14} color="amber" />
-                <Text variant="caption" weight="semibold" color="amber">
+                <Text shrink variant="caption" weight="semibold" color="amber">
                     {t('payment.timeLeft')}
                 </Text>
             </Row>

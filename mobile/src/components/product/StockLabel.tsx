@@ -20,7 +20,7 @@ export function StockLabel({ stock }: { stock: number }): ReactNode {
     return (
         <Row gap="xs">
             <View style={[styles.dot, { backgroundColor: foregrounds[color] }]} />
-            <Text variant="caption" weight="semibold" color={color}>
+            <Text shrink variant="caption" weight="semibold" color={color}>
                 {t(`product.${level}`, { quantity: formatNumber(stock) })}
             </Text>
         </Row>

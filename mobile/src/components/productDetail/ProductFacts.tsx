@@ -23,7 +23,7 @@ export function ProductFacts({ product }: { product: Product }): ReactNode {
                 {ASSURANCES.map(({ key, icon }) => (
                     <Row key={key} gap="xs">
                         <Icon name={icon} size={14} color="gold" />
-                        <Text variant="caption" weight="medium" color="secondary">
+                        <Text shrink variant="caption" weight="medium" color="secondary">
                             {t(`product.assurances.${key}`)}
                         </Text>
                     </Row>

@@ -85,7 +85,7 @@ function Viewfinder(props: CodeScannerProps & { onMountError: () => void }): Rea
                             style={[styles.control, isActive && styles.activeControl]}
                         >
                             <Icon name={icon} size={18} color={isActive ? 'onGold' : 'onBrand'} />
-                            <Text variant="label" color={isActive ? 'onGold' : 'onBrand'}>
+                            <Text shrink variant="label" color={isActive ? 'onGold' : 'onBrand'}>
                                 {label}
                             </Text>
                         </Touchable>

@@ -18,7 +18,9 @@ function Statistic({ value, label, icon }: { value: string; label: string; icon?
         <Stack flex align="center">
             <Row gap="xs">
                 {icon && <Icon name={icon} size={15} color="star" />}
-                <Text variant="heading">{value}</Text>
+                <Text shrink variant="heading">
+                    {value}
+                </Text>
             </Row>
             <Text variant="caption" color="muted" align="center">
                 {label}

@@ -18,6 +18,8 @@ export interface TextProps extends NativeTextProps {
     align?: 'left' | 'center' | 'right';
     /** Takes the free space of its row. */
     flex?: boolean;
+    /** Wraps to fit its row. Without this or `flex`, text overflows a row on a phone, though not in a browser. */
+    shrink?: boolean;
 }
 
 export function Text({
@@ -26,6 +28,7 @@ export function Text({
     weight,
     align = 'left',
     flex,
+    shrink,
     style,
     children,
     ...textProps
@@ -39,6 +42,7 @@ export function Text({
                 { color: foregrounds[color], textAlign: align },
                 weight && { fontFamily: fonts[weight] },
                 flex && { flex: 1 },
+                shrink && { flexShrink: 1 },
                 style
             ]}
             {...textProps}
