@@ -19,8 +19,12 @@ export function renderStackScreen({ name, component, requiresSignIn, isModal }: 
             key={name}
             name={name}
             component={component as ComponentType}
-            // Not `presentation: 'modal'`, which on iOS would cover the app's toasts and dialogs.
-            options={{ animation: isModal ? 'slide_from_bottom' : 'default' }}
+            options={{
+                // Not `presentation: 'modal'`, which on iOS would cover the app's toasts.
+                animation: isModal ? 'slide_from_bottom' : 'default',
+                // From iOS 26 a swipe anywhere goes back by default, which competes with panning a diagram.
+                fullScreenGestureEnabled: name === 'Diagram' ? false : undefined
+            }}
             layout={({ children }) => <ScreenBoundary requiresSignIn={requiresSignIn}>{children}</ScreenBoundary>}
         />
     );

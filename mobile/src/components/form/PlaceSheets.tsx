@@ -20,6 +20,9 @@ interface SearchableSheetProps extends PlaceSheetProps {
 /** Hà Nội and TP. Hồ Chí Minh, the two largest cities. */
 const PINNED_PROVINCE_CODES = ['01', '79'];
 
+// On Android, `localeCompare` creates a native collator for every comparison.
+const collator = new Intl.Collator('en');
+
 function getSortKey({ label }: Option<string>): string {
     return foldText(label.replace('TP. ', ''));
 }
@@ -27,7 +30,7 @@ function getSortKey({ label }: Option<string>): string {
 function comparePlaces(first: Option<string>, second: Option<string>): number {
     const pinOrder =
         Number(PINNED_PROVINCE_CODES.includes(second.value)) - Number(PINNED_PROVINCE_CODES.includes(first.value));
-    return pinOrder || getSortKey(first).localeCompare(getSortKey(second));
+    return pinOrder || collator.compare(getSortKey(first), getSortKey(second));
 }
 
 function PlaceSheet({ allLabel, value = '', ...sheetProps }: SearchableSheetProps): ReactNode {

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { getSpace, type Space } from './Layout';
@@ -63,6 +63,7 @@ export function ItemList<Item>({
             maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
             onEndReachedThreshold={1}
             keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={Keyboard.dismiss}
             refreshControl={refreshControl}
             {...listProps}
         />

@@ -49,6 +49,7 @@ function ScrollableBody({ footer, padding = 'lg', gap = 'md', onRefresh, childre
             <KeyboardAwareScrollView
                 bottomOffset={FOCUSED_FIELD_CLEARANCE + (footer ? footerHeight - bottomInset : 0)}
                 keyboardShouldPersistTaps="handled"
+                keyboardDismissMode="interactive"
                 refreshControl={refreshControl}
                 style={styles.body}
                 contentContainerStyle={[
@@ -74,12 +75,7 @@ function FixedBody({ footer, children }: ScreenProps): ReactNode {
     const styles = useStyles();
     const { bottomInset } = useBottomEdge();
     return (
-        <KeyboardAvoidingView
-            behavior="padding"
-            automaticOffset
-            keyboardVerticalOffset={-bottomInset}
-            style={styles.body}
-        >
+        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.body}>
             <View style={styles.body}>{children}</View>
             {footer ? <Footer>{footer}</Footer> : <View style={{ height: bottomInset }} />}
         </KeyboardAvoidingView>

@@ -1,6 +1,6 @@
-import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { AndroidHaptics, impactAsync, ImpactFeedbackStyle, performAndroidHapticsAsync } from 'expo-haptics';
 import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion, useSharedValue, withSpring } from 'react-native-reanimated';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
@@ -25,7 +25,9 @@ export function Touchable({ onPress, style, role = 'button', ...pressableProps }
     }));
 
     function handlePress(): void {
-        void impactAsync(ImpactFeedbackStyle.Light);
+        // On Android `impactAsync` runs the vibration motor, even with touch feedback turned off.
+        if (Platform.OS === 'android') void performAndroidHapticsAsync(AndroidHaptics.Virtual_Key);
+        else void impactAsync(ImpactFeedbackStyle.Light);
         onPress();
     }
 
