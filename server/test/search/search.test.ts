@@ -35,6 +35,18 @@ describe('words', () => {
         expect(await shop.findNames({ q: 'đèn' })).toEqual(['Đèn hậu']);
     });
 
+    test.each([
+        ['den', 'Đèn hậu', 'Trục khuỷu'],
+        ['đèn led', 'Đèn pha LED', 'Đèn pha Lead'],
+        ['da yên xe', 'Vỏ yên', 'Yên xe'],
+        ['co bo thang khong', 'Má phanh', 'Cổ pô'],
+        ['lộp trước', 'Lốp trước', 'Ốp trước'],
+        ['ống xả', 'Cây pô', 'Ống xả cặn']
+    ])('%s means %s and not %s', async (q, expectedName, otherName) => {
+        const shop = await createShop(otherName, { name: expectedName, onHand: 0 });
+        expect((await shop.findNames({ q }))[0]).toBe(expectedName);
+    });
+
     test('the part comes before its cover, even when sold out', async () => {
         const shop = await createShop('Nắp bơm xăng', { name: 'Cụm bơm nhiên liệu', onHand: 0 });
         expect(await shop.findNames({ q: 'bơm xăng' })).toEqual(['Cụm bơm nhiên liệu', 'Nắp bơm xăng']);
@@ -264,11 +276,11 @@ describe('live data and filters', () => {
     });
 
     test('suggestions complete only to parts that are on sale', async () => {
-        await createShop('Trục cam');
+        await createShop('Két nước');
         const { items } = await createGuest(server).call(searchRoutes.listSearchSuggestions, {
-            query: { q: 'truc c' }
+            query: { q: 'ket n' }
         });
-        expect(items).toEqual([{ type: 'part', text: 'trục cam' }]);
+        expect(items).toEqual([{ type: 'part', text: 'két nước' }]);
     });
 });
 

@@ -1,6 +1,7 @@
 import {
     decomposePhrase,
     FLAGS,
+    getAccentedKey,
     getAccentedLexeme,
     getKindLabel,
     getRelatedKinds,
@@ -35,7 +36,7 @@ function createKindStages(kinds: string[], ...conditions: string[]): Stage[] {
 
 /** The part itself by how well it fits, with the kinds that it may be sold under after it at each level. */
 function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred: string): Stage[] {
-    const allKinds = [...new Set([...kinds, ...kinds.flatMap(getRelatedKinds)])];
+    const allKinds = [...new Set(kinds.flatMap((kind) => [kind, ...getRelatedKinds(kind)]))];
     const isPartItself = matchNone(FLAGS.compound);
     return [
         ...allKinds.flatMap((kind) => [
@@ -94,7 +95,7 @@ function buildPartNumberStages(term: QueryTerm): Stage[] {
 function buildWordStages(terms: QueryTerm[], fitment: FitmentConditions, preferred: string): Stage[] {
     const words = terms.flatMap((term) => (term.type === 'word' ? term.tokens : []));
     const beginsWithWords = words[0]
-        ? matchAll(LEXEMES.firstWord(words[0].folded), matchPhrase(words.slice(0, 2).map(getAccentedLexeme)))
+        ? matchAll(LEXEMES.firstWord(getAccentedKey(words[0])), matchPhrase(words.slice(0, 2).map(getAccentedLexeme)))
         : NOTHING;
     const hasSubject = terms.some(({ type }) => type === 'word' || type === 'size');
     return [

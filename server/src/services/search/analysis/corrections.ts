@@ -46,6 +46,10 @@ export function correctSegments(
         (!hasPart || end - start > 1) && !hasExtraMarks(tokens.slice(start, end), phrase.tokens);
     const corrections = findCorrections(tokens, { suspectIndexes, unknownIndexes }, vocabulary)
         .filter(({ phrase }) => phrase.meaning.type !== 'filler')
+        .filter(
+            (match) =>
+                match.phrase.meaning.type !== 'attribute' || match.phrase.tokens.length === match.end - match.start
+        )
         .filter((match) => match.cost < COSTS.oneEdit || hasMalformedWord(match) || isPlausibleSlip(match));
     const correctedSegments = segmentTokens(tokens.length, [...matches, ...corrections]);
     if (listUnknownSyllables(tokens, correctedSegments).length === 0) return correctedSegments;

@@ -36,7 +36,11 @@ export const FLAGS = {
     hasNamedEngineSize: "'x:engine'"
 };
 
+export function getAccentedKey({ folded, marks }: Token): string {
+    return marks ? `${folded}~${marks}` : folded;
+}
+
 /** Returns the lexeme of a word with the accents that `token` has. */
-export function getAccentedLexeme({ folded, marks }: Token): string {
-    return LEXEMES.word(marks ? `${folded}~${marks}` : folded);
+export function getAccentedLexeme(token: Token): string {
+    return LEXEMES.word(getAccentedKey(token));
 }

@@ -1,7 +1,7 @@
 import { getNameKey, getPartKey, tokenizeText } from '@kho-zin/contract';
 import { AMBIGUOUS_NOUNS, isHardwareKind, KINDS_BY_HONDA_PREFIX, KINDS_BY_SIZE } from '../lexicon';
 import { isSyllable } from './input-methods';
-import { FLAGS, getAccentedLexeme, LEXEMES } from './lexemes';
+import { FLAGS, getAccentedKey, getAccentedLexeme, LEXEMES } from './lexemes';
 import { getMeaning, segmentTokens, type Segment } from './segmenter';
 import { createToken, parseEngineSize, parseYear, tokenize, type Token } from './tokenizer';
 import { findVocabularyMatches, getRelatedKinds, type Vocabulary } from './vocabulary';
@@ -118,7 +118,7 @@ export function analyzeListing(listing: IndexedListing, vocabulary: Vocabulary):
         if (/\d\D|\D\d/.test(token.folded)) lexemes.push(...listSizePieces(token).map(LEXEMES.word));
     }
     const firstWord = tokens[segments.find((segment) => getMeaning(segment)?.type !== 'filler')?.start ?? 0];
-    if (firstWord) lexemes.push(LEXEMES.firstWord(firstWord.folded));
+    if (firstWord) lexemes.push(LEXEMES.firstWord(firstWord.folded), LEXEMES.firstWord(getAccentedKey(firstWord)));
     for (const { phrase } of matches) {
         if (phrase.meaning.type === 'part') lexemes.push(LEXEMES.mention(phrase.meaning.id));
         if (phrase.meaning.type === 'attribute') lexemes.push(LEXEMES.attribute(phrase.meaning.id));

@@ -31,7 +31,7 @@ export class PhraseIndex<Meaning> {
     private readonly phrasesByKey = new Map<string, Phrase<Meaning>[]>();
     private readonly phrasesBySound = new Map<string, Phrase<Meaning>[]>();
     private readonly phrasesByLength = new Map<number, Phrase<Meaning>[]>();
-    private readonly phrasesByInitials = new Map<string, Phrase<Meaning>[]>();
+    private readonly phrasesByInitial = new Map<string, Phrase<Meaning>[]>();
     private readonly phrasesBySecondWord = new Map<string, Phrase<Meaning>[]>();
     private readonly words = new Map<string, { token: Token; soundKey: string }>();
     private readonly marksByFoldedWord = new Map<string, number[]>();
@@ -56,7 +56,7 @@ export class PhraseIndex<Meaning> {
         appendToGroup(this.phrasesByKey, key, phrase);
         appendToGroup(this.phrasesBySound, words.map((word) => word.soundKey).join(' '), phrase);
         appendToGroup(this.phrasesByLength, key.length, phrase);
-        appendToGroup(this.phrasesByInitials, key.slice(0, 2), phrase);
+        appendToGroup(this.phrasesByInitial, key.charAt(0), phrase);
         if (tokens[1]) appendToGroup(this.phrasesBySecondWord, tokens[1].folded, phrase);
     }
 
@@ -90,7 +90,7 @@ export class PhraseIndex<Meaning> {
 
     findByPrefix(tokens: Token[]): Phrase<Meaning>[] {
         const key = joinFolded(tokens);
-        return this.phrasesByInitials.get(key.slice(0, 2))?.filter((phrase) => phrase.key.startsWith(key)) ?? [];
+        return this.phrasesByInitial.get(key.charAt(0))?.filter((phrase) => phrase.key.startsWith(key)) ?? [];
     }
 
     private internWord(text: string) {

@@ -1,4 +1,4 @@
-import { COMPLAINT_INFIXES, COMPLAINT_MARKERS, SYMPTOMS, type SymptomDefinition } from '../lexicon';
+import { COMPLAINT_INFIXES, COMPLAINT_MARKERS, SYMPTOMS, TROUBLE, type SymptomDefinition } from '../lexicon';
 import { PhraseIndex } from './phrase-index';
 import { containsSpan, findInterruptedMatches, listIndexes, type PhraseMatch } from './phrase-matcher';
 import { getMeaning, type Segment } from './segmenter';
@@ -60,6 +60,8 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
 
     // The last group is the complaint, which cannot be inside a name. The groups before it are its subject.
     const { symptom, groupIndex } = match.phrase.meaning;
+    // "dây ga bị đứt" names its part, so it is not general trouble with the throttle.
+    if (symptom[1].includes(TROUBLE) && type === 'part' && !containsSpan(match, segment)) return false;
     if (groupIndex < symptom[1].length - 1) return type === 'part' || type === 'attribute';
     return type === 'part' && segment.end - segment.start === 1;
 }

@@ -14,7 +14,7 @@ const START = 'đề, khởi động, bấm đề';
 const TIRE = 'lốp, vỏ, bánh [xe]';
 const STEERING = 'tay lái, cổ [xe|phốt|lái], đầu xe, ghi đông, lái';
 const THROTTLE = '[lên|tăng|vặn|kéo|thốc|vô|mở] ga, tăng tốc';
-const TROUBLE = 'bị, có vấn đề, lỗi, trục trặc, bất thường, lạ';
+export const TROUBLE = 'bị, có vấn đề, lỗi, trục trặc, bất thường, lạ';
 const ENGINE = '(máy|động cơ)';
 
 // prettier-ignore

@@ -12,6 +12,7 @@ export const ATTRIBUTES: Record<string, [label: string, names: PhrasePatterns, o
     tubeType: ['Có săm', '(có|dùng|xài) (săm|ruột), tt'],
     injected: ['Fi', 'fi, pgm fi, efi, phun xăng điện tử'],
     abs: ['ABS', '[bản] abs'],
+    led: ['LED', 'led'],
     black: ['Màu đen', '[màu] đen'],
     white: ['Màu trắng', '[màu] trắng'],
     red: ['Màu đỏ', '[màu] đỏ'],
@@ -32,7 +33,7 @@ export const FILLERS: PhrasePatterns = [
     '(có|còn) [hàng|sẵn], không, ko, k, hông, hem, chưa, được, đc, nào, gì, sao, ở đâu, bên (mình|shop|em|bạn), thế nào',
     '[dùng|dành|xài|lắp|gắn|sử dụng] cho, dùng [chung], tất cả, mọi, universal, xài, (lắp|gắn) [vừa|được], vừa, phù hợp, của, và, hoặc, hay, là, thì, mà, nên',
     '[hàng] (chính hãng|zin|xịn|chuẩn|hãng|thật|chính hiệu|nguyên bản), theo xe, hàng, loại [nào|tốt], tốt [nhất], bền, hiệu',
-    'xe [máy|gắn máy|mô tô], phụ tùng, linh kiện, đồ, đời [mới|cũ], năm, dòng, mẫu, bản, phiên bản, mới, cũ, mã [số|hàng], size, cỡ',
+    'xe [máy|gắn máy|mô tô|điện|máy điện], chống (trượt|trơn|nước), siêu (sáng|bền), phụ tùng, linh kiện, đồ, đời [mới|cũ], năm, dòng, mẫu, bản, phiên bản, mới, cũ, mã [số|hàng], size, cỡ',
     '[1|một|2|hai] (cái|chiếc|bộ|cặp|đôi|chai|lon|sợi|cây|cục|con), [nguyên|trọn|full] (bộ|cụm), combo, set, tấm, miếng, các, những, này, đó',
     'bị, hư, hỏng, mòn, gãy, bể, vỡ, nứt, đứt, rách, cháy, cong, trầy, xước, móp, kêu, rò, rỉ, yếu, mất, kẹt, rồi, quá, lắm, hết, đã, đang',
     'sau khi, trước khi, (có|thì|cần|không) phải, phải (thay|làm|mua|không), trước sau, trước và sau, trái phải, phải trái, (2|hai) bên'

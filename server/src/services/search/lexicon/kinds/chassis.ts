@@ -19,7 +19,7 @@ export const CHASSIS_KINDS = {
     handlebarClamp: ['Kẹp tay lái', `(kẹp|cùm|đế|giá giữ) ${HANDLEBAR}`],
     barEnd: ['Gù tay lái', `(gù|đối trọng|cục chống rung) [${HANDLEBAR}]`],
     grip: ['Tay nắm', `bao tay [lái|ga], (cao su|vỏ) tay (nắm|cầm|lái|ga), tay (nắm|cầm) [cao su|lái]`],
-    throttleTube: ['Ống tay ga', `(ống|cùm|lõi|ruột) [tay] ga`, ['grip']],
+    throttleTube: ['Ống tay ga', `(ống|cùm|lõi|ruột) [tay] ga, tay ga`, ['grip']],
     throttleCable: ['Dây ga', `(dây|cáp|dây cáp) [tay] (ga|gas)`],
     clutchCable: ['Dây côn', `(dây|cáp|dây cáp) ${CLUTCH}`],
     chokeCable: ['Dây le', `(dây|cáp) (le|e|air) [gió]`],

@@ -26,7 +26,7 @@ export const HARDWARE_KINDS = {
     plate: ['Tấm chặn', `(tấm|miếng|đĩa|mâm) (chặn|giữ|hãm|đỡ), mâm, đĩa`],
     shaft: ['Trục', `trục, cốt, ty`],
     gear: ['Bánh răng', `${GEAR}`],
-    hose: ['Ống', `ống [dẫn], tuy ô, tuyau`],
+    hose: ['Ống', `ống [dẫn|xả cặn|xả tràn|thoát nước], tuy ô, tuyau`],
     cable: ['Dây', `[dây] cáp`],
     switch: ['Công tắc', `${SWITCH}, công tắt, ct`],
     sensor: ['Cảm biến', `sensor, cb`],
