@@ -26,6 +26,11 @@ test('a code is counted from its first frame again after it leaves the view', ()
     expect([0, 900, 1800, 4000].map((timeMs) => tracker.recordFrame(BARCODE, timeMs))).toEqual([1, 2, 3, 1]);
 });
 
+test('a second frame that comes seconds later still confirms a code', () => {
+    const tracker = new ScanTracker();
+    expect([0, 3000].map((timeMs) => tracker.recordFrame(BARCODE, timeMs))).toEqual([1, 2]);
+});
+
 test('an unknown code offers a search for it', async () => {
     await openScanner();
     await showCodeToCamera('99999XYZ');
