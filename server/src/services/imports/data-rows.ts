@@ -11,6 +11,7 @@ import {
     createRowLimitError,
     getCellText,
     getHeaderTexts,
+    isTotalLabel,
     MAX_TITLE_ROWS,
     type Sheet,
     type SheetRow
@@ -18,7 +19,6 @@ import {
 import { getKeyField } from './layouts';
 import { RowReader, type TableColumns } from './row-reader';
 
-const TOTAL_LABEL = /^(tong( cong| so| tien| hop)?|cong|(grand |sub ?)?total)\b[^a-z]*$|^tong cong\b/;
 const THOUSANDS_NOTE = /\b(dvt|don vi|gia)\b.*\b((nghin|ngan) (dong|d|vnd)|(?<![\d.,])1[.,]?000 ?(dong|d|vnd))\b/;
 
 function describeColumns(kind: ImportKind, sheet: Sheet, layout: SheetLayout, sheetName: string | null): TableColumns {
@@ -42,7 +42,7 @@ function isAnnotation({ cells }: SheetRow, keyIndex: number, keyHeader: string |
 
     const texts = cells.map(getCellText).filter((text) => text !== '');
     const labels = code ? [code] : texts;
-    if (code === keyHeader || labels.some((label) => TOTAL_LABEL.test(foldText(label)))) return true;
+    if (code === keyHeader || labels.some(isTotalLabel)) return true;
     return texts.length === 1 || (!/^\w+$/.test(code) && !texts.some((text) => /\d/.test(text)));
 }
 

@@ -1,7 +1,9 @@
+import { foldText } from '@kho-zin/contract';
 import type { Cell } from './sheet';
 
 const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|ERROR!)$/i;
 const NO_VALUE_MARK = /^(N\/A|NULL|[-–—]+)$/i;
+const TOTAL_LABEL = /^(tong( cong| so| tien| hop)?|cong|(grand |sub ?)?total)\b[^a-z]*$|^tong cong\b/;
 // Excel keeps a code as text when it is written ="0012" or '0012.
 const TEXT_MARK = /^="(.*)"$|^'(\d.*)$/;
 
@@ -13,6 +15,10 @@ export function getCellText(cell: Cell | undefined): string {
 /** True for a formula error such as #N/A, and for a dash in place of a value. */
 export function isPlaceholderText(text: string): boolean {
     return FORMULA_ERROR.test(text) || NO_VALUE_MARK.test(text);
+}
+
+export function isTotalLabel(text: string): boolean {
+    return TOTAL_LABEL.test(foldText(text));
 }
 
 /** True for text such as "8.93E+12", which is how Excel saves a long number after dropping its last digits. */

@@ -5,7 +5,7 @@ import { CsvError, parse } from 'csv-parse';
 import { parse as parseSync } from 'csv-parse/sync';
 import { AppError } from '../../errors';
 import { countFields, detectHeader, type ColumnAliases } from './header';
-import { assertRowLimit, cleanCellText, createRowLimitError, isEmptyRow, type SheetRow } from './sheet';
+import { assertRowLimit, cleanCellText, createRowLimitError, isEmptyRow, type Sheet, type SheetRow } from './sheet';
 
 /** In order of preference: commas are also common inside names and prices. */
 const DELIMITERS = ['\t', ';', '|', ','];
@@ -54,11 +54,11 @@ async function* iterateChunks(bytes: Buffer): AsyncGenerator<Buffer> {
     }
 }
 
-export async function readDelimitedRows(
+export async function readDelimitedSheet(
     text: string,
     aliases: ColumnAliases<string>,
     maxRows: number
-): Promise<SheetRow[]> {
+): Promise<Sheet> {
     assertLineLimits(text, maxRows);
     const rows: SheetRow[] = [];
     let recordCount = 0;
@@ -71,7 +71,8 @@ export async function readDelimitedRows(
         }
     }
 
-    const parser = parse(getParserOptions(detectDelimiter(text, aliases)));
+    const delimiter = detectDelimiter(text, aliases);
+    const parser = parse(getParserOptions(delimiter));
     try {
         await pipeline(iterateChunks(Buffer.from(text)), parser, collectRows);
     } catch (error) {
@@ -79,5 +80,5 @@ export async function readDelimitedRows(
         const row = parser.info.records + 1;
         throw new AppError('spreadsheet_unclosed_quote', `Row ${row} has an unclosed quote (${error.code}).`, { row });
     }
-    return rows;
+    return { name: '', delimiter, rows };
 }

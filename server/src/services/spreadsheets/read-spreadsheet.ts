@@ -1,6 +1,6 @@
 import { BYTES_PER_MEGABYTE, MAX_SPREADSHEET_BYTES, MAX_SPREADSHEET_ROWS } from '@kho-zin/contract';
 import { AppError } from '../../errors';
-import { readDelimitedRows } from './delimited-reader';
+import { readDelimitedSheet } from './delimited-reader';
 import type { ColumnAliases } from './header';
 import type { Sheet } from './sheet';
 
@@ -59,7 +59,7 @@ export async function readSpreadsheet(
     const sheets =
         signature === ZIP_SIGNATURE
             ? await readWorkbook(bytes, maxRows)
-            : [{ name: '', rows: await readDelimitedRows(decodeText(bytes), aliases, maxRows) }];
+            : [await readDelimitedSheet(decodeText(bytes), aliases, maxRows)];
     const filledSheets = sheets.filter((sheet) => sheet.rows.length > 0);
     if (filledSheets.length === 0) throw new AppError('spreadsheet_empty', 'The file has no rows.');
     return filledSheets;

@@ -12,6 +12,8 @@ export interface SheetRow {
 export interface Sheet {
     /** Empty for delimited text. */
     name: string;
+    /** Absent for XLSX. */
+    delimiter?: string;
     /** Without the empty rows. */
     rows: SheetRow[];
 }
