@@ -2,6 +2,7 @@
 export const AUDIT_ACTION_LABELS = {
     'settings.update': 'Đổi cài đặt',
     'settings.test_mail': 'Gửi thư thử',
+    'invoice.record_signed': 'Ghi nhận hóa đơn đã ký',
     'job.run': 'Chạy tác vụ nền',
     'partner.apply': 'Gửi hồ sơ đối tác',
     'partner.withdraw': 'Rút hồ sơ đối tác',

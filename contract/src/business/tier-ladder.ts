@@ -1,6 +1,8 @@
 import { DEALER_TIERS, TIERS, type DealerTier, type Tier } from '../core';
 
-/** The delivered goods value over 12 months, in VND, at which each tier is reached. */
+export const TIER_SPEND_MONTHS = 12;
+
+/** The delivered goods value over TIER_SPEND_MONTHS, in VND, at which each tier is reached. */
 export const TIER_THRESHOLDS: Record<DealerTier, number> = {
     C04: 50_000_000,
     C03: 200_000_000,

@@ -1,2 +1,3 @@
 export * from './invoices.errors';
 export * from './invoices.routes';
+export * from './invoices.schemas';

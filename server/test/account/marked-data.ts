@@ -5,6 +5,7 @@ import {
     authRoutes,
     catalogRoutes,
     chatRoutes,
+    invoiceRoutes,
     notificationRoutes,
     orderRoutes,
     partnerRoutes,
@@ -137,6 +138,14 @@ async function seedDeliveredOrder({ user, admin, store: { owner: staff }, produc
     await admin.call(orderRoutes.dismissReviewReport, { params: review });
 }
 
+async function seedSignedInvoice({ store: { owner: staff }, retainedFileIds }: Fixture) {
+    const { id } = (await staff.call(invoiceRoutes.listDealerInvoices)).items[0]!;
+    const request = { params: { id }, body: { number: '123' }, file: await createMarkedPhoto() };
+    await staff.call(invoiceRoutes.recordSignedInvoice, request);
+    const { fileUrl, pages } = await staff.call(invoiceRoutes.getInvoiceDocument, { params: { id, kind: 'signed' } });
+    retainedFileIds.push(...[fileUrl, ...pages.map((page) => page.url)].map((url) => url.split('/').at(-1)!));
+}
+
 async function seedUnconfirmedOrders({ user, store, product }: Fixture) {
     const options = { address: MARKED_ADDRESS, pointsUsed: 10_000, note };
     for (const canceller of [user, store.owner]) {
@@ -207,6 +216,7 @@ export const MARKED_DATA_SEEDERS = [
     seedSearches,
     seedChat,
     seedDeliveredOrder,
+    seedSignedInvoice,
     seedUnconfirmedOrders,
     seedStaffWork,
     seedStoreApplication,

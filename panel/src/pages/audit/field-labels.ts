@@ -25,6 +25,8 @@ export const FIELD_LABELS: Record<string, string> = {
     active: 'Đang hiển thị',
     pointsBalance: 'Điểm',
     tier: 'Hạng',
+    signedSeries: 'Ký hiệu hóa đơn',
+    signedNumber: 'Số hóa đơn',
     tierHoldUntil: 'Giữ hạng đến',
     suspendedAt: 'Khóa lúc',
     isAdmin: 'Quản trị viên'

@@ -1,3 +1,1 @@
-import type { RouteHandler } from '../route-handler';
-
-export const businessHandlers: RouteHandler[] = [];
+export { businessHandlers } from './business.user.controller';

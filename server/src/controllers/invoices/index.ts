@@ -1,3 +1,1 @@
-import type { RouteHandler } from '../route-handler';
-
-export const invoicesHandlers: RouteHandler[] = [];
+export { invoicesHandlers } from './invoices.controller';

@@ -72,6 +72,17 @@ const MONEY_INVARIANTS: Invariant[] = [
             ) entries
             group by date, store_id, has_points
             having (sum(amount), sum(order_count), sum(points)) <> (0, 0, 0)`
+    },
+    {
+        description: 'the invoices of a delivered order add up to its subtotal, shippingFee and pointsUsed',
+        breachQuery: /* sql */ `
+            select code from orders
+            left join (
+                select order_id, sum(subtotal) as goods, sum(shipping_fee) as fee, sum(points_used) as points
+                from invoices group by order_id
+            ) invoiced on invoiced.order_id = orders.id
+            where status = 'delivered' and (vat is not null or invoiced.order_id is not null)
+                and (subtotal, shipping_fee, points_used) is distinct from (goods, fee, points)`
     }
 ];
 

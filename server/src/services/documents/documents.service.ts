@@ -1,4 +1,4 @@
-import type { PagedDocument } from '@kho-zin/contract';
+import { MAX_DOCUMENT_PAGES, type PagedDocument } from '@kho-zin/contract';
 import { runInTransaction, type Context } from '../../context';
 import { AppError, requireFound } from '../../errors';
 import { deleteFiles, encodeImage, readPrivateFile, storeFile, type FileContent } from '../files';
@@ -26,9 +26,9 @@ async function encodePhoto(bytes: Buffer): Promise<PageImage> {
 }
 
 /** Checks by content that `bytes` is a PDF or a photo, and renders its pages. Call it before opening a transaction. */
-export async function prepareDocument(bytes: Buffer): Promise<PreparedDocument> {
+export async function prepareDocument(bytes: Buffer, maxPages: number = MAX_DOCUMENT_PAGES): Promise<PreparedDocument> {
     if (bytes.subarray(0, PDF_HEADER_SEARCH_BYTES).includes('%PDF-')) {
-        const pages = await renderPdfPages(bytes);
+        const pages = await renderPdfPages(bytes, maxPages);
         return { original: { bytes, contentType: 'application/pdf' }, extension: 'pdf', pages };
     }
     const photo = await encodePhoto(bytes);

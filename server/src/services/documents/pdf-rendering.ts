@@ -1,6 +1,6 @@
 import { fork } from 'node:child_process';
 import { fileURLToPath } from 'node:url';
-import { MAX_DOCUMENT_PAGES, MAX_IMAGE_PIXELS } from '@kho-zin/contract';
+import { MAX_IMAGE_PIXELS } from '@kho-zin/contract';
 import pLimit from 'p-limit';
 import { AppError } from '../../errors';
 
@@ -25,7 +25,7 @@ type WorkerResult =
     | { outcome: 'unreadable' | 'killed' };
 
 // A child process keeps parsing off the event loop, can be killed at the timeout, and returns its memory on exit.
-function runWorker(bytes: Buffer): Promise<WorkerResult> {
+function runWorker(bytes: Buffer, maxPages: number): Promise<WorkerResult> {
     return new Promise((resolve, reject) => {
         const worker = fork(WORKER_PATH, {
             env: {},
@@ -41,24 +41,23 @@ function runWorker(bytes: Buffer): Promise<WorkerResult> {
             if (signal) resolve({ outcome: 'killed' });
             else reject(new Error(`The PDF worker exited with code ${exitCode} and no result.`));
         });
-        worker.send({ bytes, maxPages: MAX_DOCUMENT_PAGES, maxImagePixels: MAX_IMAGE_PIXELS });
+        worker.send({ bytes, maxPages, maxImagePixels: MAX_IMAGE_PIXELS });
     });
 }
 
-export async function renderPdfPages(bytes: Buffer): Promise<PageImage[]> {
+export async function renderPdfPages(bytes: Buffer, maxPages: number): Promise<PageImage[]> {
     if (limitWorkers.pendingCount >= MAX_QUEUED_DOCUMENTS) {
         throw new AppError('rate_limited', `${MAX_QUEUED_DOCUMENTS} PDFs are already queued for rendering.`);
     }
-    const result = await limitWorkers(runWorker, bytes);
+    const result = await limitWorkers(runWorker, bytes, maxPages);
     switch (result.outcome) {
         case 'rendered':
             return result.pages;
         case 'too_long':
-            throw new AppError(
-                'document_too_long',
-                `file has ${result.pageCount} pages; the limit is ${MAX_DOCUMENT_PAGES}.`,
-                { pageCount: result.pageCount, maxPages: MAX_DOCUMENT_PAGES }
-            );
+            throw new AppError('document_too_long', `file has ${result.pageCount} pages; the limit is ${maxPages}.`, {
+                pageCount: result.pageCount,
+                maxPages
+            });
         case 'killed':
             throw new AppError(
                 'document_too_complex',

@@ -4,6 +4,7 @@ import { createId } from '../../db';
 import { AppError } from '../../errors';
 import type { Actor } from '../access';
 import { runIdempotently, type IdempotencyKey } from '../idempotency';
+import { issueBatchInvoice } from '../invoices';
 import {
     getBatchOrderId,
     insertBatchRow,
@@ -14,7 +15,7 @@ import {
 import { authorizeBatchAction, authorizeOrderAction } from './order-actions';
 import { changeOrder, changeOrderAsActor } from './order-change.service';
 import type { NewOrderEvent } from './order-event';
-import { requireBatch, requireRemainingUnits, type BatchRecord, type OrderRecord } from './order-record';
+import { getBatchLines, requireBatch, requireRemainingUnits, type BatchRecord, type OrderRecord } from './order-record';
 import { applyOrderEvent, discardBatch } from './order-status.service';
 import { moveOrderUnits } from './order-stock';
 import { getOrder } from './order-view.service';
@@ -119,8 +120,9 @@ export async function shipBatch(
 }
 
 export async function deliverBatch(context: Context, actor: Actor, batchId: string): Promise<Batch> {
-    const order = await changeBatch(context, { actor, batchId, action: 'deliver' }, async ({ db, clock }) => {
-        await updateBatchRow(db, batchId, { status: 'delivered', deliveredAt: clock.now() });
+    const order = await changeBatch(context, { actor, batchId, action: 'deliver' }, async (context, batch, order) => {
+        await updateBatchRow(context.db, batchId, { status: 'delivered', deliveredAt: context.clock.now() });
+        await issueBatchInvoice(context, order, { number: batch.number, lines: getBatchLines(order, batch) });
         return { type: 'batch_delivered' };
     });
     return requireBatch(order, batchId);

@@ -9,7 +9,9 @@ import type { Context } from '../../context';
 import { AppError } from '../../errors';
 import { recordAudit } from '../audit';
 import { deleteDocument } from '../documents';
+import { cancelOrderInvoices } from '../invoices';
 import { withdrawOrderReview } from '../reviews';
+import { refreshSpend } from '../tiers';
 import { issueVouchers, voidOrderVouchers } from '../vouchers';
 import { deleteBatchRow, recountLineQuantities, updateBatchRow } from './batches.repository';
 import { getOrderRecord } from './order-detail.repository';
@@ -57,6 +59,7 @@ async function applyCancellation(context: Context, order: OrderRecord, actorId: 
     if (isReturn) {
         await voidOrderVouchers(context, order);
         await withdrawOrderReview(context, order.id);
+        await cancelOrderInvoices(context.db, order.id);
     }
     await applyOrderPoints(context, order, { delta: order.pointsUsed, reason: 'cancel_refund', refId: order.id });
 }
@@ -87,6 +90,8 @@ async function transitionOrder(
     await updateOrder(context.db, order.id, { status });
     if (status === 'cancelled') await applyCancellation(context, order, actorId);
     if (status === 'delivered') await applyDelivery(context, order);
+    const changesSpend = status === 'delivered' || order.status === 'delivered';
+    if (changesSpend && order.buyerId) await refreshSpend(context, [order.buyerId]);
     return getOrderRecord(context.db, order.id);
 }
 

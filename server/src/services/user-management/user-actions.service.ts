@@ -1,12 +1,12 @@
 import { randomInt } from 'node:crypto';
-import type { ManagedUser, Tier, TierChange } from '@kho-zin/contract';
+import type { ManagedUser, TierChange } from '@kho-zin/contract';
 import { hash } from '@node-rs/argon2';
 import { runInTransaction, type Context } from '../../context';
 import { AppError, requireFound } from '../../errors';
 import type { Actor } from '../access';
 import { recordAudit, type AuditRecord } from '../audit';
 import { endSessions } from '../auth';
-import { sendNotification } from '../notifications';
+import { notifyTierChange } from '../tiers';
 import { findUserRecord, updateUser, type UserChanges, type UserRecord } from '../users';
 import { lockActiveAdminIds } from './managed-users.repository';
 import { getManagedUser } from './managed-users.service';
@@ -47,22 +47,6 @@ async function assertCanRemoveAccess({ db }: Context, actor: Actor, userId: stri
         throw new AppError('forbidden', 'The caller is no longer an active admin.');
 }
 
-function notifyTierChange(context: Context, userId: string, tier: Tier): Promise<void> {
-    return sendNotification(context, {
-        recipients: { userIds: [userId] },
-        kind: 'account',
-        title: { vi: 'Kho Zin đã điều chỉnh hạng của bạn', en: 'Kho Zin has changed your tier' },
-        body:
-            tier === 'RETAIL'
-                ? { vi: 'Từ bây giờ bạn mua theo giá lẻ.', en: 'You now pay retail prices.' }
-                : {
-                      vi: `Từ bây giờ bạn mua theo giá hạng ${tier}. Phiếu lắp đặt miễn phí chỉ dành cho khách lẻ.`,
-                      en: `You now pay ${tier} prices. Free installation vouchers are for retail buyers only.`
-                  },
-        target: { type: 'tier' }
-    });
-}
-
 export function changeUserTier(
     context: Context,
     actor: Actor,
@@ -76,7 +60,7 @@ export function changeUserTier(
             reason,
             changes: { tier, tierHoldUntil: holdUntil }
         });
-        if (before.tier !== tier) await notifyTierChange(context, userId, tier);
+        if (before.tier !== tier) await notifyTierChange(context, { userIds: [userId], tier, cause: 'adjustment' });
         return getManagedUser(context, userId);
     });
 }

@@ -1,0 +1,2 @@
+export * from './frequent-parts.service';
+export * from './order-list.service';

@@ -1,0 +1,2 @@
+export * from './tier-notifications';
+export * from './tiers.service';
