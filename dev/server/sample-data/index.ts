@@ -30,9 +30,9 @@ const SEEDERS = [
     seedAddresses,
     seedStoreApplications,
     seedPartners,
+    seedBusiness,
     seedOrders,
     seedVouchers,
-    seedBusiness,
     seedChat,
     settleNotifications
 ];

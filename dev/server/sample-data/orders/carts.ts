@@ -60,14 +60,15 @@ export async function buildCart(
     const startIndex = variation % (ASSORTMENT_SIZE / 2);
     const listings = await findProductSummaries(db, assortment.slice(startIndex, startIndex + lineCount), buyer.tier);
     const { province, wardName } = LOCATIONS_BY_BUYER[buyer.displayName] ?? DEFAULT_LOCATION;
+    const user = await findUserRecord(db, buyer.userId);
     const address = {
         name: buyer.displayName,
-        phone: requireFound((await findUserRecord(db, buyer.userId))?.phone, `The phone of ${buyer.displayName}`),
+        phone: requireFound(user?.phone, `The phone of ${buyer.displayName}`),
         province,
         ward: requireFound(searchWards(province, wardName)[0], `Ward ${wardName}`).code,
         street: '12 Đường số 3'
     };
-    const vat = {
+    const vat = user?.vat ?? {
         taxCode: '9900000016',
         company: `Công ty TNHH ${buyer.displayName}`,
         address: formatLocation(address)

@@ -1,4 +1,13 @@
-import { foldText, formatDate, formatDateTime, formatNumber, type Batch, type Order } from '@kho-zin/contract';
+import {
+    foldText,
+    formatDate,
+    formatDateTime,
+    formatNumber,
+    type Batch,
+    type Invoice,
+    type Order,
+    type SignedInvoiceInput
+} from '@kho-zin/contract';
 import sharp from 'sharp';
 
 function drawText(x: number, y: number, text: string, attributes = ''): string {
@@ -83,5 +92,30 @@ export function drawSignedHandover(order: Order, batch: Batch): Promise<Buffer> 
         drawText(56, tableBottom + 44, 'Bên nhận đã kiểm đếm và nhận đủ hàng, còn nguyên bao bì.'),
         drawSignature(220, tableBottom + 110, 'Bên giao'),
         drawSignature(580, tableBottom + 110, 'Bên nhận')
+    ]);
+}
+
+/** Draws the summary page of a store's signed e-invoice. */
+export function drawSignedInvoice(
+    order: Order,
+    invoice: Invoice,
+    { series, number }: SignedInvoiceInput
+): Promise<Buffer> {
+    const details = [
+        `Ký hiệu ${series} · Số ${number} · Ngày ${formatDate(invoice.createdAt)}`,
+        `Đơn vị bán: ${order.store.name}`,
+        `Đơn vị mua: ${invoice.buyer.company}`,
+        `Mã số thuế: ${invoice.buyer.taxCode}`,
+        `Thuế GTGT: ${formatNumber(invoice.vatAmount)} VND`,
+        `Tổng tiền thanh toán: ${formatNumber(invoice.subtotal + invoice.shippingFee)} VND`
+    ];
+    return rasterizeSvg(640, 440, [
+        '<rect width="640" height="440" fill="white"/>',
+        '<rect x="12" y="12" width="616" height="416" fill="none" stroke="#1d3fa8" stroke-width="2"/>',
+        drawText(320, 64, 'HÓA ĐƠN GIÁ TRỊ GIA TĂNG', 'text-anchor="middle" font-size="24" font-weight="bold"'),
+        ...details.map((text, index) => drawText(40, 114 + index * 32, text)),
+        '<rect x="330" y="310" width="270" height="56" fill="#f0fdf4" stroke="#16a34a"/>',
+        drawText(465, 344, 'Đã ký số', 'text-anchor="middle" font-weight="bold" fill="#166534"'),
+        drawText(320, 406, 'Ảnh mẫu, không phải hóa đơn thật', 'text-anchor="middle" font-size="14" fill="#6b7280"')
     ]);
 }

@@ -17,6 +17,7 @@ import {
     RETURN_ORDER,
     RETURN_PARCEL,
     SHIP,
+    SIGN_INVOICES,
     uploadReceipt,
     type Step
 } from './steps';
@@ -35,8 +36,8 @@ const PAY_WITH_RECEIPT = [uploadReceipt(), APPROVE];
 const SHIP_ALL = [packLines(), SHIP];
 const DELIVER_FIRST_HALF = [packLines(0.5), SHIP, ATTACH_HANDOVER, DELIVER];
 const SHIP_IN_TWO_BATCHES = [...DELIVER_FIRST_HALF, ...SHIP_ALL, ATTACH_HANDOVER];
-const COMPLETE_PREPAID = [RECORD_TRANSFER, ...SHIP_ALL, DELIVER];
-const COMPLETE_COD = [CONFIRM, ...SHIP_ALL, DELIVER, RECORD_CASH];
+export const COMPLETE_PREPAID = [RECORD_TRANSFER, ...SHIP_ALL, DELIVER, SIGN_INVOICES];
+const COMPLETE_COD = [CONFIRM, ...SHIP_ALL, DELIVER, RECORD_CASH, SIGN_INVOICES];
 
 // The review comments are model-written.
 const HISTORY: OrderPlan[] = [
@@ -54,14 +55,14 @@ const HISTORY: OrderPlan[] = [
     [27, 2, 0, 'cod', [...COMPLETE_COD, rateStore(4, '')]],
     [25, 'retail', 0, 'vietqr', [...COMPLETE_PREPAID, RETURN_ORDER, PAY_REFUND]],
     [23, 5, 1, 'cod', [...COMPLETE_COD, rateStore(5, 'Có phiếu lắp miễn phí, rất tiện.')]],
-    [21, 'c01', 0, 'vietqr', [RECORD_TRANSFER, ...SHIP_IN_TWO_BATCHES, DELIVER], 200_000],
+    [21, 'c01', 0, 'vietqr', [RECORD_TRANSFER, ...SHIP_IN_TWO_BATCHES, DELIVER, SIGN_INVOICES], 200_000],
     [19, 'c04', 1, 'cod', COMPLETE_COD],
     [18, 'retail', 2, 'vietqr', [EXPIRE]],
     [17, 1, 0, 'cod', [...COMPLETE_COD, rateStore(5, 'Đặt sáng, chiều có hàng cho khách.')]],
     [15, 5, 2, 'cod', [...COMPLETE_COD, rateStore(4, 'Đúng hàng chính hãng.')]],
     [14, 3, 0, 'vietqr', COMPLETE_PREPAID],
     [13, 4, 1, 'cod', [DECLINE]],
-    [12, 'c04', 0, 'vietqr', [RECORD_TRANSFER, CLOSE_LAST_LINE, PAY_REFUND, ...SHIP_ALL, DELIVER]],
+    [12, 'c04', 0, 'vietqr', [RECORD_TRANSFER, CLOSE_LAST_LINE, PAY_REFUND, ...SHIP_ALL, DELIVER, SIGN_INVOICES]],
     [11, 'retail', 1, 'vietqr', [CANCEL], 30_000],
     [10, 0, 1, 'vietqr', [...COMPLETE_PREPAID, rateStore(5, 'Đồ xe ga rất đầy đủ.')]],
     [9, 2, 0, 'vietqr', [EXPIRE]],

@@ -1,9 +1,10 @@
-import { getRemainingQty, type Order, type ReviewInput } from '@kho-zin/contract';
+import { formatInVietnamTime, getRemainingQty, MAX_PAGE_SIZE, type Order, type ReviewInput } from '@kho-zin/contract';
 import { requireFound } from '../../../../server/src/errors';
 import type { Actor } from '../../../../server/src/services/access';
+import { listOrderInvoices, recordSignedInvoice } from '../../../../server/src/services/invoices';
 import * as orders from '../../../../server/src/services/orders';
 import type { SampleContext } from '../sample-context';
-import { drawBankReceipt, drawSignedHandover } from './pictures';
+import { drawBankReceipt, drawSignedHandover, drawSignedInvoice } from './pictures';
 
 const CARRIERS = ['Chuyển phát Mẫu', 'Nhà xe Tuyến Mẫu'];
 
@@ -97,6 +98,20 @@ export const ATTACH_HANDOVER: Step = {
 export const DELIVER: Step = {
     delayHours: 21,
     run: ({ context, order, staff }) => orders.deliverBatch(context, staff, getLastBatch(order).id)
+};
+export const SIGN_INVOICES: Step = {
+    delayHours: 0.2,
+    async run({ context, order, staff }) {
+        const { items } = await listOrderInvoices(context, staff, order.id, { limit: MAX_PAGE_SIZE });
+        for (const invoice of items) {
+            const numbering = {
+                series: `1C${formatInVietnamTime(invoice.createdAt, 'yy')}TKZ`,
+                number: `${order.code.slice(-3)}${invoice.batchNumber}`.padStart(8, '0')
+            };
+            const bytes = await drawSignedInvoice(order, invoice, numbering);
+            await recordSignedInvoice(context, staff, invoice.id, { ...numbering, bytes });
+        }
+    }
 };
 export const RETURN_PARCEL: Step = {
     delayHours: 45,
