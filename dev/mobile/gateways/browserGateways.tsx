@@ -45,5 +45,14 @@ const HtmlView: Gateways['HtmlView'] = ({ html, accessibilityLabel }) => (
     <iframe title={accessibilityLabel} srcDoc={html} sandbox="allow-same-origin" style={{ flex: 1, border: 0 }} />
 );
 
+const Calendar: Gateways['Calendar'] = ({ date, accessibilityLabel, onSelect }) => (
+    <input
+        type="date"
+        aria-label={accessibilityLabel}
+        defaultValue={date}
+        onChange={({ target }) => target.value && onSelect(target.value)}
+    />
+);
+
 /** Stand-ins for the gateways whose native modules do not work in a browser. */
-export const browserGateways = { secureStorage, files, sharing, system, HtmlView };
+export const browserGateways = { secureStorage, files, sharing, system, HtmlView, Calendar };

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { CrashReportGateway } from './crashReports';
 import { deviceFiles, type FileGateway } from './files';
 import { HtmlWebView, type HtmlViewProps } from './HtmlWebView';
+import { NativeCalendar, type CalendarProps } from './NativeCalendar';
 import { createNetInfoGateway, type NetworkGateway } from './network';
 import type { PushGateway } from './push';
 import { deviceSecureStorage, type SecureStorageGateway } from './secureStorage';
@@ -20,6 +21,7 @@ export interface Gateways {
     sharing: SharingGateway;
     system: SystemGateway;
     HtmlView: ComponentType<HtmlViewProps>;
+    Calendar: ComponentType<CalendarProps>;
     push: PushGateway;
     crashReports: CrashReportGateway;
 }
@@ -34,6 +36,7 @@ export function createDeviceGateways(apiUrl: string): Omit<Gateways, 'push' | 'c
         files: deviceFiles,
         sharing: deviceSharing,
         system: deviceSystem,
-        HtmlView: HtmlWebView
+        HtmlView: HtmlWebView,
+        Calendar: NativeCalendar
     };
 }

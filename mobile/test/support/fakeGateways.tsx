@@ -66,6 +66,7 @@ export function createFakeGateways(server: FakeServer) {
             setColorScheme: jest.fn()
         },
         HtmlView: ({ html, accessibilityLabel }) => <Text aria-label={accessibilityLabel}>{html}</Text>,
+        Calendar: ({ date, accessibilityLabel }) => <Text aria-label={accessibilityLabel}>{date}</Text>,
         push: createLocalPushGateway(),
         // Logged, so that an error which a screen's boundary catches does not pass unnoticed.
         crashReports: { reportError: jest.fn((error: unknown) => console.error(error)) }

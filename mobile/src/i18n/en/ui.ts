@@ -33,6 +33,7 @@ export const ui: Translation<typeof vietnamese> = {
         invalid: 'Please check the fields marked in red.',
         showPassword: 'Show password',
         hidePassword: 'Hide password',
+        done: 'Done',
         choose: 'Choose',
         reason: 'Reason'
     },

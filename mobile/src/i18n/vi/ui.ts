@@ -30,6 +30,7 @@ export const ui = {
         invalid: 'Vui lòng kiểm tra lại các mục được tô đỏ.',
         showPassword: 'Hiện mật khẩu',
         hidePassword: 'Ẩn mật khẩu',
+        done: 'Xong',
         choose: 'Chọn',
         reason: 'Lý do'
     },
