@@ -20,9 +20,15 @@ test('a guest registers with a phone number', async ({ openApp }) => {
     await getField(page, 'Tên của bạn hoặc tên tiệm').fill('Tiệm sửa xe Cầu Mới');
     await getField(page, 'Mật khẩu').fill('mật khẩu thử 91');
     await page.getByRole('button', { name: 'Tạo tài khoản', exact: true }).click();
-    await expect(getField(page, LOGIN_LABEL)).toBeHidden();
+    await page.getByRole('radio', { name: 'Thợ sửa xe' }).click();
+    await page.getByRole('button', { name: 'Tiếp tục' }).click();
+    await expect(page.getByRole('radiogroup')).toBeHidden();
 
-    expect(await reloadAndGetUser(page)).toMatchObject({ phone: '0900000091', displayName: 'Tiệm sửa xe Cầu Mới' });
+    expect(await reloadAndGetUser(page)).toMatchObject({
+        phone: '0900000091',
+        displayName: 'Tiệm sửa xe Cầu Mới',
+        businessType: 'mechanic'
+    });
 });
 
 test('a buyer signs in after mistyping the password', async ({ openApp }) => {

@@ -1,1 +1,4 @@
+export * from './businessGroups';
+export * from './HomeShortcuts';
+export * from './HomeTierCard';
 export * from './TierProgressBar';

@@ -1,6 +1,7 @@
 import { formatNumber, type ManagedStore, type SalesSummary } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDraftInvoiceCount } from '../../hooks/invoices/useDraftInvoiceCount';
 import { useAppMode } from '../../hooks/useAppMode';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { formatRating, MenuCard, MenuRow } from '../ui';
@@ -9,6 +10,7 @@ export function DealerStoreMenu({ store, sales }: { store: ManagedStore; sales: 
     const { t } = useTranslation('stores');
     const navigation = useAppNavigation();
     const { switchMode } = useAppMode();
+    const draftInvoiceCount = useDraftInvoiceCount();
     return (
         <>
             <MenuCard title={t('menu.books')}>
@@ -24,6 +26,7 @@ export function DealerStoreMenu({ store, sales }: { store: ManagedStore; sales: 
                     tone="blue"
                     title={t('menu.invoices')}
                     subtitle={t('menu.invoicesHint')}
+                    badgeCount={draftInvoiceCount}
                     onPress={() => navigation.navigate('DealerInvoices')}
                 />
             </MenuCard>

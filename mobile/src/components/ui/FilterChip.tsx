@@ -51,7 +51,7 @@ export function FilterChip({
 }
 
 /** Scrolls sideways to the screen's edges. Its parent must have the 16-point gutter. */
-export function ChipRow({ role, children }: { role?: 'tablist'; children: ReactNode }): ReactNode {
+export function ChipRow({ role, children }: { role?: 'tablist' | 'radiogroup'; children: ReactNode }): ReactNode {
     const styles = useStyles();
     return (
         <ScrollView

@@ -1,3 +1,6 @@
+import { useInvoiceSync } from '../../hooks/invoices/useInvoiceSync';
+import { DealerInvoicesScreen } from '../../screens/invoices/DealerInvoicesScreen';
+import { OrderInvoicesScreen } from '../../screens/invoices/OrderInvoicesScreen';
 import type { AreaDefinition } from '../types';
 
 export type InvoicesParamList = {
@@ -5,4 +8,15 @@ export type InvoicesParamList = {
     DealerInvoices: undefined;
 };
 
-export const invoicesArea: AreaDefinition = { screens: [] };
+export const invoicesArea: AreaDefinition = {
+    screens: [
+        {
+            name: 'OrderInvoices',
+            component: OrderInvoicesScreen,
+            path: 'orders/:orderId/invoices',
+            requiresSignIn: true
+        },
+        { name: 'DealerInvoices', component: DealerInvoicesScreen, path: 'dealer/invoices', requiresSignIn: true }
+    ],
+    useBackgroundSync: useInvoiceSync
+};

@@ -1,6 +1,7 @@
 import { catalogRoutes, type HomeContent } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getBusinessGroup, HomeShortcuts, HomeTierCard } from '../../components/business';
 import { BestSellers } from '../../components/home/BestSellers';
 import { FeaturedStores } from '../../components/home/FeaturedStores';
 import { HomeHeader } from '../../components/home/HomeHeader';
@@ -11,20 +12,25 @@ import { EmptyState, QueryView, Screen } from '../../components/ui';
 import { MyBikeCard } from '../../components/vehicle';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useGuestBikesStore } from '../../stores/guestBikesStore';
+
+/** Shops and distributors buy for no bike of their own, so they see their tier progress instead. */
+function LeadCard({ home }: { home: HomeContent }): ReactNode {
+    const user = useCurrentUser();
+    const guestBike = useGuestBikesStore(({ bikes }) => bikes.find((bike) => bike.isPrimary));
+    if (user && getBusinessGroup(user) === 'trade') return <HomeTierCard user={user} />;
+    return home.modelLines.length > 0 && <MyBikeCard bike={home.primaryBike ?? guestBike ?? null} />;
+}
 
 function HomeSections({ home }: { home: HomeContent }): ReactNode {
     const { t } = useTranslation('catalog');
     const navigation = useAppNavigation();
-    const guestBike = useGuestBikesStore(({ bikes }) => bikes.find((bike) => bike.isPrimary));
     return (
         <>
-            {home.modelLines.length > 0 && (
-                <>
-                    <MyBikeCard bike={home.primaryBike ?? guestBike ?? null} />
-                    <ModelLineGrid lines={home.modelLines} />
-                </>
-            )}
+            <LeadCard home={home} />
+            <HomeShortcuts />
+            {home.modelLines.length > 0 && <ModelLineGrid lines={home.modelLines} />}
             {home.featuredStores.length > 0 ? (
                 <FeaturedStores stores={home.featuredStores} />
             ) : (
