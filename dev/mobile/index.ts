@@ -5,6 +5,7 @@ import { registerRootComponent } from 'expo';
 import { configureBarcodeDecoder } from './barcodeDecoder';
 import { browserGateways } from './gateways/browserGateways';
 import { createLocalPushGateway } from './gateways/localPush';
+import './coveredScreens.css';
 
 // This entry also runs on a phone, against the dev server that EXPO_PUBLIC_API_URL names.
 const isBrowser = typeof document !== 'undefined';

@@ -57,7 +57,9 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
         await expect(getVisible(page, 'cart-line')).toHaveCount(3);
         await captureScreen(page, `orders-cart-${variant}`);
         await getButton(page, /^(Mua hàng|Check out)$/).click();
-        await page.getByRole('textbox', { name: /Dùng điểm|Use points/ }).fill('30000');
+        const pointsField = page.getByRole('textbox', { name: /Dùng điểm|Use points/ });
+        await pointsField.fill('30000');
+        await pointsField.blur();
         await captureScreen(page, `orders-checkout-${variant}`);
         await getButton(page, /^(Đặt hàng|Place order)$/).click();
         await expect(page.getByRole('timer')).toBeVisible();
