@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema, timestampSchema, type Language, type LocalizedText } from '../core';
 import { orderStatusSchema } from './order-status';
 
-const orderEventTypeSchema = z.enum([
+export const orderEventTypeSchema = z.enum([
     'placed',
     'payment_reminded',
     'proof_submitted',
@@ -97,5 +97,8 @@ export function formatOrderEventTitle(
     event: { type: OrderEventType; batchNumber?: number | null },
     language: Language
 ): string {
-    return ORDER_EVENT_TITLES[event.type][language].replace('{{batchNumber}}', String(event.batchNumber));
+    return ORDER_EVENT_TITLES[event.type][language].replace(
+        ' {{batchNumber}}',
+        event.batchNumber ? ` ${event.batchNumber}` : ''
+    );
 }

@@ -1,4 +1,11 @@
-import { adminRoutes, AUDIT_ACTION_LABELS, formatDateTime, type AuditAction, type AuditEntry } from '@kho-zin/contract';
+import {
+    adminRoutes,
+    AUDIT_ACTION_LABELS,
+    formatDateTime,
+    formatOrderEventTitle,
+    orderEventTypeSchema,
+    type AuditEntry
+} from '@kho-zin/contract';
 import { Button } from '@mantine/core';
 import type { ReactElement } from 'react';
 import { IoClose, IoTimeOutline } from 'react-icons/io5';
@@ -14,6 +21,13 @@ import {
 } from '../../components';
 import { useTableState } from '../../hooks';
 import { AuditChanges } from './AuditChanges';
+
+const ACTION_LABELS: Record<string, string> = {
+    ...AUDIT_ACTION_LABELS,
+    ...Object.fromEntries(
+        orderEventTypeSchema.options.map((type) => [`order.${type}`, formatOrderEventTitle({ type }, 'vi')])
+    )
+};
 
 const COLUMNS: TableColumn<AuditEntry>[] = [
     {
@@ -32,9 +46,7 @@ const COLUMNS: TableColumn<AuditEntry>[] = [
         accessor: 'action',
         title: 'Thao tác',
         width: 240,
-        render: (entry) => (
-            <TextCell title={AUDIT_ACTION_LABELS[entry.action as AuditAction]} subtitle={entry.entityLabel} />
-        )
+        render: (entry) => <TextCell title={ACTION_LABELS[entry.action]} subtitle={entry.entityLabel} />
     },
     { accessor: 'changes', title: 'Thay đổi', render: (entry) => <AuditChanges entry={entry} /> }
 ];
@@ -53,7 +65,7 @@ export default function AuditPage(): ReactElement {
                         <SearchFilter placeholder="Tìm tên, mã hàng, mã đơn" {...table.getFilterProps('q')} />
                         <SelectFilter
                             label="Thao tác"
-                            options={createOptions(AUDIT_ACTION_LABELS)}
+                            options={createOptions(ACTION_LABELS)}
                             {...table.getFilterProps('action')}
                         />
                         <DateRangeFilter {...table.getDateRangeProps('from', 'to')} />

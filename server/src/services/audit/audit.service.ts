@@ -1,13 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { foldText } from '@kho-zin/contract';
+import { foldText, type AuditAction } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { insertAuditEntry } from './audit.repository';
 
 export interface AuditRecord {
     /** Null for a job or a CLI command. */
     actorId: string | null;
-    /** "entity.verb", such as "store.verify". */
-    action: string;
+    action: AuditAction;
     entityId: string;
     /** What an operator calls the entity: a name, a SKU or an order code. */
     entityLabel: string;

@@ -15,7 +15,7 @@ import {
 function auditReference(
     context: Context,
     actor: Actor,
-    action: string,
+    action: AuditRecord['action'],
     key: string,
     changes: Pick<AuditRecord, 'before' | 'after'>
 ): Promise<void> {

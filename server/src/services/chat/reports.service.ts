@@ -107,7 +107,7 @@ export function resolveChatReport(
         if (!closedReport) throw new AppError('stale_version', `Chat report ${id} is already resolved.`);
         await recordAudit(context, {
             actorId: admin.userId,
-            action: 'chatReport.resolve',
+            action: 'chat_report.resolve',
             entityId: id,
             entityLabel: `${report.buyerName} – ${report.storeName}`,
             subjectUserId: report.buyerId,

@@ -40,7 +40,7 @@ export function createSavedReply(context: Context, actor: StaffActor, text: stri
         }
         const reply = { id: createId(), text };
         await insertSavedReply(context.db, { ...reply, storeId });
-        await recordChange(context, actor, reply, { action: 'savedReply.create' });
+        await recordChange(context, actor, reply, { action: 'saved_reply.create' });
         return reply;
     });
 }
@@ -49,7 +49,7 @@ export function updateSavedReply(context: Context, actor: StaffActor, reply: Sav
     return runInTransaction(context, async (context) => {
         const before = await loadSavedReply(context, actor, reply.id);
         await updateSavedReplyText(context.db, reply.id, reply.text);
-        await recordChange(context, actor, reply, { action: 'savedReply.update', before, after: reply });
+        await recordChange(context, actor, reply, { action: 'saved_reply.update', before, after: reply });
         return reply;
     });
 }
@@ -58,6 +58,6 @@ export function deleteSavedReply(context: Context, actor: StaffActor, id: string
     return runInTransaction(context, async (context) => {
         const reply = await loadSavedReply(context, actor, id);
         await deleteSavedReplyRecord(context.db, id);
-        await recordChange(context, actor, reply, { action: 'savedReply.delete' });
+        await recordChange(context, actor, reply, { action: 'saved_reply.delete' });
     });
 }

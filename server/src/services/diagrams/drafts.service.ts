@@ -58,7 +58,7 @@ function summarizeDraft({ section, groupCode, name, spots, rows }: DiagramHeadin
 function recordDraftChange(
     context: Context,
     admin: Actor,
-    verb: string,
+    verb: 'create' | 'update' | 'publish' | 'unpublish' | 'delete',
     draft: DiagramDraft,
     previousDraft = draft
 ): Promise<void> {

@@ -64,7 +64,7 @@ function assertValidTerm({ phrase, type, targets }: SearchTermInput, { models }:
 async function changeTerm(
     context: Context,
     { userId }: Actor,
-    action: string,
+    action: 'search_term.create' | 'search_term.delete',
     writeTerm: (context: Context) => Promise<SearchTermRow>
 ): Promise<SearchTermRow> {
     const changedTerm = await runInTransaction(context, async (context) => {
