@@ -48,6 +48,7 @@ describe('check-books', () => {
         ["update orders set status = 'pending_payment' where pay_method = 'cod'", 'pending_payment exactly'],
         ['update batches set cod_amount = cod_amount + 1', 'uncollected COD'],
         ['update points_accounts set balance = balance + 1', 'points balance'],
+        ['update daily_sales set amount = amount + 1', 'daily sales'],
         ['update orders set points_used = 0', 'less its refunds'],
         ['update batch_items set qty = qty + 1', 'line quantities'],
         ["update orders set status = 'shipping' where status = 'delivered'", 'unused vouchers']

@@ -97,6 +97,10 @@ describe('order lists', () => {
         expect(await listOrderNames({ q })).toEqual(['shipped']);
     });
 
+    test('a search that matches many orders lists them as the unsearched list does', async () => {
+        expect(await listOrderNames({ q: 'binh minh' })).toEqual(Object.keys(orders).toReversed());
+    });
+
     test('a wildcard in a search is plain text', async () => {
         expect(await listOrderNames({ q: '%' })).toEqual([]);
     });

@@ -28,6 +28,7 @@ create table stores (
     created_at timestamptz not null
 );
 create index on stores ((not is_featured), folded_name, id) where status = 'verified';
+create index on stores (is_featured desc, rating_sum desc, id) where status = 'verified';
 create index on stores (status, created_at, id);
 create index on stores (created_at, id);
 create index on stores (folded_name, id);

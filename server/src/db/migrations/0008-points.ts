@@ -3,6 +3,15 @@ create table points_accounts (
     user_id uuid primary key references users on delete cascade,
     balance bigint not null check (balance >= 0)
 );
+create index on points_accounts (balance, user_id);
+
+-- Every user has an account, so that users can be sorted by balance on an index.
+create function open_points_account() returns trigger language plpgsql as $$
+begin
+    insert into points_accounts (user_id, balance) values (new.id, 0);
+    return null;
+end $$;
+create trigger open_points_account after insert on users for each row execute function open_points_account();
 
 create table points_transactions (
     id uuid primary key,

@@ -21,7 +21,7 @@ const PREVIEW_LINE_COUNT = 3;
 const SEARCH_SAMPLE_SIZE = 1000;
 const MIN_COMMON_MATCH_COUNT = 4;
 
-type OrderFilters = Omit<OrderListQuery, 'limit' | 'cursor' | 'sort' | 'direction'>;
+type OrderFilters = Omit<OrderListQuery, 'q' | 'limit' | 'cursor' | 'sort' | 'direction'>;
 
 export interface OrderSummaryRow extends Omit<OrderSummary, 'waitingProof'> {
     waitingProof: { id: string; amount: number; createdAt: string } | null;
@@ -54,38 +54,57 @@ function buildSearchCondition(query: string): Expression<SqlBool> {
 
 function buildFilter(filters: OrderFilters, now: Date): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'orders'>();
-    const { storeId, buyerId, status, queue, q, from, to } = filters;
+    const { storeId, buyerId, status, queue, from, to } = filters;
     const conditions: Expression<SqlBool>[] = [eb.and({ storeId, buyerId, status })];
     if (queue) conditions.push(getQueueCondition(queue, now));
-    if (q) conditions.push(buildSearchCondition(q));
     if (from) conditions.push(eb('createdAt', '>=', getVietnamDateRange(from).start.toISOString()));
     if (to) conditions.push(eb('createdAt', '<', getVietnamDateRange(to).end.toISOString()));
     return eb.and(conditions);
 }
 
-/** Reports whether the search text matches several of the newest orders. */
-async function isCommonSearch(db: Database, searchText: string): Promise<boolean> {
-    const newestOrders = db.selectFrom('orders').selectAll().orderBy('createdAt', 'desc').limit(SEARCH_SAMPLE_SIZE);
+/** Reports whether `condition` holds for several of the first orders of the unsearched list. */
+async function isCommonMatch(
+    db: Database,
+    query: OrderListQuery,
+    filter: Expression<SqlBool>,
+    condition: Expression<SqlBool>
+): Promise<boolean> {
+    const sample = db
+        .selectFrom('orders')
+        .selectAll()
+        .where(filter)
+        .orderBy(query.sort, query.direction)
+        .limit(SEARCH_SAMPLE_SIZE);
     const matches = await db
-        .selectFrom(newestOrders.as('orders'))
+        .selectFrom(sample.as('orders'))
         .select('id')
-        .where(buildSearchCondition(searchText))
+        .where(condition)
         .limit(MIN_COMMON_MATCH_COUNT)
         .execute();
     return matches.length === MIN_COMMON_MATCH_COUNT;
 }
 
-/**
- * The planner takes words to be independent, so it walks the whole sort index for two common words that never meet.
- * A rare search therefore collects its matches first, from the trigram index.
- */
-async function buildListCondition(db: Database, query: OrderListQuery, now: Date): Promise<Expression<SqlBool>> {
+/** The planner takes the words of a search to be independent and often picks the wrong index, so a sample decides. */
+async function buildListCondition(
+    db: Database,
+    { q, ...query }: OrderListQuery,
+    now: Date
+): Promise<Expression<SqlBool>> {
     const filter = buildFilter(query, now);
-    if (!query.q || (await isCommonSearch(db, query.q))) return filter;
-    return sql`orders.id = any(array(select id from orders where ${filter}))`;
+    if (!q) return filter;
+    const condition = buildSearchCondition(q);
+    return (await isCommonMatch(db, query, filter, condition))
+        ? // coalesce hides the condition from the trigram index, so the sort index is walked until the page is full.
+          sql`${filter} and coalesce(${condition}, false)`
+        : // The array is collected first, from the trigram index, and then sorted.
+          sql`orders.id = any(array(select id from orders where ${filter} and ${condition}))`;
 }
 
-export async function listOrderSummaries(db: Database, query: OrderListQuery, now: Date): Promise<Page<OrderSummaryRow>> {
+export async function listOrderSummaries(
+    db: Database,
+    query: OrderListQuery,
+    now: Date
+): Promise<Page<OrderSummaryRow>> {
     const summaries = selectOrderHeaders(db)
         .select((eb) => [
             sql<number>`(select count(*) from order_lines where order_id = orders.id)`.as('lineCount'),

@@ -2,7 +2,7 @@ import type { PageQuery, PointsHistory, PointsTransaction } from '@kho-zin/contr
 import type { Context } from '../../context';
 import { createId } from '../../db';
 import { AppError } from '../../errors';
-import { appendLedgerEntry, ensurePointsAccount, getPointsBalance, listLedgerEntries } from './points.repository';
+import { appendLedgerEntry, getPointsBalance, listLedgerEntries } from './points.repository';
 
 export interface PointsChange extends Pick<PointsTransaction, 'userId' | 'delta' | 'reason' | 'refId' | 'note'> {
     orderId?: string;
@@ -13,7 +13,6 @@ export interface PointsChange extends Pick<PointsTransaction, 'userId' | 'delta'
 /** The only writer of balances. `refId` and `reason` are unique together, so a change cannot be applied twice. */
 export async function applyPointsChange(context: Context, change: PointsChange): Promise<PointsTransaction> {
     const { userId, delta } = change;
-    if (delta > 0) await ensurePointsAccount(context.db, userId);
     const [entry] = await appendLedgerEntry(context.db, {
         orderId: null,
         actorId: null,

@@ -45,14 +45,6 @@ export const appendLedgerEntry = definePreparedQuery((db, param: ParamFactory<Le
         .returning(TRANSACTION_COLUMNS);
 });
 
-export async function ensurePointsAccount(db: Database, userId: string): Promise<void> {
-    await db
-        .insertInto('pointsAccounts')
-        .values({ userId, balance: 0 })
-        .onConflict((conflict) => conflict.doNothing())
-        .execute();
-}
-
 /** With `lock`, the balance cannot change until the transaction ends. */
 export async function getPointsBalance(
     db: Database,

@@ -14,18 +14,18 @@ const ROLE_CONDITIONS: Record<NonNullable<ManagedUserQuery['role']>, Expression<
     partner: sql`id in (select user_id from partner_members)`
 };
 
-const SORT_KEYS: Record<ManagedUserQuery['sort'], Expression<unknown>> = {
-    createdAt: sql`created_at`,
-    displayName: sql`folded_name`,
-    spend12m: sql`spend12m`,
-    pointsBalance: sql`coalesce(balance, 0)`
+const SORT_KEYS: Record<ManagedUserQuery['sort'], Expression<unknown>[]> = {
+    createdAt: [sql`created_at`, sql`id`],
+    displayName: [sql`folded_name`, sql`id`],
+    spend12m: [sql`spend12m`, sql`id`],
+    pointsBalance: [sql`balance`, sql`user_id`]
 };
 
 export function findUserIdPage(
     db: Database,
     { q, tier, role, businessType, status, sort, direction, ...page }: ManagedUserQuery
 ): Promise<Page<{ id: string }>> {
-    let query = db.selectFrom('users').leftJoin('pointsAccounts', 'pointsAccounts.userId', 'users.id').select('id');
+    let query = db.selectFrom('users').innerJoin('pointsAccounts', 'pointsAccounts.userId', 'users.id').select('id');
     if (q) {
         const pattern = buildContainsPattern(normalizeLogin(q) ?? foldText(q));
         query = query.where((eb) =>
@@ -36,7 +36,7 @@ export function findUserIdPage(
     if (businessType) query = query.where('businessType', '=', businessType);
     if (role) query = query.where(ROLE_CONDITIONS[role]);
     if (status) query = query.where(STATUS_CONDITIONS[status]);
-    return fetchPage(query, page, { keys: [SORT_KEYS[sort], 'id'], direction });
+    return fetchPage(query, page, { keys: SORT_KEYS[sort], direction });
 }
 
 /** Locks the admins who can sign in, so that two of them cannot remove each other at the same time. */
