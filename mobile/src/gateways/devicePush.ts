@@ -6,7 +6,9 @@ import { getInstallationToken, type NotificationListener, type PushGateway } fro
 const CHANNEL_ID = 'default';
 
 function forwardNotification({ request }: Notifications.Notification, listener: NotificationListener): void {
-    const result = notificationSchema.safeParse(request.content.data?.notification);
+    const json = request.content.data?.json;
+    if (typeof json !== 'string') return;
+    const result = notificationSchema.safeParse(JSON.parse(json));
     if (result.success) listener(result.data);
 }
 
@@ -50,9 +52,11 @@ export function createDevicePushGateway(): PushGateway {
             return () => subscription.remove();
         },
         async present(notification) {
+            // iOS takes only property-list values in `data`, and null is not one.
+            const data = { json: JSON.stringify(notification) };
             await Notifications.scheduleNotificationAsync({
                 identifier: notification.id,
-                content: { title: notification.title, body: notification.body, sound: true, data: { notification } },
+                content: { title: notification.title, body: notification.body, sound: true, data },
                 trigger: { channelId: CHANNEL_ID }
             });
         },
