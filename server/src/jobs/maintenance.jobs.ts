@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { deleteExpiredCredentials } from '../services/auth';
+import { removeOrphanedFiles } from '../services/files';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency';
 import type { JobDefinition } from '../services/jobs';
 import { deleteExpiredRateLimits } from '../services/rate-limits';
@@ -19,5 +20,11 @@ export const maintenanceJobs: JobDefinition[] = [
         title: 'Dọn phiên và mã đã hết hạn',
         cron: '15 * * * *',
         run: deleteExpiredRecords
+    },
+    {
+        name: 'remove-orphaned-files',
+        title: 'Dọn tệp đã xóa hoặc tải lên dở dang',
+        cron: '*/5 * * * *',
+        run: removeOrphanedFiles
     }
 ];

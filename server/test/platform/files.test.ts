@@ -1,15 +1,20 @@
 import { readdirSync } from 'node:fs';
+import { jest } from '@jest/globals';
 import { buildMediaUrl, buildThumbnailUrl } from '@kho-zin/contract';
 import sharp from 'sharp';
 import { runInTransaction } from '../../src/context';
-import { encodeImage, storeFile } from '../../src/services/files';
-import { createGuest, createPhotoFile, setUpTestServer } from '../support';
+import { deleteFiles, encodeImage, readPrivateFile, storeFile } from '../../src/services/files';
+import { createGuest, createPhotoFile, runJob, setUpTestServer } from '../support';
 
 const server = setUpTestServer();
 
 async function storePhoto(isPublic: boolean, context = server.context) {
     const photo = await createPhotoFile({ width: 2000, height: 1000 });
     return storeFile(context, await encodeImage(photo.bytes, { kind: 'photo' }), { isPublic, ownerId: null });
+}
+
+function listStoredNames() {
+    return readdirSync(server.filesDirectory, { recursive: true }).join();
 }
 
 test('re-encoding drops the location of a photo', async () => {
@@ -46,5 +51,48 @@ test('a rollback removes the stored bytes', async () => {
         throw new Error('Forced rollback');
     });
     await expect(transaction).rejects.toThrow('Forced rollback');
-    expect(readdirSync(server.filesDirectory, { recursive: true }).join()).not.toContain(fileId);
+    expect(listStoredNames()).not.toContain(fileId);
+});
+
+describe('remove-orphaned-files', () => {
+    function interruptNextRemoval() {
+        jest.spyOn(server.context.files, 'remove').mockRejectedValueOnce(new Error('Forced storage failure'));
+        jest.spyOn(server.context.logger, 'error').mockReturnValueOnce();
+    }
+
+    afterEach(() => jest.restoreAllMocks());
+
+    test('removes the bytes of a deleted file whose removal was interrupted', async () => {
+        const fileId = await storePhoto(false);
+        interruptNextRemoval();
+        await deleteFiles(server.context, [fileId]);
+        expect(listStoredNames()).toContain(fileId);
+
+        await runJob(server, 'remove-orphaned-files');
+        expect(listStoredNames()).not.toContain(fileId);
+    });
+
+    test('removes the bytes of an upload that never committed', async () => {
+        let fileId = '';
+        interruptNextRemoval();
+        const transaction = runInTransaction(server.context, async (context) => {
+            fileId = await storePhoto(false, context);
+            throw new Error('Forced rollback');
+        });
+        await expect(transaction).rejects.toThrow('Forced rollback');
+        expect(listStoredNames()).toContain(fileId);
+
+        await runJob(server, 'remove-orphaned-files');
+        expect(listStoredNames()).not.toContain(fileId);
+    });
+
+    test('keeps the bytes of an upload, both before and after its commit', async () => {
+        const fileId = await runInTransaction(server.context, async (context) => {
+            const id = await storePhoto(false, context);
+            await runJob(server, 'remove-orphaned-files');
+            return id;
+        });
+        await runJob(server, 'remove-orphaned-files');
+        expect(await readPrivateFile(server.context, fileId)).toMatchObject({ contentType: 'image/jpeg' });
+    });
 });

@@ -17,6 +17,11 @@ create table files (
 );
 create index on files (owner_id) where owner_id is not null;
 
+-- Files whose bytes may be in storage without a row in files: deleted ones, and uploads that have not committed.
+create table file_removals (
+    file_id uuid primary key
+);
+
 create table audit_entries (
     id bigint generated always as identity primary key,
     actor_id uuid references users on delete set null,

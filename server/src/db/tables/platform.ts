@@ -15,6 +15,7 @@ export interface PlatformTables {
         height: number | null;
         createdAt: Timestamp;
     };
+    fileRemovals: { fileId: string };
     auditEntries: {
         id: Generated<number>;
         actorId: string | null;

@@ -3,8 +3,17 @@ import type { ImageVariant } from '@kho-zin/contract';
 import { runInTransaction, type Context } from '../../context';
 import { createId } from '../../db';
 import { requireFound } from '../../errors';
-import { deleteFileRecords, insertFile, selectFile } from './files.repository';
+import {
+    deleteFileRecords,
+    deleteFileRemoval,
+    insertFile,
+    insertFileRemoval,
+    selectFile,
+    takeFileRemovals
+} from './files.repository';
 import type { EncodedImage } from './image-encoding';
+
+const REMOVAL_BATCH_SIZE = 200;
 
 export interface UploadedFile {
     bytes: Buffer;
@@ -49,6 +58,9 @@ export function storeFile(
 ): Promise<string> {
     return runInTransaction(context, async (context) => {
         const id = createId();
+        // The removal is scheduled outside the transaction and cancelled inside it, so it survives only a failure.
+        await insertFileRemoval(context.auxiliaryPool, id);
+        await deleteFileRemoval(context.db, id);
         context.transaction?.afterRollback.push(() => removeStoredBytes(context, [id]));
         await context.files.write(getStorageKey(id, 'original'), bytes);
         if (thumbnailBytes) await context.files.write(getStorageKey(id, 'thumbnail'), thumbnailBytes);
@@ -72,6 +84,21 @@ export async function deleteFiles(context: Context, fileIds: string[]): Promise<
         await deleteFileRecords(context.db, fileIds);
         context.transaction?.afterCommit.push(() => removeStoredBytes(context, fileIds));
     });
+}
+
+/** Repeats the removals that a crash or a storage error may have interrupted, and returns their number. */
+export async function removeOrphanedFiles(context: Context): Promise<number> {
+    let removedCount = 0;
+    let batchSize: number;
+    do {
+        batchSize = await runInTransaction(context, async (context) => {
+            const fileIds = await takeFileRemovals(context.db, REMOVAL_BATCH_SIZE);
+            await removeStoredBytes(context, fileIds);
+            return fileIds.length;
+        });
+        removedCount += batchSize;
+    } while (batchSize === REMOVAL_BATCH_SIZE);
+    return removedCount;
 }
 
 async function readStoredFile(
