@@ -4,6 +4,9 @@ import type { Logger } from 'pino';
 import { findStatementName } from './prepared-query';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// Both ends probe an idle connection, so that a vanished host neither keeps its locks nor leaves a listener waiting.
+const KEEPALIVE_IDLE_SECONDS = 30;
+const KEEPALIVE_OPTIONS = `-c tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS} -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3`;
 const { builtins } = pg.types;
 
 // Rows come back in the types that the API sends: numbers, and ISO strings for instants and dates.
@@ -18,8 +21,10 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
         connectionString: databaseUrl,
         max: maxConnections,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        keepAlive: true,
+        keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
         // JIT compilation costs more than it saves on short queries.
-        options: '-c jit=off -c timezone=UTC',
+        options: `-c jit=off -c timezone=UTC ${KEEPALIVE_OPTIONS}`,
         types: typeParsers
     });
     // Without listeners, a dropped connection is an uncaught exception. The failed query reports it to its caller.

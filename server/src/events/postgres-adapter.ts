@@ -7,11 +7,36 @@ import { createPool } from '../db/pool';
 
 // One connection listens and one publishes, which keeps the batches in order.
 const CONNECTION_COUNT = 2;
-// The adapter listens again within three seconds of the database being reachable.
-const RECONNECT_SETTLE_MS = 3500;
 const DRAIN_POLL_MS = 5;
 // NOTIFY refuses a payload of exactly 8000 bytes, which the adapter's default threshold lets through.
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
+
+/** Returns the pool as the adapter uses it: `connect` for its listening client, and `query` for everything else. */
+function createAdapterPool(pool: pg.Pool, onReconnect: () => void): pg.Pool {
+    let hasListener = false;
+    let wasInterrupted = false;
+
+    async function connectListener(): Promise<pg.PoolClient> {
+        // After a failed LISTEN the adapter reconnects twice, and a second listener would take the publishing connection.
+        if (hasListener) throw new Error('A listening client is already connected.');
+        hasListener = true;
+        const client = await pool.connect().catch((error: unknown) => {
+            hasListener = false;
+            throw error;
+        });
+        // Any notification, such as this process's own heartbeat, proves that LISTEN is in effect again.
+        if (wasInterrupted) client.once('notification', onReconnect);
+        client.once('end', () => {
+            hasListener = false;
+            wasInterrupted = true;
+            // The adapter never releases a listening client that died, which would exhaust the pool.
+            client.release(true);
+        });
+        return client;
+    }
+
+    return { connect: connectListener, query: pool.query.bind(pool) } as pg.Pool;
+}
 
 /** Connects `io` to the other processes. `onReconnect` runs after the listening connection was lost and restored. */
 export async function attachPostgresAdapter(
@@ -21,26 +46,10 @@ export async function attachPostgresAdapter(
     onReconnect: () => void
 ): Promise<{ isPublishing(): boolean; close(): Promise<void> }> {
     const pool = createPool(databaseUrl, CONNECTION_COUNT, logger);
-    const acquiredClients = new Set<pg.PoolClient>();
-    let isInterrupted = false;
-
-    pool.on('acquire', (client) => acquiredClients.add(client));
-    pool.on('release', (_error, client) => acquiredClients.delete(client));
-    pool.on('connect', (client) => {
-        if (isInterrupted) setTimeout(onReconnect, RECONNECT_SETTLE_MS).unref();
-        isInterrupted = false;
-        // The adapter never releases a listening client that died, which would exhaust the pool.
-        client.once('end', () => {
-            if (!acquiredClients.has(client)) return;
-            isInterrupted = true;
-            client.release(true);
-        });
-    });
-
     // Fails fast on an unreachable database, where the adapter would retry in silence.
     await pool.query('select 1');
     io.adapter(
-        createAdapter(pool, {
+        createAdapter(createAdapterPool(pool, onReconnect), {
             payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
             errorHandler: (error) => logger.warn({ error }, 'Cluster event was not delivered')
         })

@@ -36,7 +36,9 @@ export async function installJobQueues(pool: pg.Pool): Promise<void> {
 
 /** Starts the schedules and workers. Each scheduled job also runs once now, which catches up after downtime. */
 export async function startJobWorkers(context: ServerContext): Promise<void> {
-    const { jobQueue } = context;
+    const { jobQueue, logger } = context;
+    // pg-boss does not await the query that completes or fails a job, so a lost connection would end the process.
+    process.on('unhandledRejection', (error) => logger.error({ error }, 'Unhandled promise rejection'));
     await jobQueue.start();
     for (const job of SCHEDULED_JOBS) {
         await jobQueue.schedule(job.name, job.cron, {}, { tz: VIETNAM_TIME_ZONE });
