@@ -16,6 +16,7 @@ import { commitImport, countOutcomes, planImport, runExclusively } from './impor
 import {
     deleteImportRows,
     deleteImportsBefore,
+    findImportIds,
     findImportRecord,
     insertImportRows,
     updateImport,
@@ -48,11 +49,13 @@ async function storeResults(
         );
         storedCount += batch.length;
     }
-    await updateImport(db, id, RUNNING_STATUSES, {
+    const isUpdated = await updateImport(db, id, RUNNING_STATUSES, {
         status,
         progressPercent: 100,
         counts: JSON.stringify(countOutcomes(rows))
     });
+    // A run that lost its lock with its connection rolls back if another run has finished the step.
+    if (!isUpdated) throw new AppError('import_status_conflict', `Import ${id} is no longer running.`);
 }
 
 async function runStep(context: Context, record: ImportRecord): Promise<void> {
@@ -81,7 +84,7 @@ async function runStep(context: Context, record: ImportRecord): Promise<void> {
     }
 }
 
-/** Runs the step that the import's status names. After a crash, the queue runs it again from the start. */
+/** Runs the step that the import's status names. It does nothing when that step has finished meanwhile. */
 export function runImportJob(context: Context, id: string): Promise<void> {
     return runExclusively(context, async () => {
         const record = await findImportRecord(context.db, id);
@@ -97,6 +100,13 @@ export function runImportJob(context: Context, id: string): Promise<void> {
             if (!(error instanceof AppError)) throw error;
         }
     });
+}
+
+/** Restarts the steps whose process died, which the queue would retry only after its 15-minute timeout. */
+export async function resumeImports(context: Context): Promise<number> {
+    const ids = await findImportIds(context.db, RUNNING_STATUSES);
+    for (const id of ids) await runImportJob(context, id);
+    return ids.length;
 }
 
 export function deleteOldImports(context: Context): Promise<number> {

@@ -45,6 +45,11 @@ export function findImportRecord(db: Database, id: string): Promise<ImportRecord
     return db.selectFrom('imports').selectAll().where('id', '=', id).executeTakeFirst();
 }
 
+export async function findImportIds(db: Database, statuses: ImportStatus[]): Promise<string[]> {
+    const rows = await db.selectFrom('imports').select('id').where('status', 'in', statuses).orderBy('id').execute();
+    return rows.map((row) => row.id);
+}
+
 export async function insertImport(db: Database, record: Insertable<Tables['imports']>): Promise<void> {
     await db.insertInto('imports').values(record).execute();
 }
