@@ -31,6 +31,8 @@ function handleConnectError(error: Error & { data?: { code?: string } }): void {
 /** Keeps the socket connected for as long as an admin is signed in. */
 export function bindSocketToSession(): void {
     subscribeToSession(syncConnection);
+    // The panel refetches on `data.changed`, and a socket without a list would receive every stock update.
+    socket.on('connect', () => socket.emit('stock.watch', { skus: [] }));
     socket.on('connect_error', handleConnectError);
     socket.on('disconnect', (reason) => {
         // Events emitted while disconnected are lost, so all data is refetched.

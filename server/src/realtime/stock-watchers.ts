@@ -5,17 +5,28 @@ import type { ClientSocket } from './socket-handler';
 export class StockWatchers {
     private readonly socketsBySku = new Map<string, Set<ClientSocket>>();
     private readonly offersBySocket = new WeakMap<ClientSocket, Map<string, ListingOffer | undefined>>();
+    /** Sockets that have not named any SKUs, and so watch all of them. */
+    private readonly unfilteredSockets = new Set<ClientSocket>();
+
+    addUnfilteredSocket(socket: ClientSocket): void {
+        this.unfilteredSockets.add(socket);
+    }
+
+    isWatched(sku: string): boolean {
+        return this.unfilteredSockets.size > 0 || this.socketsBySku.has(sku);
+    }
 
     getWatchedSkus(): Iterable<string> {
         return this.socketsBySku.keys();
     }
 
-    getSockets(sku: string): ReadonlySet<ClientSocket> | undefined {
-        return this.socketsBySku.get(sku);
+    getSockets(sku: string): ClientSocket[] {
+        return [...this.unfilteredSockets, ...(this.socketsBySku.get(sku) ?? [])];
     }
 
     /** Replaces the SKUs that `socket` watches, and returns those whose offer it has not been told. */
     replaceSkus(socket: ClientSocket, skus: string[]): string[] {
+        this.unfilteredSockets.delete(socket);
         const previousOffers = this.offersBySocket.get(socket);
         const offers = new Map(skus.map((sku) => [sku, previousOffers?.get(sku)]));
         for (const sku of previousOffers?.keys() ?? []) {
@@ -30,6 +41,7 @@ export class StockWatchers {
 
     /** Returns true when `socket` watches the SKU and `offer` differs from what it was told last. */
     recordOffer(socket: ClientSocket, offer: ListingOffer): boolean {
+        if (this.unfilteredSockets.has(socket)) return true;
         const offers = this.offersBySocket.get(socket);
         if (!offers?.has(offer.sku)) return false;
         const previous = offers.get(offer.sku);

@@ -18,7 +18,7 @@ async function findOffers(db: Database, skus: string[], tier: Tier): Promise<Lis
 async function emitStockUpdates(db: Database, watchers: StockWatchers, skus: string[]): Promise<void> {
     for (const tier of TIERS) {
         const getSockets = (sku: string): ClientSocket[] =>
-            [...(watchers.getSockets(sku) ?? [])].filter((socket) => getViewerTier(socket.data.actor) === tier);
+            watchers.getSockets(sku).filter((socket) => getViewerTier(socket.data.actor) === tier);
         const tierSkus = skus.filter((sku) => getSockets(sku).length > 0);
         for (const offer of await findOffers(db, tierSkus, tier)) {
             for (const socket of getSockets(offer.sku)) {
@@ -45,14 +45,17 @@ export const registerStockRealtime: RealtimeFeature = ({ db, events, logger }, i
 
     function markChanged(skus: Iterable<string>): void {
         for (const sku of skus) {
-            if (watchers.getSockets(sku)) changedSkus.add(sku);
+            if (watchers.isWatched(sku)) changedSkus.add(sku);
         }
         if (changedSkus.size > 0) requestUpdates();
     }
 
     events.subscribe('listings.changed', ({ skus }) => markChanged(skus));
     events.subscribe('catalog.changed', () => markChanged(watchers.getWatchedSkus()));
-    io.on('connection', (socket) => socket.once('disconnect', () => watchers.replaceSkus(socket, [])));
+    io.on('connection', (socket) => {
+        watchers.addUnfilteredSocket(socket);
+        socket.once('disconnect', () => watchers.replaceSkus(socket, []));
+    });
 
     return [
         handleSocketEvent('stock.watch', async ({ socket, actor, payload }) => {

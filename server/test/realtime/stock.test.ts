@@ -36,6 +36,15 @@ test('watching is acknowledged with the current offers', async () => {
     expect(offers).toEqual([{ sku: product.sku, price: 95_000, retailPrice: 100_000, stock: 10 }]);
 });
 
+test('a socket that has not named any SKUs receives every update', async () => {
+    const { product } = await createListings();
+    const guest = await connectSocket(server);
+    await placeOrder(await createUser(server), [product]);
+    expect(await guest.waitForEvents('stock.update')).toEqual([
+        { sku: product.sku, price: 100_000, retailPrice: 100_000, stock: 9 }
+    ]);
+});
+
 test('an order updates each watcher with only their own price and the retail price', async () => {
     const { product } = await createListings();
     const guest = await watchSkus([product.sku]);

@@ -48,7 +48,8 @@ export class LiveStock {
             this.queryCache.subscribe((event) => canChangeActiveSkus(event) && this.scheduleUpdate()),
             this.realtime.onEvent('stock.update', (offer) => this.receiveOffers([offer])),
             this.realtime.onConnect(() => {
-                this.watchedSkus = new Set();
+                // A new socket receives every update until it is sent a list, even an empty one.
+                this.watchedSkus = undefined;
                 this.receivedOffers.clear();
                 this.scheduleUpdate();
             })
