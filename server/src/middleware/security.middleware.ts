@@ -1,8 +1,10 @@
 import type { IncomingMessage } from 'node:http';
 import type { RequestHandler } from 'express';
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import helmet from 'helmet';
 import proxyAddress from 'proxy-addr';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import type { ServerOptions } from 'socket.io';
 import { scaleRateLimit, type ServerConfig } from '../config';
 import { AppError } from '../errors';
 
@@ -20,12 +22,25 @@ export function createSecurityHeaders({ requireHttps }: ServerConfig): RequestHa
 }
 
 /** Reports whether a trusted proxy received `request` over TLS. */
-export function isSecureConnection({ trustedProxies }: ServerConfig, request: IncomingMessage): boolean {
+function isSecureConnection({ trustedProxies }: ServerConfig, request: IncomingMessage): boolean {
     const isTrustedProxy = proxyAddress.compile(trustedProxies);
     return (
         isTrustedProxy(request.socket.remoteAddress ?? '', 0) &&
         /^(https|wss)\b/.test(String(request.headers['x-forwarded-proto']))
     );
+}
+
+/** WebSocket upgrades bypass Express, so this repeats its HTTPS check and its per-address limit for them. */
+export function createUpgradeCheck(config: ServerConfig): ServerOptions['allowRequest'] {
+    const limit = scaleRateLimit(config, REQUESTS_PER_MINUTE_PER_ADDRESS);
+    const rateLimiter = new RateLimiterMemory({ points: limit, duration: 60 });
+    return (request, respond) => {
+        if (config.requireHttps && !isSecureConnection(config, request)) return respond('HTTPS is required.', false);
+        rateLimiter.consume(ipKeyGenerator(proxyAddress(request, config.trustedProxies) ?? '')).then(
+            () => respond(null, true),
+            () => respond(`This address exceeded ${limit} connections per minute.`, false)
+        );
+    };
 }
 
 export const rejectPlainHttp: RequestHandler = (request, _response, next) => {

@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import type { Actor } from '../services/access';
-import { authenticateToken } from '../services/auth';
+import { authenticateToken, getTokenExpiry } from '../services/auth';
+import type { ClientSocket } from './socket-handler';
 
 /**
  * Returns a function that identifies a connecting socket. Such a socket is in no room yet, so a revocation that is
@@ -16,4 +17,11 @@ export function createHandshakeAuthenticator(context: ServerContext): (token: st
         const actor = await authenticateToken(context, token);
         return revocationCount === countBeforeLookup ? actor : authenticateHandshake(token);
     };
+}
+
+/** A copied access token must not give a lasting connection. The client reconnects with a refreshed token. */
+export function closeAtTokenExpiry({ clock }: ServerContext, socket: ClientSocket): void {
+    const remainingMs = getTokenExpiry(socket.handshake.auth.token).getTime() - clock.now().getTime();
+    const timer = setTimeout(() => socket.conn.close(), remainingMs).unref();
+    socket.once('disconnect', () => clearTimeout(timer));
 }

@@ -3,11 +3,11 @@ import type http from 'node:http';
 import type { Server } from 'socket.io';
 import type { ServerContext } from '../context';
 import { reportError } from '../middleware/error-report';
-import { isSecureConnection } from '../middleware/security.middleware';
+import { createUpgradeCheck } from '../middleware/security.middleware';
 import { registerAccountRealtime } from './account.realtime';
 import { registerCatalogRealtime } from './catalog.realtime';
 import { registerChatRealtime } from './chat.realtime';
-import { createHandshakeAuthenticator } from './handshake';
+import { closeAtTokenExpiry, createHandshakeAuthenticator } from './handshake';
 import { registerNotificationsRealtime } from './notifications.realtime';
 import { registerOrdersRealtime } from './orders.realtime';
 import { registerPresenceRealtime } from './presence.realtime';
@@ -32,9 +32,7 @@ export function attachRealtime(context: ServerContext, io: Server, httpServer: h
     io.attach(httpServer, {
         transports: ['websocket'],
         maxHttpBufferSize: MAX_PACKET_BYTES,
-        // WebSocket upgrades bypass Express and its HTTPS check.
-        allowRequest: (request, respond) =>
-            respond('HTTPS is required.', !config.requireHttps || isSecureConnection(config, request))
+        allowRequest: createUpgradeCheck(config)
     });
 
     const authenticateHandshake = createHandshakeAuthenticator(context);
@@ -55,7 +53,10 @@ export function attachRealtime(context: ServerContext, io: Server, httpServer: h
     );
     // Prepended, so that the features' own connection listeners see the socket in its rooms.
     io.prependListener('connection', (socket: ClientSocket) => {
-        if (socket.data.actor) void socket.join(getActorRooms(socket.data.actor));
+        if (socket.data.actor) {
+            void socket.join(getActorRooms(socket.data.actor));
+            closeAtTokenExpiry(context, socket);
+        }
         dispatchEvents(socket);
     });
 }

@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import { IDEMPOTENCY_KEY_HEADER, MAX_JSON_BODY_BYTES, type HttpMethod } from '@kho-zin/contract';
 import express, { type Request, type RequestHandler, type Router } from 'express';
+import { ipKeyGenerator } from 'express-rate-limit';
 import type { ServerContext } from '../context';
 import { ROUTE_HANDLERS } from '../controllers';
 import type { RouteHandler } from '../controllers/route-handler';
@@ -36,7 +37,8 @@ function createRequestHandler(context: ServerContext, { route, handle }: RouteHa
             key && actor
                 ? createIdempotencyKey(actor.userId, key, [route.method, route.path, params, body], file?.bytes)
                 : null;
-        const clientAddress = request.ip ?? '';
+        // One IPv6 subscriber holds a whole subnet, which therefore counts as one address.
+        const clientAddress = ipKeyGenerator(request.ip ?? '');
 
         const result = await handle({
             context,

@@ -1,5 +1,7 @@
+import { jest } from '@jest/globals';
 import { authRoutes, buildRouteUrl } from '@kho-zin/contract';
 import supertest from 'supertest';
+import { getTokenExpiry } from '../../src/services/auth';
 import {
     connectSocket,
     createAdmin,
@@ -66,6 +68,15 @@ test('signing out invalidates the access token and disconnects the socket', asyn
     const { socket } = await connectSocket(server, { getAccessToken: () => session.accessToken });
     await createGuest(server).call(authRoutes.signOut, { body: { refreshToken: session.refreshToken } });
     expect(await getProfileStatus(session)).toBe(401);
+    await waitUntil(() => socket.disconnected, 'the socket to disconnect');
+});
+
+test('a socket closes when its access token expires', async () => {
+    const { accessToken } = await startSession();
+    const timeBeforeExpiry = new Date(getTokenExpiry(accessToken).getTime() - 100);
+    const frozenClock = jest.spyOn(server.clock, 'now').mockReturnValue(timeBeforeExpiry);
+    const { socket } = await connectSocket(server, { getAccessToken: () => accessToken });
+    frozenClock.mockRestore();
     await waitUntil(() => socket.disconnected, 'the socket to disconnect');
 });
 

@@ -65,4 +65,10 @@ describe('with a limit of three requests a minute', () => {
         }
         expect(statuses).toEqual([200, 200, 200, 429]);
     });
+
+    test('the fourth WebSocket connection is refused', async () => {
+        const results = [];
+        for (let index = 1; index <= 4; index++) results.push(await canConnectSocket(server));
+        expect(results).toEqual([true, true, true, false]);
+    });
 });

@@ -4,3 +4,4 @@ export * from './password.service';
 export * from './push-token.service';
 export * from './sessions.service';
 export * from './sign-in.service';
+export { getTokenExpiry } from './tokens';

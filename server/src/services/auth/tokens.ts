@@ -1,3 +1,4 @@
+import { fromUnixTime } from 'date-fns/fromUnixTime';
 import { getUnixTime } from 'date-fns/getUnixTime';
 import jwt from 'jsonwebtoken';
 import type { ServerContext } from '../../context';
@@ -30,4 +31,9 @@ export function verifyToken({ tokenKey, clock }: ServerContext, kind: TokenKind,
     } catch {
         return null;
     }
+}
+
+/** `token` must have been verified. */
+export function getTokenExpiry(token: string): Date {
+    return fromUnixTime((jwt.decode(token) as { exp: number }).exp);
 }
