@@ -1,41 +1,17 @@
-import { spawn, type ChildProcess } from 'node:child_process';
-import { once } from 'node:events';
 import { chatRoutes, MAX_MESSAGE_LENGTH } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { PeerMonitor } from '../../src/events/peer-monitor';
 import { createStore, createUser, setUpTestServer, waitUntil } from '../support';
 import { joinConversation } from '../support/chat';
-
-const STARTUP_TIMEOUT_MS = 90_000;
+import {
+    DEV_SERVER_ENTRY,
+    killServerProcesses,
+    startServerProcess,
+    STARTUP_TIMEOUT_MS,
+    type ServerProcess
+} from '../support/server-processes';
 
 const server = setUpTestServer();
-const runningProcesses = new Set<ChildProcess>();
-
-async function killProcess(child: ChildProcess) {
-    runningProcesses.delete(child);
-    if (child.kill('SIGKILL')) await once(child, 'exit');
-}
-
-/** Starts the dev server on the test database. It loads no sample data once a user exists. */
-async function startServerProcess() {
-    const env = {
-        ...process.env,
-        DATABASE_URL: server.databaseUrl,
-        FILES_DIRECTORY: server.filesDirectory,
-        PORT: '0',
-        RATE_LIMIT_FACTOR: '1000'
-    };
-    const child = spawn(process.execPath, ['--import', 'tsx', 'dev/server/main.ts'], {
-        env,
-        stdio: ['ignore', 'pipe', 'inherit']
-    });
-    runningProcesses.add(child);
-    let output = '';
-    child.stdout.on('data', (chunk) => (output += chunk));
-    const findUrl = () => /http:\/\/127\.0\.0\.1:\d+/.exec(output)?.[0];
-    await waitUntil(findUrl, 'the server process to start', STARTUP_TIMEOUT_MS);
-    return { child, url: findUrl()! };
-}
 
 async function createParticipants() {
     const [store, buyer] = await Promise.all([createStore(server), createUser(server)]);
@@ -49,14 +25,18 @@ async function createParticipants() {
 
 // The tests share the two processes, so the destructive ones come last.
 describe('two server processes', () => {
-    let first: Awaited<ReturnType<typeof startServerProcess>>;
-    let second: typeof first;
+    let first: ServerProcess;
+    let second: ServerProcess;
 
     beforeAll(async () => {
+        // The dev server loads no sample data once a user exists.
         await createUser(server);
-        [first, second] = await Promise.all([startServerProcess(), startServerProcess()]);
+        [first, second] = await Promise.all([
+            startServerProcess(DEV_SERVER_ENTRY, server),
+            startServerProcess(DEV_SERVER_ENTRY, server)
+        ]);
     }, STARTUP_TIMEOUT_MS);
-    afterAll(() => Promise.all([...runningProcesses].map(killProcess)));
+    afterAll(killServerProcesses);
 
     test('deliver messages to each other, also those too large for one NOTIFY', async () => {
         const { connectBuyer, connectStaff } = await createParticipants();
@@ -89,7 +69,7 @@ describe('two server processes', () => {
         const attempts = clientIds.map((clientId) => buyer.sendMessage('a', { clientId }));
         const settledAttempts = Promise.allSettled(attempts);
         await attempts[9];
-        await killProcess(first.child);
+        await first.kill();
 
         const results = await settledAttempts;
         const reconnectedBuyer = await connectBuyer(second);
