@@ -10,6 +10,7 @@ export type NotificationKind = z.output<typeof notificationKindSchema>;
 export const notificationTargetSchema = z.discriminatedUnion('type', [
     z.object({ type: z.enum(['order', 'dealerOrder']), orderId: idSchema }),
     z.object({ type: z.enum(['conversation', 'dealerConversation']), conversationId: idSchema }),
+    z.object({ type: z.literal('voucher'), code: z.string() }),
     z.object({
         type: z.enum(['vouchers', 'points', 'tier', 'storeApplication', 'storeSettings', 'partnerApplication'])
     })

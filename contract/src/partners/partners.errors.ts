@@ -38,7 +38,7 @@ export const partnerErrors = {
     },
     voucher_already_used: {
         status: 409,
-        vi: 'Phiếu này đã được dùng. Mỗi phiếu chỉ dùng được một lần.',
+        vi: 'Phiếu này đã được xác nhận lắp đặt trước đó. Mỗi phiếu chỉ dùng được một lần.',
         en: 'This voucher is already used. Each voucher works only once.'
     },
     voucher_void: {

@@ -1,6 +1,7 @@
 import { partnerRoutes, type ServiceVoucher } from '@kho-zin/contract';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ApiError } from '../../src/utils/ApiError';
+import { showCodeToCamera } from '../support/fakeCamera';
 import { addVoucher } from '../support/fixtures/partners';
 import { fillField } from '../support/forms';
 import { renderApp } from '../support/renderApp';
@@ -38,6 +39,27 @@ test('confirming shows the reward and the new balance', async () => {
 
     expect(await screen.findByText('Đã ghi nhận lắp đặt')).toBeOnTheScreen();
     expect(await screen.findByText('25.000')).toBeOnTheScreen();
+});
+
+test("a scanned voucher's secret is sent with both the look-up and the confirmation", async () => {
+    const secret = 'cd'.repeat(16);
+    const { api } = await renderRedeemTab();
+    await userEvent.press(await screen.findByRole('button', { name: 'Quét mã' }));
+    await showCodeToCamera(`SV-123456:${secret}`);
+    await confirmInstallation();
+
+    await screen.findByText('Đã ghi nhận lắp đặt');
+    expect(api.getRequests(partnerRoutes.lookUpVoucher)).toMatchObject([{ body: { secret } }]);
+    expect(api.getRequests(partnerRoutes.redeemVoucher)).toMatchObject([{ body: { secret } }]);
+});
+
+test('another kind of QR code is refused without a request', async () => {
+    const { api } = await renderRedeemTab();
+    await userEvent.press(await screen.findByRole('button', { name: 'Quét mã' }));
+    await showCodeToCamera('https://example.test');
+
+    expect(await screen.findByText(/không phải phiếu lắp đặt/)).toBeOnTheScreen();
+    expect(api.getRequests(partnerRoutes.lookUpVoucher)).toEqual([]);
 });
 
 test.each([

@@ -6,12 +6,13 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow';
 import { IconCircle, Row, Stack, Text } from '../ui';
 
-function useDayLabel(timestamp: string): string {
+/** Returns a text such as "16:20 hôm qua", or only the date for an earlier day. */
+function useTimeLabel(timestamp: string): string {
     const { t } = useTranslation(['partners', 'common']);
     const now = useNow();
     const date = formatDate(timestamp);
-    if (date === formatDate(now)) return t('history.today');
-    return date === formatDate(subHours(now, 24)) ? t('common:time.yesterday') : date;
+    if (date === formatDate(now)) return `${formatTime(timestamp)} ${t('history.today')}`;
+    return date === formatDate(subHours(now, 24)) ? `${formatTime(timestamp)} ${t('common:time.yesterday')}` : date;
 }
 
 export function RedemptionRow({
@@ -23,7 +24,7 @@ export function RedemptionRow({
 }): ReactNode {
     const { t } = useTranslation('partners');
     const { code, part, redeemedAt, mechanicName, reversalReason } = redemption;
-    const dayLabel = useDayLabel(redeemedAt);
+    const timeLabel = useTimeLabel(redeemedAt);
     const isReversed = redemption.status === 'reversed';
     return (
         <Row style={styles.row}>
@@ -36,7 +37,7 @@ export function RedemptionRow({
                     <Text variant="caption" color="muted" numberOfLines={1} style={styles.partName}>
                         {part.name}
                     </Text>
-                    <Text variant="caption" color="muted">{` · ${formatTime(redeemedAt)} ${dayLabel}`}</Text>
+                    <Text variant="caption" color="muted" style={styles.time}>{` · ${timeLabel}`}</Text>
                 </Row>
                 {showsMechanic && mechanicName !== null && (
                     <Text variant="caption" color="secondary">
@@ -63,5 +64,6 @@ export function RedemptionRow({
 const styles = StyleSheet.create({
     row: { gap: 10, paddingVertical: 7 },
     partName: { flexShrink: 1 },
+    time: { flexShrink: 0 },
     reversedPoints: { textDecorationLine: 'line-through' }
 });

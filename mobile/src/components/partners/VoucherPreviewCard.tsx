@@ -35,11 +35,11 @@ export function VoucherPreviewCard({ preview, isConfirming, onConfirm }: Voucher
                 isBusy={isConfirming}
                 onPress={onConfirm}
             />
-            <Text variant="caption" color="muted" align="center">
+            <Text variant="caption" color="muted" align="center" style={styles.footnote}>
                 {t('redeem.singleUse')}
             </Text>
         </Card>
     );
 }
 
-const styles = StyleSheet.create({ details: { gap: 6 } });
+const styles = StyleSheet.create({ details: { gap: 7, paddingBottom: 2 }, footnote: { marginBottom: -4 } });

@@ -52,7 +52,7 @@ export function VoucherQrCode({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-    code: { letterSpacing: 1, fontVariant: ['tabular-nums'] },
+    code: { letterSpacing: 1 },
     voidCode: { textDecorationLine: 'line-through' },
     frame: { borderRadius: radii.field, borderWidth: 1, borderColor: colors.goldBorder, backgroundColor: palette.white }
 }));

@@ -13,6 +13,7 @@ export const NOTIFICATION_INBOX_ROUTES = [
 const TARGET_TABS = {
     order: { mode: 'buyer', name: 'Orders' },
     conversation: { mode: 'buyer', name: 'Conversations' },
+    voucher: { mode: 'buyer', name: 'Account' },
     vouchers: { mode: 'buyer', name: 'Account' },
     dealerOrder: { mode: 'dealer', name: 'DealerOrders' },
     dealerConversation: { mode: 'dealer', name: 'DealerInbox' },
@@ -41,6 +42,8 @@ function navigateToTarget(target: NotificationTarget): void {
         case 'conversation':
         case 'dealerConversation':
             return navigationRef.navigate('ChatThread', { conversationId: target.conversationId });
+        case 'voucher':
+            return navigationRef.navigate('Voucher', { code: target.code });
         default:
             return navigationRef.navigate(SCREENS_WITHOUT_PARAMS[target.type]);
     }

@@ -20,7 +20,7 @@ export const partners = {
         dispute: 'Bạn chưa được lắp, hoặc bị thu tiền công? Hãy báo để Kho Zin kiểm tra và cấp lại phiếu.',
         voidTitle: 'Phiếu không còn hiệu lực',
         returnedMessage: 'Đơn hàng của phiếu này đã được trả lại.',
-        replacedMessage: 'Kho Zin đã cấp cho bạn phiếu {{code}} để thay thế.',
+        replacedMessage: 'Phiếu thay thế của bạn là {{code}}.',
         openReplacement: 'Mở phiếu mới'
     },
     vouchers: {
@@ -56,7 +56,7 @@ export const partners = {
         title: 'Bảng vàng tư vấn',
         plaque: 'Bảng vàng',
         plaqueCaption: 'Chuyên gia phụ tùng Kho Zin',
-        plaqueMessage: 'Gọi để chọn đúng mã, đúng đời xe trước khi đặt hàng.',
+        plaqueMessage: 'Gọi để chọn đúng mã, đúng đời xe.',
         emptyTitle: 'Bảng vàng chưa có chuyên gia',
         emptyMessage: 'Trong lúc chờ, bạn có thể nhắn tin hỏi đại lý.',
         openStores: 'Xem đại lý'
@@ -88,7 +88,7 @@ export const partners = {
         guide: {
             check: 'Quét mã QR hoặc nhập mã để kiểm tra phiếu trước khi làm.',
             install: 'Lắp đúng phụ tùng trên phiếu, không thu tiền công.',
-            confirm: 'Xác nhận để nhận ngay điểm thưởng. 1 điểm = 1 ₫ khi mua phụ tùng.'
+            confirm: 'Xác nhận để nhận ngay điểm thưởng. Mỗi điểm bằng 1\u00a0₫ khi mua phụ tùng.'
         },
         refusals: {
             voucher_already_used: 'Phiếu đã được dùng',
@@ -149,7 +149,7 @@ export const partners = {
         introMessage: 'Khách mua lẻ trên Kho Zin mang phiếu đến tiệm bạn để được lắp miễn phí.',
         benefits: {
             reward: { title: '{{points}} điểm mỗi lượt lắp', message: '1 điểm = 1 ₫, trừ thẳng khi bạn mua phụ tùng.' },
-            directory: { title: 'Có tên trong danh bạ', message: 'Khách quanh phường, xã tìm thấy và gọi cho tiệm.' },
+            directory: { title: 'Có tên trong danh bạ', message: 'Khách ở gần tìm thấy và gọi cho tiệm.' },
             team: { title: 'Mời thợ cùng nhận phiếu', message: 'Mỗi thợ có tài khoản và điểm của riêng mình.' }
         },
         requirements: 'Bạn cần địa chỉ, số điện thoại và ảnh của tiệm. Đăng ký và tham gia đều miễn phí.',

@@ -61,7 +61,7 @@ async function notifyBuyer(context: Context, { voucher, partner }: RedeemableVou
             vi: `${partnerLabel} xác nhận đã lắp ${voucher.part.name}. Nếu không đúng, hãy báo cho Kho Zin.`,
             en: `${partnerLabel} confirmed installing ${voucher.part.name}. If that is wrong, tell Kho Zin.`
         },
-        target: { type: 'vouchers' }
+        target: { type: 'voucher', code: voucher.code }
     });
 }
 
