@@ -21,7 +21,7 @@ export function ShoppingMenu({ isGuest }: { isGuest: boolean }): ReactNode {
         <MenuCard title={t('menu.shopping')}>
             <MenuRow icon="speedometer-outline" title={t('menu.bikes')} onPress={() => navigate('MyBikes')} />
             <MenuRow
-                icon="library-outline"
+                icon="list-outline"
                 title={t('menu.referenceTables')}
                 onPress={() => navigate('ReferenceTables')}
             />
@@ -72,7 +72,7 @@ export function SupportMenu(): ReactNode {
     const callPhone = usePhoneCall();
     return (
         <MenuCard title={t('menu.support')}>
-            <MenuRow icon="build-outline" title={t('menu.partners')} onPress={() => navigate('Partners')} />
+            <MenuRow icon="construct-outline" title={t('menu.partners')} onPress={() => navigate('Partners')} />
             <MenuRow icon="ribbon-outline" title={t('menu.consultants')} onPress={() => navigate('Consultants')} />
             {hotline ? (
                 <MenuRow
@@ -105,7 +105,7 @@ export function MembershipMenu({ user: { store, partner } }: { user: User }): Re
             )}
             {!isPartner && (
                 <MenuRow
-                    icon="construct-outline"
+                    icon="build-outline"
                     title={t('menu.partnerApplication')}
                     subtitle={partner ? t('menu.followApplication', { name: partner.name }) : undefined}
                     onPress={() => navigate('PartnerApplication')}

@@ -28,7 +28,7 @@ export function SupportLinks({ hotline }: { hotline: string | null }): ReactNode
                 />
                 {hotline !== null && (
                     <MenuRow
-                        icon="call-outline"
+                        icon="headset-outline"
                         tone="green"
                         title={t('home.hotline')}
                         subtitle={formatPhoneNumber(hotline)}

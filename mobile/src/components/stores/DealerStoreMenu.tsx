@@ -2,14 +2,13 @@ import { formatNumber, type ManagedStore, type SalesSummary } from '@kho-zin/con
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraftInvoiceCount } from '../../hooks/invoices/useDraftInvoiceCount';
-import { useAppMode } from '../../hooks/useAppMode';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { ModeSwitchCard } from '../account';
 import { formatRating, MenuCard, MenuRow } from '../ui';
 
 export function DealerStoreMenu({ store, sales }: { store: ManagedStore; sales: SalesSummary | undefined }): ReactNode {
     const { t } = useTranslation('stores');
     const navigation = useAppNavigation();
-    const { switchMode } = useAppMode();
     const draftInvoiceCount = useDraftInvoiceCount();
     return (
         <>
@@ -58,9 +57,7 @@ export function DealerStoreMenu({ store, sales }: { store: ManagedStore; sales: 
                     onPress={() => navigation.navigate('Store', { storeId: store.id })}
                 />
             </MenuCard>
-            <MenuCard>
-                <MenuRow icon="swap-horizontal" title={t('menu.backToBuying')} onPress={() => switchMode('buyer')} />
-            </MenuCard>
+            <ModeSwitchCard />
         </>
     );
 }

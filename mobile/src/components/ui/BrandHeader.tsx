@@ -9,6 +9,9 @@ import { LightStatusBar } from './LightStatusBar';
 import { Logo } from './Logo';
 import { Text } from './Text';
 
+/** Aligns the header's buttons with those of the white headers. */
+const TITLE_ROW_MARGIN = 6;
+
 interface BrandHeaderProps {
     title: string;
     /** The line above the title. */
@@ -22,7 +25,7 @@ interface BrandHeaderProps {
 export function BrandHeader({ title, caption, icon, right, children }: BrandHeaderProps): ReactNode {
     const insets = useSafeAreaInsets();
     return (
-        <Gradient colors={gradients.brand} style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
+        <Gradient colors={gradients.brand} style={[styles.header, { paddingTop: insets.top + TITLE_ROW_MARGIN }]}>
             <LightStatusBar />
             <Row style={styles.titleRow}>
                 <Logo icon={icon} />

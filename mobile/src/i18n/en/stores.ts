@@ -153,8 +153,7 @@ export const stores: Translation<typeof vietnamese> = {
         invoicesHint: 'Record and attach signed invoices',
         store: 'Store',
         settingsHint: 'Storefront, shipping fees, bank account',
-        publicPage: 'View the public page',
-        backToBuying: 'Back to buying'
+        publicPage: 'View the public page'
     },
     statement: {
         title: 'Points statement',

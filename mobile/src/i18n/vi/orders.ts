@@ -273,6 +273,6 @@ export const orders = {
         balanceAfter: 'Còn {{points}}',
         emptyTitle: 'Chưa có giao dịch điểm',
         emptyMessage: 'Đối tác dịch vụ nhận điểm cho mỗi lần lắp đặt theo phiếu.',
-        becomePartner: 'Trở thành đối tác'
+        becomePartner: 'Làm đối tác lắp đặt'
     }
 } as const;

@@ -26,7 +26,7 @@ export const stores = {
         freeShipping: 'Miễn phí giao cho đơn từ {{amount}}',
         suspended: 'Cửa hàng đang tạm ngưng nhận đơn mới. Các đơn đã đặt vẫn được xử lý.',
         tabs: { products: 'Sản phẩm', reviews: 'Đánh giá', about: 'Giới thiệu' },
-        sorts: { relevance: 'Bán chạy', price_asc: 'Giá thấp nhất', price_desc: 'Giá cao nhất' },
+        sorts: { relevance: 'Bán chạy', price_asc: 'Giá thấp trước', price_desc: 'Giá cao trước' },
         noProductsTitle: 'Chưa có sản phẩm đang bán',
         noProductsMessage: 'Hãy gọi hoặc nhắn tin để hỏi phụ tùng bạn cần.',
         shippingAndPayment: 'Giao hàng và thanh toán',
@@ -150,8 +150,7 @@ export const stores = {
         invoicesHint: 'Ghi số và đính kèm hóa đơn đã ký',
         store: 'Cửa hàng',
         settingsHint: 'Gian hàng, phí giao, tài khoản nhận tiền',
-        publicPage: 'Xem trang cửa hàng',
-        backToBuying: 'Về chế độ mua hàng'
+        publicPage: 'Xem trang cửa hàng'
     },
     statement: {
         title: 'Đối soát điểm',

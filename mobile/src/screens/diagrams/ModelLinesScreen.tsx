@@ -62,7 +62,7 @@ function ModelLineGrid(): ReactNode {
             <MyBikeCard bike={primaryBike} />
             <Row>
                 <Shortcut
-                    icon="bookmark-outline"
+                    icon="speedometer-outline"
                     label={t('bikes.title')}
                     onPress={() => navigation.navigate('MyBikes')}
                 />

@@ -95,7 +95,7 @@ export function OrdersScreen(): ReactNode {
     const { t } = useTranslation('orders');
     if (useCurrentUser()) return <BuyerOrders />;
     return (
-        <Screen header={<TabHeader title={t('list.title')} />}>
+        <Screen header={<TabHeader title={t('list.title')} right={<HeaderActions />} />}>
             <SignInPrompt icon="receipt-outline" title={t('list.signInTitle')} message={t('list.signInMessage')} />
         </Screen>
     );
