@@ -13,7 +13,7 @@ import {
 import { subHours } from 'date-fns/subHours';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { fetchPage, type Database, type Tables } from '../../db';
+import { buildPrefixPattern, fetchPage, type Database, type Tables } from '../../db';
 import { LINE_IMAGE_URL, selectOrderHeaders } from './order-detail.repository';
 import { parseOrderSearch } from './order-search';
 
@@ -46,7 +46,8 @@ function getQueueCondition(queue: OrderQueue, now: Date): Expression<SqlBool> {
 
 function buildSearchCondition(query: string): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'orders'>();
-    const { patterns, total } = parseOrderSearch(query);
+    const { patterns, total, codePrefix } = parseOrderSearch(query);
+    if (codePrefix) return eb('code', 'like', buildPrefixPattern(codePrefix));
     if (patterns.length === 0) return eb.lit(false);
     const matchesText = eb.and(patterns.map((pattern) => eb('searchText', 'like', pattern)));
     return total === undefined ? matchesText : eb.or([matchesText, eb('total', '=', total)]);

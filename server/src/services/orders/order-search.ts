@@ -5,12 +5,15 @@ const TRIGRAM_LENGTH = 3;
 const MAX_SEARCH_TOKENS = 8;
 // Digit groups with an optional currency suffix, after folding.
 const NUMERIC_QUERY = /^(\d+)(d|vnd)?$/;
+const CODE_QUERY = /^kz\d+$/;
 
 export interface OrderSearch {
     /** LIKE patterns that must all match `orders.search_text`. */
     patterns: string[];
     /** An order total that matches regardless of `patterns`. */
     total?: number;
+    /** The start of an order code. It replaces `patterns`, because every code has the same first trigrams. */
+    codePrefix?: string;
 }
 
 export function buildSearchText(values: string[]): string {
@@ -24,7 +27,9 @@ function buildTokenPattern(token: string): string {
 
 export function parseOrderSearch(query: string): OrderSearch {
     const tokens = tokenizeText(query).slice(0, MAX_SEARCH_TOKENS);
-    const digits = NUMERIC_QUERY.exec(tokens.join(''))?.[1];
+    const joinedTokens = tokens.join('');
+    if (CODE_QUERY.test(joinedTokens)) return { patterns: [], codePrefix: joinedTokens.toUpperCase() };
+    const digits = NUMERIC_QUERY.exec(joinedTokens)?.[1];
     if (!digits) return { patterns: tokens.map(buildTokenPattern) };
     return {
         // A full number can be typed with +84. Without its leading 0 it also matches the digits of an order code.
