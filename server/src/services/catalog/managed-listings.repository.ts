@@ -1,5 +1,4 @@
 import {
-    getNameKey,
     type Listing,
     type ListingListQuery,
     type ListingStatus,
@@ -16,10 +15,8 @@ import { loadListingRecords, selectListingRecords } from './listing-records.repo
 export interface ListingCriteria {
     status: ListingStatus;
     storeId?: string;
-    brand?: string;
-    /** Null for a name that is no model line. */
-    modelLineId?: number | null;
-    textCondition?: Expression<SqlBool>;
+    /** Conditions that the search index answers: text, brand and model line. */
+    searchConditions: Expression<SqlBool>[];
     skus?: string[];
 }
 
@@ -40,20 +37,10 @@ const SORT_KEYS: Record<ListingListQuery['sort'], Expression<unknown>[]> = {
     soldCount: [sql`stock.sold_count`, sql`stock.product_id`]
 };
 
-function buildCondition({
-    status,
-    storeId,
-    brand,
-    modelLineId,
-    textCondition,
-    skus
-}: ListingCriteria): Expression<SqlBool> {
+function buildCondition({ status, storeId, searchConditions, skus }: ListingCriteria): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'products'>();
-    const conditions = [STATUS_CONDITIONS[status]];
+    const conditions = [STATUS_CONDITIONS[status], ...searchConditions];
     if (storeId) conditions.push(eb('products.storeId', '=', storeId));
-    if (brand) conditions.push(sql`products.brand = (select name from brands where name_key = ${getNameKey(brand)})`);
-    if (modelLineId !== undefined) conditions.push(sql`${modelLineId} = any(products.model_line_ids)`);
-    if (textCondition) conditions.push(textCondition);
     if (skus) conditions.push(sql`products.sku = any(${skus})`);
     return eb.and(conditions);
 }

@@ -10,7 +10,7 @@ import type {
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
 import { assertAccessLevel, assertCanManageStore, type Actor } from '../access';
-import { buildProductTextCondition } from '../search';
+import { buildProductFacetCondition, buildProductTextCondition } from '../search';
 import { findModelLineId } from '../vehicles';
 import { findListing, findListingPage, type ListingCriteria } from './managed-listings.repository';
 import { findStockMovementPage } from './stock-movements.repository';
@@ -19,17 +19,18 @@ import { findStockMovementPage } from './stock-movements.repository';
 export async function resolveListingFilter(
     context: Context,
     actor: Actor,
-    { q, modelLine, ...filter }: ListingFilter
+    { q, brand, modelLine, ...filter }: ListingFilter
 ): Promise<ListingCriteria> {
     const storeId = filter.storeId ?? (actor.isAdmin ? undefined : actor.store?.id);
     if (storeId) assertCanManageStore(actor, storeId);
     else assertAccessLevel(actor, 'admin');
-    return {
-        ...filter,
-        storeId,
-        modelLineId: modelLine ? ((await findModelLineId(context, modelLine)) ?? null) : undefined,
-        textCondition: q ? await buildProductTextCondition(context, q) : undefined
-    };
+
+    const searchConditions = q ? [await buildProductTextCondition(context, q)] : [];
+    if (brand || modelLine) {
+        const modelLineId = modelLine ? ((await findModelLineId(context, modelLine)) ?? null) : undefined;
+        searchConditions.push(await buildProductFacetCondition(context, { brand, modelLineId }));
+    }
+    return { ...filter, storeId, searchConditions };
 }
 
 export async function listListings(

@@ -150,7 +150,7 @@ export function findSummariesInOrder(db: Database, productIds: number[], tier: T
     return SUMMARY_QUERIES[tier](db, { productIds });
 }
 
-export function matchProductIds(productIds: number[]): Expression<SqlBool> {
+function matchProductIds(productIds: number[]): Expression<SqlBool> {
     return sql`products.id = any(${productIds})`;
 }
 

@@ -22,6 +22,8 @@ export interface Stage {
     tsquery: string;
     /** The stage holds covers, bolts and other parts that only mention the searched one. */
     isSecondary?: boolean;
+    /** A later stage has all of its matches, so it only affects their order. */
+    isSubset?: boolean;
 }
 
 export interface StageInput {
@@ -38,7 +40,7 @@ function createKindStages(kinds: string[], ...conditions: string[]): Stage[] {
 function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred: string): Stage[] {
     const allKinds = [...new Set(kinds.flatMap((kind) => [kind, ...getRelatedKinds(kind)]))];
     const isPartItself = matchNone(FLAGS.compound);
-    return [
+    const betterFits = [
         ...allKinds.flatMap((kind) => [
             ...createKindStages([kind], fitment.exact, preferred, isPartItself),
             ...createKindStages([kind], fitment.plausible, preferred, isPartItself),
@@ -46,7 +48,10 @@ function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred:
         ]),
         ...createKindStages(allKinds, fitment.sameLine, isPartItself),
         ...createKindStages(kinds, fitment.universal, preferred, isPartItself),
-        ...createKindStages(allKinds, fitment.universal, isPartItself),
+        ...createKindStages(allKinds, fitment.universal, isPartItself)
+    ];
+    return [
+        ...betterFits.map((stage) => ({ ...stage, isSubset: true })),
         ...createKindStages(allKinds, matchAny(fitment.sameLine, fitment.universal))
     ];
 }
@@ -131,4 +136,9 @@ export function buildStages({ terms, bike, lexicon }: StageInput, filter: string
 
 export function matchAnyStage(stages: Stage[]): string {
     return matchAny(...stages.map((stage) => stage.tsquery));
+}
+
+/** Equals `matchAnyStage` when no stage of a kind is left out, and is several times shorter. */
+export function matchAnyResult(stages: Stage[]): string {
+    return matchAnyStage(stages.filter((stage) => !stage.isSubset));
 }

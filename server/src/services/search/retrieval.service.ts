@@ -1,16 +1,16 @@
 import type { Page, ProductSearchQuery, ProductSummary, Tier } from '@kho-zin/contract';
+import type { Expression, SqlBool } from 'kysely';
 import type { Context } from '../../context';
-import { matchProductDocuments } from './documents.repository';
+import { matchCollectedDocuments, matchProductDocuments } from './documents.repository';
 import {
     findPageByPrice,
     filterMatchingTsqueries,
     lookUpDocuments,
-    matchProductIds,
     walkDocuments,
     type MatchParams,
     type RankedProduct
 } from './matches.repository';
-import { matchAnyStage, type Stage } from './ranking-stages';
+import { matchAnyResult, matchAnyStage, type Stage } from './ranking-stages';
 import { ANYTHING, NOTHING } from './tsquery';
 
 export interface SearchPlan {
@@ -33,8 +33,8 @@ export type Match = RankedProduct & MatchPosition;
 const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
 const SHORT_WALK_LIMIT = 2000;
 const MAX_LOOKUP_MATCHES = 3000;
-// With this many matches in a short walk, a walk of the price index also ends early.
-const DENSE_MATCH_COUNT = 60;
+// With this many matches in a short walk, a walk of another index also ends early.
+const DENSE_MATCH_COUNT = 30;
 // get_search_rank puts every sold-out listing above this value.
 const SOLD_OUT_RANK = 64 * 2 ** 32;
 
@@ -101,21 +101,33 @@ export async function findMatches(
     return matches;
 }
 
+/**
+ * Returns a condition on `products` for a list that is not in rank order. Only matches that are dense and spread evenly
+ * are walked: one kind of part lies in a narrow range of prices and part numbers, which a walk may reach last.
+ */
+export async function buildMatchCondition(
+    { db }: Context,
+    tsquery: string,
+    stages: Stage[]
+): Promise<Expression<SqlBool>> {
+    if (stages.some((stage) => stage.kind)) return matchCollectedDocuments(tsquery);
+    const sample = await walkDocuments(db, {
+        ...createMatchParams({}, tsquery, DENSE_MATCH_COUNT),
+        walkLimit: SHORT_WALK_LIMIT
+    });
+    return sample.length === DENSE_MATCH_COUNT ? matchProductDocuments(tsquery) : matchCollectedDocuments(tsquery);
+}
+
 /** Pages through every match by the viewer's price. */
 export async function findMatchesByPrice(
-    { db }: Context,
-    plan: SearchPlan,
+    context: Context,
+    { stages }: SearchPlan,
     query: ProductSearchQuery,
     tier: Tier
 ): Promise<Page<ProductSummary>> {
-    const tsquery = matchAnyStage(plan.stages);
-    const params = createMatchParams(plan, tsquery, MAX_LOOKUP_MATCHES);
-    const sample = await walkDocuments(db, { ...params, limit: DENSE_MATCH_COUNT, walkLimit: SHORT_WALK_LIMIT });
-    const matches = sample.length < DENSE_MATCH_COUNT && (await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES));
-    const condition = matches
-        ? matchProductIds(matches.map((match) => match.productId))
-        : matchProductDocuments(tsquery);
-    return findPageByPrice(db, condition, { ...query, tier, direction: query.sort === 'price_desc' ? 'desc' : 'asc' });
+    const condition = await buildMatchCondition(context, matchAnyResult(stages), stages);
+    const direction = query.sort === 'price_desc' ? 'desc' : 'asc';
+    return findPageByPrice(context.db, condition, { ...query, tier, direction });
 }
 
 export async function hasMatch({ db }: Context, plan: SearchPlan): Promise<boolean> {

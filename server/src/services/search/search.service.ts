@@ -1,4 +1,5 @@
 import {
+    getNameKey,
     getPartKey,
     MAX_SEARCH_COUNT,
     type Page,
@@ -18,16 +19,15 @@ import { decodeCursor, encodeCursor } from '../../db';
 import { findPartOnDiagram } from '../diagrams';
 import { findModelLineId } from '../vehicles';
 import { joinText, LEXEMES, tokenize } from './analysis';
-import { matchProductDocuments } from './documents.repository';
 import { listMatchingCodes } from './fitment-conditions';
 import { getSearchLexicon } from './lexicon.service';
 import { findFacets, findPartKeys, findSummariesInOrder } from './matches.repository';
 import { recordSearchMiss } from './misses.service';
 import { listQueryReadings } from './query-reading.service';
-import { buildStages, matchAnyStage } from './ranking-stages';
-import { findMatches, findMatchesByPrice } from './retrieval.service';
+import { buildStages, matchAnyResult } from './ranking-stages';
+import { buildMatchCondition, findMatches, findMatchesByPrice } from './retrieval.service';
 import { resolveSearch, type ResolvedSearch } from './search-plan.service';
-import { ANYTHING, matchAny, matchPhrase, NOTHING } from './tsquery';
+import { ANYTHING, matchAll, matchAny, matchPhrase, NOTHING } from './tsquery';
 
 const DIAGRAM_CANDIDATE_COUNT = 10;
 const FACET_SAMPLE_SIZE = 1000;
@@ -142,5 +142,16 @@ export async function buildProductTextCondition(context: Context, text: string):
     // The readings follow the listings on sale, so an archived one is also matched by its own words and number.
     const words = matchPhrase(tokenize(text).map((token) => LEXEMES.word(token.folded)));
     const number = getPartKey(text) ? LEXEMES.partKey(getPartKey(text)) : NOTHING;
-    return matchProductDocuments(matchAny(matchAnyStage(stages), words, number));
+    return buildMatchCondition(context, matchAny(matchAnyResult(stages), words, number), stages);
+}
+
+/** Returns a condition on `products` for a brand and a model line. A null `modelLineId` matches nothing. */
+export function buildProductFacetCondition(
+    context: Context,
+    { brand, modelLineId }: { brand?: string; modelLineId?: number | null }
+): Promise<Expression<SqlBool>> {
+    const lexemes: string[] = [];
+    if (brand) lexemes.push(getNameKey(brand) ? LEXEMES.brand(getNameKey(brand)) : NOTHING);
+    if (modelLineId !== undefined) lexemes.push(modelLineId ? LEXEMES.fittedLine(modelLineId) : NOTHING);
+    return buildMatchCondition(context, matchAll(...lexemes), []);
 }
