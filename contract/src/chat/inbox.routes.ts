@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, defineRoute, idParamsSchema, pageQuerySchema, searchTextSchema } from '../core';
+import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema, searchTextSchema } from '../core';
 import {
     assigneeChangeSchema,
     chatBuyerProfileSchema,
@@ -18,6 +18,14 @@ export const inboxRoutes = {
         access: 'staff',
         query: pageQuerySchema.extend({ q: searchTextSchema.optional(), filter: z.enum(INBOX_FILTERS).default('all') }),
         response: createPageSchema(conversationSchema)
+    }),
+    openOrderConversation: defineRoute({
+        method: 'POST',
+        path: '/dealer/conversations',
+        summary: 'Get or create the store’s conversation with the buyer of an order',
+        access: 'staff',
+        body: z.object({ orderId: idSchema }),
+        response: conversationSchema
     }),
     assignConversation: defineRoute({
         method: 'PUT',

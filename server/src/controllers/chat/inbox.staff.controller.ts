@@ -7,12 +7,16 @@ import {
     findInboxConversations,
     findSavedReplies,
     getBuyerProfile,
+    openOrderConversation,
     updateSavedReply
 } from '../../services/chat';
 import { handleRoute } from '../route-handler';
 
 export const inboxHandlers = [
     handleRoute(chatRoutes.listInbox, ({ context, actor, query }) => findInboxConversations(context.db, actor, query)),
+    handleRoute(chatRoutes.openOrderConversation, ({ context, actor, body }) =>
+        openOrderConversation(context, actor, body.orderId)
+    ),
     handleRoute(chatRoutes.assignConversation, ({ context, actor, params, body }) =>
         assignConversation(context, actor, params.id, body)
     ),

@@ -10,6 +10,7 @@ export {
 } from './conversations.repository';
 export * from './conversations.service';
 export { listMessages } from './messages.service';
+export * from './order-conversation.service';
 export { deleteUnsentPhotos, readChatPhoto, uploadChatPhoto } from './photos.service';
 export { countOpenReports, findChatReports } from './reports.repository';
 export * from './reports.service';
