@@ -4,6 +4,8 @@ import type { Tone } from '../design';
 import { MAX_STOCK_QUANTITY, skuSchema } from '../products';
 import { MAX_ORDER_LINES } from './order-limits';
 
+const MAX_TRACKING_TEXT_LENGTH = 60;
+
 const batchStatusSchema = z.enum(['preparing', 'shipped', 'delivered', 'returned']);
 export type BatchStatus = z.output<typeof batchStatusSchema>;
 
@@ -76,10 +78,29 @@ export const skuQuantityListSchema = z.array(skuQuantitySchema).min(1).max(MAX_O
 
 /** Both values can be blank while a batch is preparing, and both are needed to ship it. */
 export const batchTrackingSchema = z.object({
-    carrier: createTextSchema(60, 0).optional(),
-    trackingNo: createTextSchema(60, 0).optional()
+    carrier: createTextSchema(MAX_TRACKING_TEXT_LENGTH, 0).optional(),
+    trackingNo: createTextSchema(MAX_TRACKING_TEXT_LENGTH, 0).optional()
 });
 export type BatchTracking = z.output<typeof batchTrackingSchema>;
+
+export const shipmentTrackingSchema = z.object({
+    carrier: createTextSchema(MAX_TRACKING_TEXT_LENGTH),
+    trackingNo: createTextSchema(MAX_TRACKING_TEXT_LENGTH)
+});
+
+/** Suggestions only: `carrier` takes any name. */
+export const COMMON_CARRIERS = [
+    'Viettel Post',
+    'GHN',
+    'GHTK',
+    'J&T Express',
+    'VNPost',
+    'SPX Express',
+    'Ahamove',
+    'GrabExpress',
+    'Chành xe',
+    'Cửa hàng tự giao'
+];
 
 export const batchInputSchema = batchTrackingSchema.extend({ items: skuQuantityListSchema });
 export type BatchInput = z.output<typeof batchInputSchema>;

@@ -16,3 +16,6 @@ export const MAX_PROOF_PHOTOS = 20;
 export const OVERDUE_ORDER_HOURS = 48;
 /** Queue counts stop at this value, so that counting never scans a store's whole history. */
 export const MAX_ORDER_QUEUE_COUNT = 1000;
+
+/** Per sheet of the accounting export. */
+export const MAX_ACCOUNTING_EXPORT_ROWS = 200_000;

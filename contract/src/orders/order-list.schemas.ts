@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+    createIssueOptions,
     dateSchema,
     idSchema,
     pageQuerySchema,
@@ -71,3 +72,11 @@ export const orderListQuerySchema = pageQuerySchema.extend({
     direction: sortDirectionSchema.default('desc')
 });
 export type OrderListQuery = z.output<typeof orderListQuerySchema>;
+
+export const accountingExportQuerySchema = z
+    .object({ from: dateSchema, to: dateSchema, storeId: idSchema.optional() })
+    .refine(({ from, to }) => from <= to, {
+        path: ['to'],
+        ...createIssueOptions({ vi: 'Ngày cuối không được trước ngày đầu', en: 'The last day precedes the first' })
+    });
+export type AccountingExportQuery = z.output<typeof accountingExportQuerySchema>;

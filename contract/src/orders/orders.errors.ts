@@ -36,7 +36,11 @@ export const orderErrors = {
         vi: 'Đơn hàng đã thay đổi nên không thể thực hiện thao tác này. Vui lòng xem lại.',
         en: 'The order has changed, so this is no longer possible. Please review it.'
     },
-    cancel_reason_required: { status: 400, vi: 'Vui lòng nhập lý do hủy đơn.', en: 'Please give a reason.' },
+    accounting_export_too_large: {
+        status: 413,
+        vi: 'Khoảng ngày này có hơn {{maxRows}} dòng. Hãy chọn khoảng ngắn hơn hoặc một cửa hàng.',
+        en: 'This period has over {{maxRows}} rows. Choose a shorter period or one store.'
+    },
     refund_exceeds_owed: {
         status: 409,
         vi: 'Đơn này chỉ còn phải hoàn {{refundOwed}} ₫.',

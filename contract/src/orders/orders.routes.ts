@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createPageSchema, defineRoute, idParamsSchema, reasonSchema } from '../core';
 import { batchRoutes } from './batch.routes';
 import { cartQuoteRequestSchema, cartQuoteSchema, checkoutSchema } from './checkout.schemas';
-import { orderListQuerySchema, orderQueueCountsSchema, orderSummarySchema } from './order-list.schemas';
+import {
+    accountingExportQuerySchema,
+    orderListQuerySchema,
+    orderQueueCountsSchema,
+    orderSummarySchema
+} from './order-list.schemas';
 import { orderSchema, unitClosureSchema } from './order.schemas';
 import { paymentRoutes } from './payment.routes';
 import { reviewRoutes } from './review.routes';
@@ -60,7 +65,7 @@ export const orderRoutes = {
     cancelOrder: defineRoute({
         method: 'POST',
         path: '/orders/:id/cancel',
-        summary: 'Cancel, decline or return an order; staff and admins must give a reason',
+        summary: 'Cancel, decline or return an order',
         access: 'user',
         params: idParamsSchema,
         body: z.object({ reason: reasonSchema.optional() }),
@@ -106,6 +111,14 @@ export const orderRoutes = {
         access: 'admin',
         query: orderListQuerySchema.pick({ storeId: true }),
         response: orderQueueCountsSchema
+    }),
+    exportAccounting: defineRoute({
+        method: 'GET',
+        path: '/admin/accounting-export',
+        summary: "Download a period's orders, delivered goods and payments as XLSX",
+        access: 'admin',
+        query: accountingExportQuerySchema,
+        response: 'file'
     }),
     ...paymentRoutes,
     ...batchRoutes,

@@ -63,7 +63,12 @@ export const proofUploadSchema = z.object({ amount: z.coerce.number<number>().pi
 export const proofApprovalSchema = z.object({ amount: paymentAmountSchema });
 
 /** Money that staff received or paid back outside the app. */
-export const paymentRecordSchema = z.object({ amount: paymentAmountSchema, note: createTextSchema(500, 0).optional() });
+export const paymentRecordSchema = z.object({
+    amount: paymentAmountSchema,
+    note: createTextSchema(500, 0).optional(),
+    /** The order's `due` that the caller saw. A mismatch gets 409, so that two people cannot record one payment twice. */
+    expectedDue: z.int().optional()
+});
 export type PaymentRecord = z.output<typeof paymentRecordSchema>;
 
 export const cashRecordSchema = paymentRecordSchema.extend({

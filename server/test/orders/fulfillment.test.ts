@@ -2,10 +2,10 @@ import crypto from 'node:crypto';
 import { jest } from '@jest/globals';
 import { MAX_DOCUMENT_PAGES, MAX_PDF_BYTES, orderRoutes, pointsRoutes, type RouteDefinition } from '@kho-zin/contract';
 import { findBookBreaches } from '../../src/services/books';
-import { createPdf } from '../../src/services/pdf';
 import {
     connectSocket,
     createAdmin,
+    createPdfFile,
     createPhotoFile,
     createProduct,
     createStore,
@@ -40,13 +40,6 @@ async function createFixture(options: Parameters<typeof createOrderFixture>[1] =
             body: { items: buildItems(qty), reason: 'Hết hàng' }
         });
     return { ...fixture, buildItems, closeUnits };
-}
-
-async function createPdfFile(pageCount: number) {
-    const bytes = await createPdf('Biên bản thử', (pdf) => {
-        for (let index = 1; index < pageCount; index++) pdf.addPage();
-    });
-    return { bytes, name: 'biên bản.pdf' };
 }
 
 describe('batches', () => {

@@ -209,11 +209,20 @@ describe('cancellation and refunds', () => {
         });
     });
 
-    test('staff must give a reason', async () => {
+    test('a staff cancellation without a body records the default reason', async () => {
         const { staff, params } = await createVietQrFixture();
-        expect(await staff.callExpectingError(orderRoutes.cancelOrder, { params })).toMatchObject({
-            code: 'cancel_reason_required'
+        const { timeline } = await staff.call(orderRoutes.cancelOrder, { params });
+        expect(timeline.at(-1)).toMatchObject({ status: 'cancelled', party: 'staff', note: 'Không nêu lý do' });
+    });
+
+    test('of two records of one partial transfer, only the first is booked', async () => {
+        const { staff, order, params } = await createVietQrFixture();
+        const request = { params, body: { amount: 50_000, expectedDue: order.due } };
+        await staff.call(orderRoutes.recordTransfer, request);
+        expect(await staff.callExpectingError(orderRoutes.recordTransfer, request)).toMatchObject({
+            code: 'order_state_conflict'
         });
+        expect(await fetchOrder(staff, order)).toMatchObject({ cashAccepted: 50_000 });
     });
 
     test('a declined paid order owes a refund until the store marks it paid', async () => {

@@ -1,4 +1,5 @@
 import { orderRoutes } from '@kho-zin/contract';
+import { exportAccounting } from '../../services/accounting';
 import { countOrderQueues, listBuyerOrders, listOrders } from '../../services/orders';
 import { handleRoute } from '../route-handler';
 
@@ -13,5 +14,6 @@ export const orderListHandlers = [
     handleRoute(orderRoutes.listAdminOrders, ({ context, query }) => listOrders(context, query)),
     handleRoute(orderRoutes.getAdminOrderCounts, ({ context, query }) =>
         countOrderQueues(context.db, query.storeId, context.clock.now())
-    )
+    ),
+    handleRoute(orderRoutes.exportAccounting, ({ context, query }) => exportAccounting(context, query))
 ];

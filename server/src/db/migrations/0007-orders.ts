@@ -62,6 +62,8 @@ create index on orders (expires_at, id) where status = 'pending_payment' and cas
 create index on orders (buyer_id, delivered_at) include (subtotal) where status = 'delivered';
 create index on orders (store_id, delivered_at, id) where status = 'delivered' and points_used > 0;
 create index on orders (delivered_at, id) where status = 'delivered' and points_used > 0;
+-- The accounting export.
+create index on orders (delivered_at, id) where status = 'delivered';
 
 create table order_lines (
     order_id uuid not null references orders,
@@ -98,6 +100,8 @@ create table order_events (
     primary key (order_id, sequence_number)
 );
 create index on order_events (actor_id) where actor_id is not null;
+create index on order_events (created_at, sequence_number)
+    where type in ('proof_approved', 'transfer_recorded', 'cash_recorded', 'refund_paid');
 
 create table payment_proofs (
     id uuid primary key default gen_random_uuid(),

@@ -7,7 +7,6 @@ import {
 } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { createId } from '../../db';
-import { AppError } from '../../errors';
 import { getParties, type Actor } from '../access';
 import type { IdempotencyKey } from '../idempotency';
 import { addReview } from '../reviews';
@@ -21,6 +20,8 @@ import { addClosedUnits, updateOrder } from './orders.repository';
 import { updatePointsPayment } from './proofs.repository';
 
 const CANCELLATION_ACTIONS: OrderAction[] = ['cancel', 'decline', 'return'];
+/** Recorded when staff or an admin cancels through the API without `reason`. */
+const DEFAULT_CANCELLATION_REASON = 'Không nêu lý do';
 
 export function confirmOrder(context: Context, actor: Actor, orderId: string): Promise<Order> {
     return changeOrderAsActor(context, { actor, orderId }, (context, order) =>
@@ -39,11 +40,9 @@ export function cancelOrder(context: Context, actor: Actor, orderId: string, rea
     return changeOrderAsActor(context, { actor, orderId }, async (context, order) => {
         const action = getCancellationAction(actor, order);
         const author = authorizeOrderAction(actor, order, action);
-        if (action !== 'cancel' && !reason) {
-            throw new AppError('cancel_reason_required', 'reason is required when staff or an admin cancels an order.');
-        }
+        const note = reason ?? (action === 'cancel' ? undefined : DEFAULT_CANCELLATION_REASON);
         const type = action === 'return' ? 'returned' : 'cancelled';
-        await applyOrderEvent(context, orderId, { ...author, type, note: reason });
+        await applyOrderEvent(context, orderId, { ...author, type, note });
     });
 }
 

@@ -35,15 +35,22 @@ function insertApprovedProof({ db, clock }: Context, orderId: string, kind: Proo
     return insertProof(db, { orderId, kind, amount, status: 'approved', createdAt: clock.now() });
 }
 
+function assertExpectedDue({ code, due }: OrderRecord, expectedDue: number | undefined): void {
+    if (expectedDue !== undefined && expectedDue !== due) {
+        throw new AppError('order_state_conflict', `expectedDue is ${expectedDue}, but order ${code} has due ${due}.`);
+    }
+}
+
 export function recordTransfer(
     context: Context,
     actor: Actor,
     orderId: string,
-    payment: PaymentRecord,
+    { expectedDue, ...payment }: PaymentRecord,
     idempotencyKey: IdempotencyKey | null = null
 ): Promise<Order> {
     return changeOrderAsActor(context, { actor, orderId, idempotencyKey }, async (context, order) => {
         const author = authorizeOrderAction(actor, order, 'record_transfer');
+        assertExpectedDue(order, expectedDue);
         await insertApprovedProof(context, orderId, 'transfer', payment.amount);
         await acceptPayment(context, order, { ...author, ...payment, type: 'transfer_recorded' });
     });
@@ -53,7 +60,7 @@ export function recordCash(
     context: Context,
     actor: Actor,
     orderId: string,
-    { batchId, ...payment }: CashRecord,
+    { batchId, expectedDue, ...payment }: CashRecord,
     idempotencyKey: IdempotencyKey | null = null
 ): Promise<Order> {
     return changeOrderAsActor(context, { actor, orderId, idempotencyKey }, async (context, order) => {
@@ -61,6 +68,7 @@ export function recordCash(
         const author = batch
             ? authorizeBatchAction(actor, order, batch, 'record_cash')
             : authorizeOrderAction(actor, order, 'record_cash');
+        assertExpectedDue(order, expectedDue);
         for (const { id } of batch ? [batch] : order.batches.filter(isDispatched)) {
             await updateBatchRow(context.db, id, { isCodCollected: true });
         }
@@ -78,11 +86,12 @@ export function recordRefund(
     context: Context,
     actor: Actor,
     orderId: string,
-    refund: PaymentRecord,
+    { expectedDue, ...refund }: PaymentRecord,
     idempotencyKey: IdempotencyKey | null = null
 ): Promise<Order> {
     return changeOrderAsActor(context, { actor, orderId, idempotencyKey }, async (context, order) => {
         const author = authorizeOrderAction(actor, order, 'pay_refund');
+        assertExpectedDue(order, expectedDue);
         const { refundOwed } = order;
         if (refund.amount > refundOwed) {
             throw new AppError('refund_exceeds_owed', `amount ${refund.amount} exceeds the ${refundOwed} owed.`, {
