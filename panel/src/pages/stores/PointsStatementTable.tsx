@@ -1,18 +1,16 @@
 import {
     formatDateTime,
     formatMoney,
-    formatMonth,
     formatNumber,
     getVietnamMonth,
-    shiftMonth,
     storeRoutes,
     type PointsStatementEntry
 } from '@kho-zin/contract';
-import { Group, Text } from '@mantine/core';
 import type { ReactElement } from 'react';
-import { IoChevronBack, IoChevronForward, IoWalletOutline } from 'react-icons/io5';
-import { IconButton, PagedTable, TextCell, ToneBadge, type TableColumn } from '../../components';
+import { IoWalletOutline } from 'react-icons/io5';
+import { PagedTable, TextCell, type TableColumn } from '../../components';
 import { useTableState } from '../../hooks';
+import { StatementMonthControls } from './StatementMonthControls';
 
 const COLUMNS: TableColumn<PointsStatementEntry>[] = [
     { accessor: 'orderCode', title: 'Đơn hàng', render: (entry) => <TextCell title={entry.orderCode} /> },
@@ -34,8 +32,6 @@ export function PointsStatementTable({ storeId }: { storeId: string }): ReactEle
         defaults: { month: currentMonth }
     });
     const { month = currentMonth } = table.filters;
-    const totals = table.result.data?.totals;
-    const changeMonth = (offset: number): void => table.setFilters({ month: shiftMonth(month, offset) });
     return (
         <PagedTable
             title="Đối soát điểm"
@@ -44,21 +40,11 @@ export function PointsStatementTable({ storeId }: { storeId: string }): ReactEle
             idAccessor="orderId"
             getRowLink={(entry) => `/orders/${entry.orderId}`}
             actions={
-                <Group gap="xs">
-                    {totals && !table.result.isPlaceholderData && (
-                        <ToneBadge tone="gold">
-                            Kho Zin trả {formatMoney(totals.points)} · {formatNumber(totals.orderCount)} đơn
-                        </ToneBadge>
-                    )}
-                    <IconButton icon={IoChevronBack} label="Tháng trước" onClick={() => changeMonth(-1)} />
-                    <Text fw={600}>Tháng {formatMonth(month)}</Text>
-                    <IconButton
-                        icon={IoChevronForward}
-                        label="Tháng sau"
-                        disabled={month >= currentMonth}
-                        onClick={() => changeMonth(1)}
-                    />
-                </Group>
+                <StatementMonthControls
+                    month={month}
+                    statement={table.result}
+                    onChange={(nextMonth) => table.setFilters({ month: nextMonth })}
+                />
             }
             empty={{
                 icon: IoWalletOutline,
