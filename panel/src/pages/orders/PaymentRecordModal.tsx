@@ -33,13 +33,13 @@ export function PaymentRecordModal({ order, action, batch, onClose }: PaymentRec
     const [expectedAmount] = useState(getSettlingAmount(action, order, batch));
     const [expectedDue] = useState(order.due);
     const isRefund = action === 'pay_refund';
-    const { validateAmount, renderWarning } = useAmountConfirmation(expectedAmount);
+    const { requireConfirmation, renderWarning } = useAmountConfirmation(expectedAmount);
     const recordPayment = useOrderMutation(PAYMENT_RECORD_ROUTES[action], 'Đã ghi nhận', onClose);
     const form = useSchemaForm({
-        schema: cashRecordSchema,
+        schema: requireConfirmation(cashRecordSchema),
         initialValues: { amount: expectedAmount, note: '' },
         toInput: (values) => ({ ...values, expectedDue, batchId: batch?.id }),
-        onSubmit: (body) => validateAmount(body.amount) && recordPayment.mutateAsync({ params: { id: order.id }, body })
+        onSubmit: (body) => recordPayment.mutateAsync({ params: { id: order.id }, body })
     });
     return (
         <FormModal

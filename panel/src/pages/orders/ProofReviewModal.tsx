@@ -51,12 +51,12 @@ export function ProofReviewModal({ order, proof, onClose }: ProofReviewProps): R
     const currentOrder = useApiQuery(orderRoutes.getOrder, { params: { id: order.id } }).data;
     const account = currentOrder?.bankAccount;
     const amountDue = getSettlingAmount('record_transfer', currentOrder ?? order);
-    const { validateAmount, renderWarning } = useAmountConfirmation(amountDue);
+    const { requireConfirmation, renderWarning } = useAmountConfirmation(amountDue);
     const approveProof = useOrderMutation(orderRoutes.approveProof, 'Đã duyệt chuyển khoản', onClose);
     const form = useSchemaForm({
-        schema: orderRoutes.approveProof.body,
+        schema: requireConfirmation(orderRoutes.approveProof.body),
         initialValues: { amount: proof.amount },
-        onSubmit: (body) => validateAmount(body.amount) && approveProof.mutateAsync({ params, body })
+        onSubmit: (body) => approveProof.mutateAsync({ params, body })
     });
     return (
         <FormModal

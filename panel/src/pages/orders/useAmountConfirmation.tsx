@@ -1,23 +1,22 @@
-import { describeAmountMismatch } from '@kho-zin/contract';
+import { createIssueOptions, describeAmountMismatch } from '@kho-zin/contract';
 import { Alert, Checkbox } from '@mantine/core';
 import { useState, type ReactElement } from 'react';
+import type { z } from 'zod';
+
+const UNCONFIRMED_AMOUNT_ISSUE = {
+    path: ['amount'],
+    ...createIssueOptions({ vi: 'Hãy xác nhận số tiền trước', en: 'Confirm the amount first' })
+};
 
 interface AmountConfirmation {
-    /** Returns whether `amount` may be booked, and otherwise marks the missing confirmation. */
-    validateAmount: (amount: number) => boolean;
+    /** Returns `schema` with the rule that its `amount` is expected or confirmed. */
+    requireConfirmation: <Body extends { amount: number }>(schema: z.ZodType<Body>) => z.ZodType<Body>;
     renderWarning: (amount: number | string) => ReactElement | null;
 }
 
-/** Booking is final, so an amount other than `expectedAmount` needs a tick, which lapses when the amount changes. */
+/** Booking is final, so an amount other than `expectedAmount` needs a confirmation, which holds for that amount only. */
 export function useAmountConfirmation(expectedAmount: number): AmountConfirmation {
     const [confirmedAmount, setConfirmedAmount] = useState<number | null>(null);
-    const [refusedAmount, setRefusedAmount] = useState<number | null>(null);
-
-    function validateAmount(amount: number): boolean {
-        const isValid = amount === expectedAmount || amount === confirmedAmount;
-        if (!isValid) setRefusedAmount(amount);
-        return isValid;
-    }
 
     function renderWarning(amount: number | string): ReactElement | null {
         if (typeof amount !== 'number' || amount === expectedAmount) return null;
@@ -29,12 +28,18 @@ export function useAmountConfirmation(expectedAmount: number): AmountConfirmatio
                     mt="xs"
                     label="Tôi đã kiểm tra, số tiền này đúng"
                     checked={isConfirmed}
-                    error={!isConfirmed && amount === refusedAmount && 'Hãy xác nhận số tiền trước'}
                     onChange={() => setConfirmedAmount(isConfirmed ? null : amount)}
                 />
             </Alert>
         );
     }
 
-    return { validateAmount, renderWarning };
+    return {
+        requireConfirmation: (schema) =>
+            schema.refine(
+                ({ amount }) => amount === expectedAmount || amount === confirmedAmount,
+                UNCONFIRMED_AMOUNT_ISSUE
+            ),
+        renderWarning
+    };
 }
