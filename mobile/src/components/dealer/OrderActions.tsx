@@ -18,11 +18,12 @@ const ACTION_ICONS: Record<StaffAction, IconName> = {
 };
 
 /** In order of priority. */
-const PRIMARY_ACTIONS = ['confirm', 'create_batch', 'pay_refund', 'record_cash'] as const;
+const PRIMARY_ACTIONS = ['confirm', 'create_batch', 'pay_refund'] as const;
 const MENU_ACTIONS = ['record_transfer', 'record_cash', 'pay_refund', 'close_units', 'decline'] as const;
 
 export function findPrimaryAction({ status, actions }: Order): StaffAction | 'confirm' | undefined {
     if (status === 'pending_payment' && actions.includes('record_transfer')) return 'record_transfer';
+    if (status === 'delivered' && actions.includes('record_cash')) return 'record_cash';
     return PRIMARY_ACTIONS.find((action) => actions.includes(action));
 }
 

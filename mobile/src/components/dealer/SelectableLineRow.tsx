@@ -33,7 +33,7 @@ export function SelectableLineRow({ line, qty, onChange }: SelectableLineRowProp
                     {t('selection.remaining', {
                         remaining: formatNumber(maxQty),
                         ordered: formatNumber(line.qty),
-                        unit: line.unit
+                        unit: line.unit.toLowerCase()
                     })}
                 </Text>
                 <QuantityStepper value={qty} min={0} max={maxQty} itemName={name} onChange={onChange} />

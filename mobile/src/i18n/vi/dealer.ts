@@ -1,6 +1,6 @@
 export const dealer = {
     search: {
-        orders: 'Tìm mã đơn, tên khách, số điện thoại',
+        orders: 'Tìm mã đơn, tên, số điện thoại',
         payments: 'Tìm số tiền, mã đơn, tên khách',
         noMatchTitle: 'Không có đơn nào phù hợp',
         noMatchMessage: 'Hãy thử mã đơn, tên khách, số điện thoại hoặc đúng tổng tiền của đơn.',
