@@ -10,8 +10,10 @@ import {
 import { createStoreApplication } from '../server/test/support/store-applications';
 import { expect, getField, test } from './support';
 import { chooseOption, clickButton, getVisibleText, pickPhoto } from './support/controls';
+import { fillTracking, markBatchDelivered } from './support/dealer';
+import { createBuyer, getVisible, sendProofPhoto } from './support/orders';
 
-test('a store goes from application to its first staff member through screens alone', async ({
+test('a store goes from application to a delivered first order through screens alone', async ({
     openApp,
     openPanel,
     server
@@ -62,20 +64,55 @@ test('a store goes from application to its first staff member through screens al
         await expect(app.getByText('Đang dùng', { exact: true })).toBeVisible();
     });
 
+    const staffApp = await openApp({
+        account: await createUser(server, { displayName: 'Thủ kho' }),
+        path: '/store-application'
+    });
     await test.step('a staff member joins with a code', async () => {
         await clickButton(app, 'Quay lại');
         await clickButton(app, /Nhân viên/);
         await clickButton(app, 'Tạo mã mời');
         const code = await app.getByTestId('invitation-code').innerText();
-        const staffApp = await openApp({
-            account: await createUser(server, { displayName: 'Thủ kho' }),
-            path: '/store-application'
-        });
         await clickButton(staffApp, /Tôi có mã mời/);
         await getField(staffApp, 'Mã mời').fill(code);
         await clickButton(staffApp, 'Tham gia');
         await expect(staffApp.getByRole('button', { name: 'Vào chế độ đại lý' })).toBeEnabled();
         await expect(app.getByRole('button', { name: 'Quản lý Thủ kho' })).toBeVisible();
+    });
+
+    await test.step('the staff member lists a part', async () => {
+        await clickButton(staffApp, 'Vào chế độ đại lý');
+        await staffApp.getByRole('tab', { name: 'Kho hàng' }).click();
+        await staffApp.getByRole('button', { name: 'Thêm sản phẩm' }).first().click();
+        await getField(staffApp, 'Mã phụ tùng').fill('TRANGAN-001');
+        await getField(staffApp, 'Tên sản phẩm').fill('Bộ má phanh trước');
+        await getField(staffApp, 'Hãng').fill('Honda');
+        await getField(staffApp, 'Tồn kho').fill('5');
+        await getField(staffApp, 'Giá lẻ').fill('150000');
+        await clickButton(staffApp, 'Đăng bán');
+        await expect(getVisible(staffApp, 'listing-card')).toContainText('TRANGAN-001');
+    });
+
+    const buyerApp = await openApp({ account: await createBuyer(server), path: '/search?q=TRANGAN-001' });
+    await test.step('a buyer orders the part and sends the transfer photo', async () => {
+        await clickButton(getVisible(buyerApp, 'product-card').filter({ hasText: 'Tràng An' }), /^Thêm .* vào giỏ$/);
+        await clickButton(buyerApp, 'Xem giỏ');
+        await clickButton(buyerApp, 'Mua hàng');
+        await clickButton(buyerApp, 'Đặt hàng');
+        await sendProofPhoto(buyerApp);
+    });
+
+    await test.step('the staff member approves the transfer, ships and delivers', async () => {
+        await staffApp.getByRole('tab', { name: 'Đơn hàng' }).click();
+        await clickButton(staffApp, 'Duyệt thanh toán');
+        await clickButton(staffApp, 'Duyệt');
+        await clickButton(staffApp, 'Tạo đợt giao');
+        await clickButton(staffApp, 'Lưu đợt giao');
+        await clickButton(staffApp, 'Gửi hàng đợt 1');
+        await fillTracking(staffApp, 'GHTK', 'VD0000000041');
+        await clickButton(staffApp, 'Xác nhận gửi hàng');
+        await markBatchDelivered(staffApp, 1);
+        await expect(getVisible(buyerApp, 'order-hero')).toContainText(/Đã giao.*Đã thanh toán 170\.000/);
     });
 
     expect((await owner.call(storeRoutes.getOwnStore)).store).toMatchObject({
