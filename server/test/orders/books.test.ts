@@ -1,4 +1,12 @@
-import { getRemainingQty, orderRoutes, ORDER_STATUSES, type Order, type RouteDefinition } from '@kho-zin/contract';
+import {
+    getRemainingQty,
+    orderRoutes,
+    ORDER_STATUSES,
+    partnerRoutes,
+    pointsRoutes,
+    type Order,
+    type RouteDefinition
+} from '@kho-zin/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { runInTransaction } from '../../src/context';
@@ -24,6 +32,7 @@ import {
     TEST_TRACKING,
     uploadProof
 } from '../support/orders';
+import { createPartner, redeemVoucher } from '../support/partners';
 
 const server = setUpTestServer();
 
@@ -111,14 +120,15 @@ describe("an erased buyer's orders", () => {
 describe('random order histories', () => {
     /** A move is `weight` times as likely as one of weight 1, so that histories get far before they are cancelled. */
     type Move = [weight: number, route: RouteDefinition, request: object];
+    const VOUCHER_ACTION_WEIGHT = 4;
 
     const historyArbitrary = fc.record({
         quantities: fc.array(fc.integer({ min: 1, max: 4 }), { minLength: 1, maxLength: 3 }),
         payMethod: fc.constantFrom('vietqr' as const, 'cod' as const),
         pointsRatio: fc.constantFrom(0, 0.3, 0.9, 1),
         steps: fc.array(fc.record({ choice: fc.nat(10_000), ratio: fc.constantFrom(0.4, 1, 1, 1.3) }), {
-            minLength: 14,
-            maxLength: 14
+            minLength: 18,
+            maxLength: 18
         })
     });
 
@@ -179,6 +189,24 @@ describe('random order histories', () => {
         ];
     }
 
+    /** Redeeming an issued voucher, reversing a redemption, and spending a reward so that a reversal falls short. */
+    async function listVoucherActions(order: Order, mechanic: TestUser, admin: TestUser, ratio: number) {
+        const actions: (() => Promise<unknown>)[] = [];
+        for (const { code, status } of order.vouchers) {
+            if (status === 'issued') actions.push(() => redeemVoucher(mechanic, { code: code! }));
+            if (status !== 'redeemed') continue;
+            const { items } = await admin.call(partnerRoutes.listManagedRedemptions, { query: { q: code! } });
+            const body = { reason: 'Lý do thử', shouldReissue: ratio <= 1 };
+            actions.push(() => admin.call(partnerRoutes.reverseRedemption, { params: items[0]!, body }));
+        }
+        const { balance } = await mechanic.call(pointsRoutes.getPointsHistory);
+        if (actions.length > 0 && balance > 0) {
+            const body = { delta: -Math.min(balance, Math.ceil(balance * ratio)), note: 'Điểm thử' };
+            actions.push(() => admin.call(pointsRoutes.adjustUserPoints, { params: mechanic, body }));
+        }
+        return actions;
+    }
+
     test('every offered action succeeds and keeps the books balanced', async () => {
         const [store, buyer, admin, file] = await Promise.all([
             createStore(server),
@@ -191,6 +219,7 @@ describe('random order histories', () => {
                 createProduct(server, store.id, { retailPrice, onHand: 10_000, isRetailServiceable: true })
             )
         );
+        const { owner: mechanic } = await createPartner(server);
         const visitedStatuses = new Set<string>();
 
         async function playStep(orderId: string, { choice, ratio }: { choice: number; ratio: number }) {
@@ -200,6 +229,9 @@ describe('random order histories', () => {
                 visitedStatuses.add(order.status);
                 for (const [weight, route, request] of listMoves(order, ratio, file)) {
                     candidates.push(...Array(weight).fill(() => viewer.call(route, request)));
+                }
+                for (const action of await listVoucherActions(order, mechanic, admin, ratio)) {
+                    candidates.push(...Array(VOUCHER_ACTION_WEIGHT).fill(action));
                 }
             }
             candidates.push(() => {
@@ -220,5 +252,11 @@ describe('random order histories', () => {
         });
         await fc.assert(property, { seed: 20_270_104, numRuns: 15, endOnFailure: true, unbiased: true });
         expect(visitedStatuses).toEqual(new Set(ORDER_STATUSES));
+        const reversals = await admin.call(partnerRoutes.listManagedRedemptions, {
+            query: { status: 'reversed', limit: 100 }
+        });
+        expect(new Set(reversals.items.map(({ unrecoveredPoints }) => unrecoveredPoints > 0))).toEqual(
+            new Set([true, false])
+        );
     }, 180_000);
 });
