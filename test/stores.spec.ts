@@ -9,9 +9,10 @@ import {
 } from '../server/test/support';
 import { createStoreApplication } from '../server/test/support/store-applications';
 import { expect, getField, test } from './support';
-import { chooseOption, clickButton, getVisibleText, pickPhoto } from './support/controls';
+import { clickButton, getVisibleText, pickPhoto } from './support/controls';
 import { fillTracking, markBatchDelivered } from './support/dealer';
 import { createBuyer, getVisible, sendProofPhoto } from './support/orders';
+import { requestBankAccount, submitStoreApplication } from './support/store-steps';
 
 test('a store goes from application to a delivered first order through screens alone', async ({
     openApp,
@@ -23,18 +24,7 @@ test('a store goes from application to a delivered first order through screens a
     const panel = await openPanel({ path: '/stores/applications' });
     const storeRow = panel.getByRole('row', { name: /Phụ tùng Tràng An/ });
 
-    await test.step('the owner applies', async () => {
-        await clickButton(app, 'Bắt đầu đăng ký');
-        await getField(app, 'Tên cửa hàng').fill('Phụ tùng Tràng An');
-        await getField(app, 'Số điện thoại').fill('0900 000 041');
-        await getField(app, 'Mã số thuế').fill(TEST_TAX_CODE);
-        await chooseOption(app, 'Tỉnh, thành phố', 'Hà Nội');
-        await chooseOption(app, 'Phường, xã', 'Ba Đình');
-        await getField(app, 'Số nhà, tên đường').fill('1 Đường Mẫu');
-        await pickPhoto(app, 'Thêm ảnh giấy phép');
-        await clickButton(app, 'Gửi hồ sơ');
-        await expect(app.getByRole('heading', { name: 'Hồ sơ đang chờ xác minh' })).toBeVisible();
-    });
+    await test.step('the owner applies', () => submitStoreApplication(app, 'Phụ tùng Tràng An'));
 
     await test.step('an admin verifies the application', async () => {
         await clickButton(storeRow, 'Xem hồ sơ');
@@ -48,13 +38,7 @@ test('a store goes from application to a delivered first order through screens a
         await app.getByRole('textbox', { name: /^Trong/ }).fill('20000');
         await getField(app, 'Tỉnh, thành khác').fill('35000');
         await clickButton(app, 'Lưu thay đổi');
-        await clickButton(app, /Thêm tài khoản nhận tiền/);
-        await clickButton(app, 'Thêm tài khoản');
-        await chooseOption(app, 'Ngân hàng', 'Vietcombank');
-        await getField(app, 'Số tài khoản').fill('0000 000 041');
-        await getField(app, 'Chủ tài khoản').fill('Phụ tùng Tràng An');
-        await clickButton(app, 'Gửi duyệt');
-        await expect(app.getByRole('button', { name: 'Rút yêu cầu' })).toBeVisible();
+        await requestBankAccount(app, 'Phụ tùng Tràng An');
     });
 
     await test.step('an admin approves the bank account', async () => {

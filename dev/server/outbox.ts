@@ -1,6 +1,6 @@
 import type { MailGateway, SmsGateway } from '../../server/src/gateways';
 
-export interface OutboxMessage {
+interface OutboxMessage {
     channel: 'mail' | 'sms';
     to: string;
     subject?: string;

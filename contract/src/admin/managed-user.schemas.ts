@@ -10,7 +10,7 @@ import {
     timestampSchema
 } from '../core';
 
-export const accountStatusSchema = z.enum(['active', 'suspended', 'deletion_pending']);
+const accountStatusSchema = z.enum(['active', 'suspended', 'deletion_pending']);
 export type AccountStatus = z.output<typeof accountStatusSchema>;
 
 /** A user as an admin sees it. */

@@ -9,7 +9,7 @@ export const VERIFICATION_CODE_LENGTH = 6;
 export const VERIFICATION_CODE_TTL_MINUTES = 10;
 
 // NFC, because Vietnamese keyboards differ in how they encode the same accented letter.
-export const newPasswordSchema = z.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
+const newPasswordSchema = z.string().normalize('NFC').min(MIN_PASSWORD_LENGTH).max(MAX_PASSWORD_LENGTH);
 export const currentPasswordSchema = z.string().normalize('NFC').min(1).max(MAX_PASSWORD_LENGTH);
 
 export const verificationCodeSchema = z

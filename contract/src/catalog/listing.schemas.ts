@@ -157,7 +157,7 @@ export const listingOptionsSchema = z.object({
 export type ListingOptions = z.output<typeof listingOptionsSchema>;
 
 /** `low_stock` includes `out_of_stock`. */
-export const LISTING_STATUSES = ['active', 'low_stock', 'out_of_stock', 'archived', 'needs_review'] as const;
+const LISTING_STATUSES = ['active', 'low_stock', 'out_of_stock', 'archived', 'needs_review'] as const;
 export type ListingStatus = (typeof LISTING_STATUSES)[number];
 
 export const LISTING_STATUS_LABELS: Record<ListingStatus, LocalizedText> = {

@@ -51,7 +51,7 @@ export type ChatCard = z.output<typeof chatCardSchema>;
 export const chatPhotoSchema = z.object({ id: idSchema, url: z.string(), width: z.int(), height: z.int() });
 export type ChatPhoto = z.output<typeof chatPhotoSchema>;
 
-export const messageKindSchema = z.enum(['text', 'photo', 'product', 'diagram', 'order']);
+const messageKindSchema = z.enum(['text', 'photo', 'product', 'diagram', 'order']);
 export type MessageKind = z.output<typeof messageKindSchema>;
 
 /** Stands for a message without text in lists and notifications. */

@@ -1,7 +1,7 @@
 import type { LocalizedText } from './localized-text';
 
 /** The HTTP status of an error code and the text that users see. `{{name}}` is filled from the error's `details`. */
-export interface ErrorDefinition extends LocalizedText {
+interface ErrorDefinition extends LocalizedText {
     status: number;
 }
 

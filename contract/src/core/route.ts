@@ -60,7 +60,7 @@ export type RouteResponse<Route extends RouteDefinition> = Route['response'] ext
     : undefined;
 
 /** Returns the route's path, without API_PREFIX, with each `:name` replaced by its URL-encoded value. */
-export function buildRoutePath(route: RouteDefinition, params: Record<string, unknown> = {}): string {
+function buildRoutePath(route: RouteDefinition, params: Record<string, unknown> = {}): string {
     return route.path.replace(/:(\w+)/g, (_match, name: string) => encodeURIComponent(String(params[name])));
 }
 

@@ -3,11 +3,11 @@ import { createTextSchema, type LocalizedText } from '../core';
 import { getPartKey, MAX_SKU_LENGTH } from '../products';
 
 export const MAX_CALLOUT_NO = 999;
-export const MAX_FITTED_QUANTITY = 999;
+const MAX_FITTED_QUANTITY = 999;
 export const MAX_DIAGRAM_SPOTS = 300;
 export const MAX_DIAGRAM_ROWS = 300;
 export const MAX_DIAGRAM_ROW_NAME_LENGTH = 200;
-export const MAX_DIAGRAM_ROW_NOTE_LENGTH = 100;
+const MAX_DIAGRAM_ROW_NOTE_LENGTH = 100;
 
 export const DIAGRAM_SECTIONS = ['engine', 'frame'] as const;
 export const diagramSectionSchema = z.enum(DIAGRAM_SECTIONS);

@@ -24,7 +24,7 @@ export const sheetLayoutSchema = z.object({
 });
 export type SheetLayout = z.output<typeof sheetLayoutSchema>;
 
-export const importSheetSchema = z.object({
+const importSheetSchema = z.object({
     name: z.string(),
     rowCount: z.int(),
     topRows: z.array(z.object({ number: z.int(), cells: z.array(z.string()) }))
@@ -35,7 +35,7 @@ export const IMPORT_OUTCOMES = ['created', 'updated', 'unchanged', 'faulty'] as 
 export type ImportOutcome = (typeof IMPORT_OUTCOMES)[number];
 export type ImportCounts = Record<ImportOutcome, number>;
 
-export const importStatusSchema = z.enum(['uploaded', 'checking', 'previewed', 'applying', 'applied', 'failed']);
+const importStatusSchema = z.enum(['uploaded', 'checking', 'previewed', 'applying', 'applied', 'failed']);
 export type ImportStatus = z.output<typeof importStatusSchema>;
 
 export const importSummarySchema = z.object({

@@ -3,11 +3,11 @@ import { idSchema, timestampSchema } from '../core';
 
 /** The categories that a user can switch on and off. `store` is news for a store's staff. */
 export const NOTIFICATION_KINDS = ['order', 'chat', 'voucher', 'account', 'store'] as const;
-export const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
+const notificationKindSchema = z.enum(NOTIFICATION_KINDS);
 export type NotificationKind = z.output<typeof notificationKindSchema>;
 
 /** The screen that a tap on the notification opens. */
-export const notificationTargetSchema = z.discriminatedUnion('type', [
+const notificationTargetSchema = z.discriminatedUnion('type', [
     z.object({ type: z.enum(['order', 'dealerOrder']), orderId: idSchema }),
     z.object({ type: z.enum(['conversation', 'dealerConversation']), conversationId: idSchema }),
     z.object({ type: z.literal('voucher'), code: z.string() }),

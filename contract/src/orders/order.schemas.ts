@@ -26,7 +26,7 @@ export const orderActionSchema = z.enum([
 ]);
 export type OrderAction = z.output<typeof orderActionSchema>;
 
-export const storeNextActionSchema = z.enum([
+const storeNextActionSchema = z.enum([
     'review_proof',
     'confirm',
     'ship_batch',

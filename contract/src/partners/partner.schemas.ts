@@ -36,7 +36,7 @@ export const PARTNER_STATUS_TONES: Record<PartnerStatus, Tone> = {
 
 const versionSchema = z.int32().min(1);
 
-export const partnerListingSchema = locationSchema.safeExtend({
+const partnerListingSchema = locationSchema.safeExtend({
     name: createTextSchema(100, 2),
     phone: phoneNumberSchema,
     openingHours: createTextSchema(120)

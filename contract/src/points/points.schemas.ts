@@ -8,7 +8,7 @@ import {
     type LocalizedText
 } from '../core';
 
-export const pointsReasonSchema = z.enum([
+const pointsReasonSchema = z.enum([
     'order_spend',
     'cancel_refund',
     'payment_delete_refund',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { idSchema } from '../core';
 
 /** Selects the bundled picture of a model that has no uploaded one. */
-export const BODY_STYLES = ['scooter', 'sport_scooter', 'underbone', 'sport_underbone'] as const;
+const BODY_STYLES = ['scooter', 'sport_scooter', 'underbone', 'sport_underbone'] as const;
 export const bodyStyleSchema = z.enum(BODY_STYLES);
 export type BodyStyle = z.output<typeof bodyStyleSchema>;
 

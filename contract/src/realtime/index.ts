@@ -11,7 +11,7 @@ export const MAX_WATCHED_SKUS = 1000;
  * Server data that changed without an event of its own; the client refetches it.
  * `account` is the reply of GET /me, `queues` the staff and admin work queues, `catalog` the listings in the panel.
  */
-export const dataTopicSchema = z.enum(['account', 'vouchers', 'queues', 'catalog', 'notifications', 'savedReplies']);
+const dataTopicSchema = z.enum(['account', 'vouchers', 'queues', 'catalog', 'notifications', 'savedReplies']);
 export type DataTopic = z.output<typeof dataTopicSchema>;
 
 export const serverEvents = {

@@ -5,7 +5,7 @@ export const MAX_SEARCH_TERM_COUNT = 5000;
 export const MAX_SEARCH_TERM_WORDS = 8;
 export const MAX_SEARCH_TERM_TARGETS = 5;
 
-export const searchTermTypeSchema = z.enum(['part', 'symptom', 'model']);
+const searchTermTypeSchema = z.enum(['part', 'symptom', 'model']);
 export type SearchTermType = z.output<typeof searchTermTypeSchema>;
 
 export const searchTermInputSchema = z.object({

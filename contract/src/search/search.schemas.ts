@@ -27,7 +27,7 @@ export const productSearchQuerySchema = productSearchCriteriaSchema.extend({
 });
 export type ProductSearchQuery = z.output<typeof productSearchQuerySchema>;
 
-export const searchChipSchema = z.object({
+const searchChipSchema = z.object({
     type: z.enum(['part', 'symptom', 'model', 'year', 'engineSize', 'attribute', 'brand', 'size', 'partNumber']),
     label: z.string(),
     /** The words of the query that were read as `label`. */

@@ -1,7 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { Context } from '../../../server/src/context';
 import type { Actor, StaffActor } from '../../../server/src/services/access';
-import { encodeImage, storeFile } from '../../../server/src/services/files';
 import type accounts from '../../accounts.json';
 import type { AdjustableClock } from '../adjustable-clock';
 
@@ -27,10 +26,4 @@ export interface SampleContext extends Context {
 
 export function readArtFile(relativePath: string): Promise<Buffer> {
     return readFile(new URL(`../../art/${relativePath}`, import.meta.url));
-}
-
-/** Stores a picture of dev/art as a public image and returns its file id. */
-export async function storeArtImage(context: Context, relativePath: string): Promise<string> {
-    const image = await encodeImage(await readArtFile(relativePath), { kind: 'artwork' });
-    return storeFile(context, image, { isPublic: true, ownerId: null });
 }

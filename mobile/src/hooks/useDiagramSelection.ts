@@ -3,7 +3,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { CartLine } from '../stores/cartStore';
 
 /** A new object for every selection, so that selecting the same number again brings it back into view. */
-export interface CalloutSelection {
+interface CalloutSelection {
     no: number;
     source: 'drawing' | 'list' | 'link';
 }

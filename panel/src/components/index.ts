@@ -5,7 +5,7 @@ export { ErrorAlert } from './form/ErrorAlert';
 export { FileDropArea } from './form/FileDropArea';
 export { Form } from './form/Form';
 export { IntegerInput, MoneyInput } from './form/IntegerInput';
-export { LocationFields, ProvinceSelect } from './form/LocationFields';
+export { LocationFields } from './form/LocationFields';
 export { StoreSelect } from './form/StoreSelect';
 export { ProtectedImage } from './media/ProtectedImage';
 export { Thumbnail } from './media/Thumbnail';

@@ -4,7 +4,7 @@ export { useActiveItem } from './useActiveItem';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
 export { useDownload } from './useDownload';
-export { useDataChanged, useQueueCounts, useServerEvent } from './useRealtime';
+export { useDataChanged, useQueueCounts } from './useRealtime';
 export { useSchemaForm, type SchemaForm } from './useSchemaForm';
 export { useCurrentUser } from './useSession';
 export { useTableState, type TableState } from './useTableState';

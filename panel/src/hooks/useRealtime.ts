@@ -8,7 +8,7 @@ import { useApiQuery } from './useApiQuery';
 
 const REFETCH_THROTTLE_MS = 1000;
 
-export function useServerEvent<Name extends ServerEventName>(
+function useServerEvent<Name extends ServerEventName>(
     name: Name,
     handler: (payload: ServerEventPayload<Name>) => void
 ): void {

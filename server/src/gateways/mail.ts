@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 
 const SMTP_TIMEOUT_MS = 15_000;
 
-export interface MailMessage {
+interface MailMessage {
     to: string;
     subject: string;
     /** Plain text only, so that users' text needs no escaping. */

@@ -1,6 +1,6 @@
 const SMS_TIMEOUT_MS = 15_000;
 
-export interface SmsMessage {
+interface SmsMessage {
     /** National number, with the leading 0. */
     to: string;
     text: string;

@@ -39,7 +39,7 @@ function UnitSelect({ searchUnits, getUnitName, value, ...selectProps }: UnitSel
 }
 
 /** Selects a province code. The search ignores accents and also matches former names. */
-export function ProvinceSelect(props: SelectProps): ReactElement {
+function ProvinceSelect(props: SelectProps): ReactElement {
     return <UnitSelect searchUnits={searchProvinces} getUnitName={({ code }) => getProvinceName(code)} {...props} />;
 }
 

@@ -1,4 +1,4 @@
-export interface Invariant {
+interface Invariant {
     description: string;
     /** Selects, as its only column, the code, SKU or id of each record that breaks the invariant. */
     breachQuery: string;

@@ -28,7 +28,7 @@ import {
     type SearchTermRow
 } from './lexicon.repository';
 
-export interface SearchModel {
+interface SearchModel {
     label: string;
     family?: string;
     /** The catalog's lines for this model, however they are spelled: "AB", "Air Blade 125". */

@@ -24,7 +24,7 @@ export interface SearchPlan {
 }
 
 /** The position of a result. Pinned listings are stage -1, ranked by their index. */
-export interface MatchPosition {
+interface MatchPosition {
     stageIndex: number;
     rank: number;
 }

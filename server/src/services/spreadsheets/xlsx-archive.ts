@@ -11,7 +11,7 @@ const MAX_UNPACKED_BYTES = 300 * BYTES_PER_MEGABYTE;
 const MAX_COMPRESSION_RATIO = 100;
 
 /** Names come without their namespace prefix, which differs between the programs that write XLSX. */
-export interface XmlVisitor {
+interface XmlVisitor {
     onOpen(name: string, attributes: Record<string, string>): void;
     /** `text` is the content of an element that has no children. */
     onClose?(name: string, text: string): void;

@@ -1,6 +1,6 @@
 export { findModelLineId, findOrCreateModelLines, VEHICLES_CACHE } from './line-names.service';
 export * from './makers.service';
-export { findModelCode, lockModelCode, selectModelCodes } from './model-codes.repository';
+export { findModelCode, lockModelCode } from './model-codes.repository';
 export * from './model-codes.service';
 export { findManagedModelLinePage, selectModelLines } from './model-lines.repository';
 export * from './model-lines.service';
