@@ -1,6 +1,6 @@
 import { getVietnamDate, palette, VIETNAM_TIME_ZONE, type Language } from '@kho-zin/contract';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import type { ReactNode } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';
 
 /** Dates are Vietnam days, as YYYY-MM-DD. */
@@ -12,19 +12,37 @@ export interface CalendarProps {
     onDismiss: () => void;
 }
 
-/** The system's date picker: an inline calendar on iOS, and on Android a dialog that is open while mounted. */
-export function NativeCalendar({ date, language, accessibilityLabel, onSelect, onDismiss }: CalendarProps): ReactNode {
+function getPickerOptions({ date, onSelect, onDismiss }: CalendarProps) {
+    return {
+        mode: 'date' as const,
+        value: new Date(date),
+        timeZoneName: VIETNAM_TIME_ZONE,
+        onValueChange: (_event: unknown, value: Date) => onSelect(getVietnamDate(value)),
+        onDismiss
+    };
+}
+
+/** Opens once per mount; the declarative component would reset the open dialog on every render. */
+function CalendarDialog(props: CalendarProps): ReactNode {
+    const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(getPickerOptions(props)));
+    useEffect(() => {
+        openDialog();
+        return () => void DateTimePickerAndroid.dismiss('date');
+    }, []);
+    return null;
+}
+
+function InlineCalendar(props: CalendarProps): ReactNode {
     return (
         <DateTimePicker
-            mode="date"
-            display={Platform.OS === 'ios' ? 'inline' : 'default'}
-            value={new Date(date)}
-            timeZoneName={VIETNAM_TIME_ZONE}
-            locale={language}
+            {...getPickerOptions(props)}
+            display="inline"
+            locale={props.language}
             accentColor={palette.brandBright}
-            accessibilityLabel={accessibilityLabel}
-            onValueChange={(_event, value) => onSelect(getVietnamDate(value))}
-            onDismiss={onDismiss}
+            accessibilityLabel={props.accessibilityLabel}
         />
     );
 }
+
+/** The system's date picker: an inline calendar on iOS, and on Android a dialog that is open while mounted. */
+export const NativeCalendar = Platform.OS === 'android' ? CalendarDialog : InlineCalendar;

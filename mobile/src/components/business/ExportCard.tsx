@@ -27,7 +27,7 @@ export function ExportCard({ icon, tone, title, subtitle, button, children }: Ex
                     </Text>
                 </Stack>
             </Row>
-            <Stack gap="xs">{children}</Stack>
+            {children}
             <Button {...button} icon="download-outline" size="medium" isDisabled={!isOnline} />
         </Card>
     );

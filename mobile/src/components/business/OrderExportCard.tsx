@@ -43,6 +43,8 @@ export function OrderExportCard(): ReactNode {
         initialValues: periodDates.thisMonth,
         onSubmit: (query) => shareRoute(buildOrderExportFileName(query), businessRoutes.exportOrders, { query })
     });
+    const isJanuary = shallow(periodDates.thisYear, periodDates.thisMonth);
+    const periods = PERIODS.filter((period) => !(isJanuary && period === 'thisYear'));
     return (
         <ExportCard
             icon="receipt-outline"
@@ -52,7 +54,7 @@ export function OrderExportCard(): ReactNode {
             button={{ label: t('exports.exportOrders'), isBusy: isSharing, onPress: form.submitForm }}
         >
             <ChipRow role="radiogroup">
-                {PERIODS.map((period) => (
+                {periods.map((period) => (
                     <FilterChip
                         key={period}
                         role="radio"

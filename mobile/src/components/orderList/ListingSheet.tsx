@@ -21,7 +21,7 @@ export function ListingSheet({ resolvedLine, ...sheetProps }: ListingSheetProps)
             value: listing.sku,
             icon: isSubstitute ? 'swap-horizontal' : 'storefront-outline',
             label: `${formatMoney(listing.price)} · ${listing.storeName}`,
-            description: isSubstitute ? `${listing.partNo} · ${listing.name} · ${stock}` : stock
+            description: isSubstitute ? `${listing.name}\n${listing.partNo} · ${stock}` : stock
         };
     });
     return (

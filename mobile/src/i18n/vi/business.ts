@@ -8,7 +8,7 @@ export const business = {
     shortcuts: {
         bikes: 'Xe đã lưu',
         diagrams: 'Tra sơ đồ',
-        vouchers: 'Phiếu lắp đặt',
+        vouchers: 'Phiếu lắp',
         partners: 'Tìm thợ',
         scan: 'Quét vào giỏ',
         buyAgain: 'Mua lại',
@@ -65,7 +65,7 @@ export const business = {
     },
     type: {
         title: 'Loại hình',
-        question: 'Bạn mua phụ tùng với vai trò nào?',
+        question: 'Bạn thuộc nhóm nào?',
         purpose:
             'Trang chủ sẽ có lối tắt hợp với công việc của bạn, và cửa hàng tư vấn đúng hơn. Giá không thay đổi theo loại hình.',
         skip: 'Bỏ qua',
@@ -123,7 +123,7 @@ export const business = {
             substituted: 'Thay cho {{code}}',
             reduced: 'Cần {{requested}}, kho chỉ còn {{available}}',
             out_of_stock: 'Hết hàng',
-            superseded: 'Không còn hàng, có mã thay thế'
+            superseded: 'Hết hàng, có mã thay thế'
         },
         chooseSeller: 'Chọn cửa hàng',
         chooseSubstitute: 'Chọn mã thay thế',
