@@ -11,6 +11,7 @@ const SENTRY_DSN = 'https://key@localhost/1';
 
 // The entry uses the real gateways. Libraries that need a connection or a native module are replaced.
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), captureException: jest.fn() }));
 jest.mock('expo-notifications', () => jest.requireActual('./support/fakeExpoNotifications'));
 jest.mock('axios', () => ({

@@ -6,10 +6,10 @@ export const business = {
         topTier: 'Bạn đang ở hạng cao nhất, với giá tốt nhất.'
     },
     shortcuts: {
-        bikes: 'Xe đã lưu',
+        bikes: 'Xe của tôi',
         diagrams: 'Tra sơ đồ',
         vouchers: 'Phiếu lắp',
-        partners: 'Tìm thợ',
+        partners: 'Điểm lắp đặt',
         scan: 'Quét vào giỏ',
         buyAgain: 'Mua lại',
         quickOrder: 'Đặt nhanh',
