@@ -39,6 +39,7 @@ test('a launch raises what arrived while the app was closed, once and unless it 
     const app = await openInbox(inbox);
     const missed = buildNotification({ title: 'Đơn đã giao' });
     inbox.unshift(missed, buildNotification({ isSilent: true }));
+    app.api.latencyMs = 1;
     for (let launchCount = 0; launchCount < 2; launchCount++) {
         await app.restart('notifications');
         await screen.findByText('3 thông báo chưa đọc');

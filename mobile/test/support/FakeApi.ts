@@ -57,6 +57,8 @@ function parsePart(schema: RouteDefinition['body'], value: unknown) {
 /** An in-memory stand-in for the HTTP API. It replaces axios's network adapter, so the app's real client runs above it. */
 export class FakeApi {
     isReachable = true;
+    /** Above 0, a reply arrives while the test awaits it, instead of between two of its steps and outside `act`. */
+    latencyMs = 0;
     readonly users: User[] = [];
     readonly usersByAccessToken = new Map<string, User>();
     readonly usersByRefreshToken = new Map<string, User>();
@@ -77,6 +79,7 @@ export class FakeApi {
 
     readonly adapter: AxiosAdapter = async (config) => {
         const response = { status: 200, statusText: '', headers: {}, config };
+        if (this.latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, this.latencyMs));
         try {
             if (!this.isReachable) throw new ApiError('offline');
             const { route, params } = matchRoute(config);
