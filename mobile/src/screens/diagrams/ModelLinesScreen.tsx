@@ -15,6 +15,8 @@ import {
     Screen,
     SearchField,
     SectionHeader,
+    Skeleton,
+    SkeletonGroup,
     Stack,
     TabHeader,
     Text,
@@ -24,7 +26,7 @@ import { ModelLineTile, MyBikeCard } from '../../components/vehicle';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
-import { usePrimaryBike } from '../../hooks/useSavedBikes';
+import { usePrimaryBike, useSavedBikes } from '../../hooks/useSavedBikes';
 import type { ScreenProps } from '../../navigation/types';
 
 const PAGE_SIZE = 60;
@@ -44,10 +46,22 @@ function Shortcut({ icon, label, onPress }: Required<ButtonAction>): ReactNode {
     );
 }
 
+/** Invites the user to add a bike only once the saved bikes are known. */
+function PrimaryBikeCard(): ReactNode {
+    const { data: bikes, error } = useSavedBikes();
+    const primaryBike = usePrimaryBike();
+    if (bikes) return <MyBikeCard bike={primaryBike} />;
+    if (error) return null;
+    return (
+        <SkeletonGroup>
+            <Skeleton height={134} radius="leadCard" />
+        </SkeletonGroup>
+    );
+}
+
 function ModelLineGrid(): ReactNode {
     const { t } = useTranslation('diagrams');
     const navigation = useAppNavigation();
-    const primaryBike = usePrimaryBike();
     const [maker, setMaker] = useState('');
     const lines = usePagedQuery(
         vehicleRoutes.listModelLines,
@@ -59,7 +73,7 @@ function ModelLineGrid(): ReactNode {
 
     const header = (
         <Stack gap="md">
-            <MyBikeCard bike={primaryBike} />
+            <PrimaryBikeCard />
             <Row>
                 <Shortcut
                     icon="speedometer-outline"
