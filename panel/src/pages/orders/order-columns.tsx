@@ -10,7 +10,9 @@ export const ORDER_IDENTITY_COLUMNS: TableColumn<OrderSummary>[] = [
         title: 'Đơn hàng',
         sortable: true,
         noWrap: true,
-        render: (order) => <TextCell title={order.code} subtitle={formatDateTime(order.createdAt)} />
+        render: (order) => (
+            <TextCell title={order.code} subtitle={formatDateTime(order.createdAt)} to={`/orders/${order.id}`} />
+        )
     },
     {
         accessor: 'buyerId',
