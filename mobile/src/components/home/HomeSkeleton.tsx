@@ -17,6 +17,7 @@ export function HomeSkeleton(): ReactNode {
     return (
         <SkeletonGroup gap="md">
             <Skeleton height={134} radius="leadCard" />
+            <TileRow tileCount={4} height={66} />
             <Skeleton width={120} height={22} />
             <TileRow tileCount={3} height={82} />
             <TileRow tileCount={3} height={82} />

@@ -2,6 +2,7 @@ import { gradients, radii, spacing } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { Gradient } from './Gradient';
 import type { IconName } from './Icon';
 import { Row, Stack } from './Layout';
@@ -24,11 +25,12 @@ interface BrandHeaderProps {
 
 export function BrandHeader({ title, caption, icon, right, children }: BrandHeaderProps): ReactNode {
     const insets = useSafeAreaInsets();
+    const isNarrowWindow = useIsNarrowWindow();
     return (
         <Gradient colors={gradients.brand} style={[styles.header, { paddingTop: insets.top + TITLE_ROW_MARGIN }]}>
             <LightStatusBar />
             <Row style={styles.titleRow}>
-                <Logo icon={icon} />
+                {!isNarrowWindow && <Logo icon={icon} />}
                 <Stack flex>
                     {caption ? (
                         <Text

@@ -12,7 +12,7 @@ export const business: Translation<typeof vietnamese> = {
         bikes: 'My bikes',
         diagrams: 'Diagrams',
         vouchers: 'Vouchers',
-        partners: 'Service partners',
+        partners: 'Partners',
         scan: 'Scan to cart',
         buyAgain: 'Buy again',
         quickOrder: 'Quick order',

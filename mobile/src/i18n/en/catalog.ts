@@ -23,7 +23,7 @@ export const catalog: Translation<typeof vietnamese> = {
         retailAccount: 'Retail · {{points}} points',
         dealerAccount: 'Tier {{tier}} · {{points}} points',
         searchPlaceholder: 'Part name, number or bike',
-        modelLines: 'Choose a model',
+        modelLines: 'Choose a model line',
         stores: 'Verified stores',
         bestSellers: 'Best sellers',
         support: 'Service and support',

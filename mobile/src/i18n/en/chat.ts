@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 import type { chat as vietnamese } from '../vi/chat';
 
 export const chat: Translation<typeof vietnamese> = {
-    title: 'Messages',
+    title: 'Chats',
     list: {
         you: 'You',
         draft: 'Draft: {{text}}',

@@ -9,7 +9,7 @@ export const business = {
         bikes: 'Xe của tôi',
         diagrams: 'Tra sơ đồ',
         vouchers: 'Phiếu lắp',
-        partners: 'Điểm lắp đặt',
+        partners: 'Điểm lắp',
         scan: 'Quét vào giỏ',
         buyAgain: 'Mua lại',
         quickOrder: 'Đặt nhanh',

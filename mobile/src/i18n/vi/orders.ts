@@ -272,7 +272,7 @@ export const orders = {
         history: 'Lịch sử điểm',
         balanceAfter: 'Còn {{points}}',
         emptyTitle: 'Chưa có giao dịch điểm',
-        emptyMessage: 'Đối tác dịch vụ nhận điểm cho mỗi lần lắp đặt theo phiếu.',
+        emptyMessage: 'Đối tác lắp đặt nhận điểm cho mỗi phiếu đã lắp.',
         becomePartner: 'Làm đối tác lắp đặt'
     }
 } as const;

@@ -132,4 +132,6 @@ export function DealerStockScreen(): ReactNode {
     );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+    tabs: { paddingHorizontal: spacing.lg, paddingTop: spacing.md, marginBottom: -spacing.xs, zIndex: 1 }
+});

@@ -85,7 +85,11 @@ export function NotificationsScreen({ navigation }: ScreenProps<'Notifications'>
                         icon="notifications-outline"
                         title={t('empty.title')}
                         message={t('empty.message')}
-                        action={{ label: t('empty.action'), onPress: () => navigation.navigate('Search', {}) }}
+                        action={{
+                            label: t('empty.action'),
+                            icon: 'search',
+                            onPress: () => navigation.navigate('Search', {})
+                        }}
                     />
                 }
             />

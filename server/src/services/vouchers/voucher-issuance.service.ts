@@ -53,7 +53,7 @@ export async function issueVouchers(context: Context, order: VoucherOrder, produ
             en: `You have ${voucherCount} free installation ${voucherCount === 1 ? 'voucher' : 'vouchers'}`
         },
         body: {
-            vi: `Mang phụ tùng của đơn ${order.code} đến đối tác dịch vụ bất kỳ để được lắp miễn phí.`,
+            vi: `Mang phụ tùng của đơn ${order.code} đến điểm lắp đặt bất kỳ để được lắp miễn phí.`,
             en: `Take the parts of order ${order.code} to any service partner for free installation.`
         },
         target: { type: 'vouchers' }
