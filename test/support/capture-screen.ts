@@ -23,9 +23,13 @@ const ACCESSIBILITY_RULES = [
     'select-name'
 ];
 
-async function waitForContent(page: Page) {
+export function getLoadingIndicators(page: Page) {
+    return page.locator(LOADING_SELECTOR).filter({ visible: true });
+}
+
+async function waitForContent(page: Page, isLoading: boolean) {
     await page.waitForFunction(() => document.body.innerText.trim() !== '');
-    await expect(page.locator(LOADING_SELECTOR).filter({ visible: true })).toHaveCount(0);
+    await expect(getLoadingIndicators(page).first()).toBeVisible({ visible: isLoading });
     await page.waitForFunction(() => {
         // A lazy image outside the viewport never loads.
         const visibleImages = [...document.images].filter((image) => {
@@ -56,9 +60,12 @@ async function findAccessibilityViolations(page: Page) {
     return violations.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`));
 }
 
-/** Writes screenshots/<name>.png once the page has loaded, and asserts that labels exist and contrast is at least 4.5. */
-export async function captureScreen(page: Page, name: string, { fullPage = false } = {}) {
-    await waitForContent(page);
+/**
+ * Writes screenshots/<name>.png once the page has loaded, or with `isLoading` once it shows a skeleton, and asserts
+ * that labels exist and contrast is at least 4.5.
+ */
+export async function captureScreen(page: Page, name: string, { fullPage = false, isLoading = false } = {}) {
+    await waitForContent(page, isLoading);
     await mkdir(OUTPUT_DIRECTORY, { recursive: true });
     await writeFile(new URL(`${name}.png`, OUTPUT_DIRECTORY), await captureStableFrame(page, fullPage));
     expect.soft(await findAccessibilityViolations(page), `accessibility violations in ${name}`).toEqual([]);
