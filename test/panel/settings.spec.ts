@@ -1,6 +1,6 @@
 import { settingsRoutes, type PlatformSettings } from '@kho-zin/contract';
 import type { ApiClient } from '../../server/test/support';
-import { captureScreen, expect, test } from '../support';
+import { expect, test } from '../support';
 
 let admin: ApiClient;
 let originalSettings: PlatformSettings;
@@ -16,7 +16,6 @@ test('saves the hotline and the installation reward', async ({ openPanel }) => {
     const page = await openPanel({ path: '/settings' });
     await page.getByLabel('Số tổng đài').fill('1900.0002');
     await page.getByLabel('Điểm thưởng mỗi phiếu').fill('25.000');
-    await captureScreen(page, 'panel-settings');
 
     await page.getByRole('button', { name: 'Lưu cài đặt' }).click();
 

@@ -1,8 +1,7 @@
-import { captureScreen, expect, getCredentials, submitSignIn, test } from '../support';
+import { expect, getCredentials, submitSignIn, test } from '../support';
 
 test('opens the requested page after an admin signs in', async ({ openPanel }) => {
     const page = await openPanel({ path: '/settings', account: null });
-    await captureScreen(page, 'panel-sign-in');
 
     await submitSignIn(page, 'admin');
 

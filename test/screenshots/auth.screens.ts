@@ -35,3 +35,11 @@ test('forgot password without an SMS gateway', async ({ openApp }) => {
 test('reset password', async ({ openApp }) => {
     await captureScreen(await openApp({ path: '/reset-password/retail%40example.test' }), 'auth-reset-password');
 });
+
+test('panel sign-in and settings', async ({ openPanel }) => {
+    const page = await openPanel({ path: '/settings', account: null });
+    await captureScreen(page, 'panel-sign-in');
+    await submitSignIn(page, 'admin');
+    await expect(page.getByLabel('Số tổng đài')).toBeVisible();
+    await captureScreen(page, 'panel-settings');
+});

@@ -1,5 +1,6 @@
 import { businessRoutes, invoiceRoutes } from '@kho-zin/contract';
 import { linkSubstitute } from '../../server/test/support/business';
+import { getFixturePath } from '../../server/test/support/imports';
 import { captureScreen, expect, getField, test } from '../support';
 import type { AppOptions } from '../support/open-app';
 
@@ -52,6 +53,15 @@ test('order list preview', async ({ openApp, api, server }) => {
         await page.getByRole('button', { name: 'Chọn mã thay thế' }).click();
         await captureScreen(page, `business-substitutes${suffix}`);
     }
+});
+
+test('order file preview', async ({ openApp }) => {
+    const page = await openApp({ account: 'c01', path: '/quick-order' });
+    const fileChooser = page.waitForEvent('filechooser');
+    await page.getByRole('button', { name: 'Tệp Excel hoặc CSV' }).click();
+    await (await fileChooser).setFiles(getFixturePath('order-list.txt'));
+    await expect(page.getByTestId('order-list-problem').first()).toBeVisible();
+    await captureScreen(page, 'business-file-preview');
 });
 
 test('dealer invoices', async ({ openApp }) => {

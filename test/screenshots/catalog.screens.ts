@@ -71,6 +71,10 @@ test('panel listing and stock log', async ({ openPanel }) => {
     await page.goto('/admin/products/stock-movements');
     await expect(page.getByText('Tồn sau đó')).toBeVisible();
     await captureScreen(page, 'panel-stock-movements');
+
+    await page.getByRole('link', { name: 'Thêm sản phẩm' }).click();
+    await expect(page.getByRole('heading', { level: 1, name: 'Thêm sản phẩm' })).toBeVisible();
+    await captureScreen(page, 'panel-new-product');
 });
 
 test('panel import', async ({ openPanel, server }) => {
