@@ -18,17 +18,17 @@ import { startTlsProxy } from './support/tls-proxy';
 const STORE_NAME = 'Phụ tùng Tràng An';
 const SKU = '06455-KVB-T01';
 
-const test = baseTest.extend<{ deployment: Deployment; proxy: { url: string } }>({
+const test = baseTest.extend<{ deployment: Deployment; tlsProxy: { url: string } }>({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     deployment: async ({}, use) => {
         const deployment = await createDeployment();
         await use(deployment);
         await deployment.destroy();
     },
-    proxy: async ({ deployment }, use) => {
-        const proxy = await startTlsProxy((await deployment.startServer()).url);
-        await use(proxy);
-        proxy.close();
+    tlsProxy: async ({ deployment }, use) => {
+        const tlsProxy = await startTlsProxy((await deployment.startServer()).url);
+        await use(tlsProxy);
+        tlsProxy.close();
     }
 });
 
@@ -42,10 +42,10 @@ async function registerAccount(app: Page, displayName: string, login: string) {
     await clickButton(app, 'Bỏ qua');
 }
 
-test('an operator goes from an empty database to an approved payment', async ({ deployment, proxy, pages }) => {
+test('an operator goes from an empty database to an approved payment', async ({ deployment, tlsProxy, pages }) => {
     test.slow();
-    const panel = await openPanel(pages, proxy, { account: null });
-    const ownerApp = await openApp(pages, proxy, { path: '/sign-in' });
+    const panel = await openPanel(pages, tlsProxy, { account: null });
+    const ownerApp = await openApp(pages, tlsProxy, { path: '/sign-in' });
 
     await test.step('the first admin signs in to an empty checklist', async () => {
         const { stdout } = await runCli(deployment, ['create-admin', 'operator@example.test']);
@@ -77,7 +77,7 @@ test('an operator goes from an empty database to an approved payment', async ({ 
         await expect(panel.getByText('Đã nhập xong, không có dòng lỗi')).toBeVisible();
     });
 
-    const buyerApp = await openApp(pages, proxy, { path: `/products/${SKU}` });
+    const buyerApp = await openApp(pages, tlsProxy, { path: `/products/${SKU}` });
 
     await test.step('a price change reaches the open app', async () => {
         await expect(getVisibleText(buyerApp, '185.000 ₫')).toBeVisible();

@@ -44,7 +44,7 @@ test('a buyer sees both batches, both handover records and a push for each chang
     for (const { number, qty, trackingNo, pageCount } of BATCHES) {
         await test.step(`the buyer reads batch ${number} and every page of its record`, async () => {
             await expect(getBatchCard(buyerApp, number)).toContainText(
-                new RegExp(`Đang giao.*× ${qty}.*${trackingNo}`)
+                new RegExp(`Đang giao.*×\\s${qty}.*${trackingNo}`)
             );
             await getButton(buyerApp, `Biên bản bàn giao đợt ${number}`).click();
             const pageImages = buyerApp.frameLocator('iframe').getByRole('img');

@@ -4,6 +4,7 @@ import { createLogger } from '../../../server/src/config';
 import { runInTransaction, type Context } from '../../../server/src/context';
 import { createDiskFileStorage } from '../../../server/src/gateways';
 import { createRuntime, prepareDatabase } from '../../../server/src/runtime';
+import { recordAudit } from '../../../server/src/services/audit';
 import { updateSettings } from '../../../server/src/services/settings';
 import { createAdjustableClock, type AdjustableClock } from '../adjustable-clock';
 import { seedAddresses } from './addresses';
@@ -42,6 +43,13 @@ async function loadSampleData(context: Context, clock: AdjustableClock): Promise
     const { actors, otherBuyers } = await seedUsers(context);
     const stores = await seedStores(context, actors);
     await updateSettings(context, actors.admin, { hotline: '19000000' });
+    // Completes the panel's first-day checklist.
+    await recordAudit(context, {
+        actorId: actors.admin.userId,
+        action: 'settings.test_mail',
+        entityId: 'settings',
+        entityLabel: 'Cài đặt'
+    });
     for (const seedArea of SEEDERS) {
         clock.reset();
         await seedArea({ ...context, clock, actors, otherBuyers, stores });

@@ -45,7 +45,7 @@ const COLUMNS: TableColumn<AuditEntry>[] = [
     {
         accessor: 'action',
         title: 'Thao tác',
-        width: 240,
+        width: '32%',
         render: (entry) => <TextCell title={ACTION_LABELS[entry.action]} subtitle={entry.entityLabel} />
     },
     { accessor: 'changes', title: 'Thay đổi', render: (entry) => <AuditChanges entry={entry} /> }
