@@ -50,8 +50,8 @@ describe.each([
 });
 
 test('white is readable on every solid tone, avatar color and dark gradient', () => {
-    const solids = Object.values(lightTones).flatMap(({ solid, solidDeep }) => [solid, solidDeep]);
-    const backgrounds = [...solids, ...avatarColors, ...gradients.brand, ...gradients.navy];
+    const solidColors = Object.values(lightTones).flatMap(({ solid, solidDeep }) => [solid, solidDeep]);
+    const backgrounds = [...solidColors, ...avatarColors, ...gradients.brand, ...gradients.navy];
     expect(findLowContrastBackgrounds(palette.white, backgrounds)).toEqual([]);
 });
 

@@ -3,8 +3,8 @@ import { expect, test } from '../support';
 
 test('a search that found nothing becomes a term that finds the part', async ({ openPanel, api }) => {
     const guest = await api();
-    const search = () => guest.call(searchRoutes.searchProducts, { query: { q: 'zumzum' } });
-    expect((await search()).items).toEqual([]);
+    const searchAsGuest = () => guest.call(searchRoutes.searchProducts, { query: { q: 'zumzum' } });
+    expect((await searchAsGuest()).items).toEqual([]);
 
     const page = await openPanel({ path: '/lexicon?q=zumzum' });
     await page.getByRole('button', { name: 'Thêm vào từ điển' }).click();
@@ -13,5 +13,5 @@ test('a search that found nothing becomes a term that finds the part', async ({ 
     await page.getByRole('button', { name: 'Thêm', exact: true }).click();
 
     await expect(page.getByText('Đã thêm vào từ điển')).toBeVisible();
-    expect((await search()).items[0]?.name).toMatch(/còi|kèn/i);
+    expect((await searchAsGuest()).items[0]?.name).toMatch(/còi|kèn/i);
 });

@@ -13,7 +13,7 @@ export function createNetInfoGateway(apiUrl: string): NetworkGateway {
         reachabilityTest: async (response) => response.ok,
         reachabilityShortTimeout: 3000,
         reachabilityRequestTimeout: 10_000,
-        // The operating system's check shows that the internet works, not that our server answers.
+        // The operating system's check shows that the internet works, not that the API server answers.
         useNativeReachability: false
     });
 

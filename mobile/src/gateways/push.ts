@@ -18,7 +18,7 @@ export interface PushGateway {
     dismissAll: () => Promise<void>;
 }
 
-/** Returns a random token per installation. Apple's and Google's device tokens belong to services that we do not use. */
+/** Returns a random token per installation. The app does not register with APNs or FCM. */
 export async function getInstallationToken(): Promise<string> {
     const storedToken = await AsyncStorage.getItem(TOKEN_STORAGE_KEY);
     if (storedToken) return storedToken;

@@ -14,8 +14,8 @@ export function useCameraAccess(): CameraAccess {
     const [hasAsked, setHasAsked] = useState(false);
 
     useEffect(() => {
-        const finishAsking = () => setHasAsked(true);
-        requestPermission().then(finishAsking, finishAsking);
+        const finishPermissionRequest = () => setHasAsked(true);
+        requestPermission().then(finishPermissionRequest, finishPermissionRequest);
         const subscription = AppState.addEventListener('change', (state) => {
             if (state === 'active') void refreshPermission();
         });

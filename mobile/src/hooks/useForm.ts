@@ -55,12 +55,12 @@ export function useForm<Values extends FormikValues, Output>({
     const getErrorText = useErrorText();
     const [savedValues, setSavedValues] = useState<Values>();
 
-    const validate = (values: Values): FormikErrors<Values> =>
+    const validateValues = (values: Values): FormikErrors<Values> =>
         collectErrors(schema.safeParse(values).error?.issues ?? [], language);
 
     const formik = useFormik<Values>({
         initialValues,
-        validate,
+        validate: validateValues,
         // Every change validates; validating again on blur would clear an error that the server reported.
         validateOnBlur: false,
         onSubmit: async (values, { setFieldError }) => {
@@ -77,7 +77,7 @@ export function useForm<Values extends FormikValues, Output>({
 
     async function submitForm(): Promise<void> {
         if (formik.isSubmitting) return;
-        const errors = validate(formik.values);
+        const errors = validateValues(formik.values);
         // The invalid field may be scrolled out of view.
         if (Object.keys(errors).length > 0)
             showToast({ message: getIn(errors, ROOT_ERROR_KEY, t('form.invalid')), tone: 'error' });

@@ -1,7 +1,7 @@
 import type { UserNotification } from '@kho-zin/contract';
 import { createAccountStore } from './createAccountStore';
 
-const MAX_REMEMBERED_COUNT = 100;
+const MAX_STORED_ENTRIES = 100;
 
 interface SeenNotificationsState {
     /** Latest first. A conversation's notification keeps its id and gets a new `createdAt` with each message. */
@@ -18,11 +18,11 @@ export const useSeenNotificationsStore = createAccountStore<SeenNotificationsSta
 /** Records that this device knows `notifications`, and returns those that it did not know before. */
 export function takeUnseenNotifications(notifications: UserNotification[]): UserNotification[] {
     const { entries } = useSeenNotificationsStore.getState();
-    const unseen = notifications.filter(
+    const unseenNotifications = notifications.filter(
         ({ id, createdAt }) => !entries.some((entry) => entry.id === id && entry.createdAt >= createdAt)
     );
-    const keptEntries = entries.filter((entry) => !unseen.some(({ id }) => id === entry.id));
-    const newEntries = unseen.map(({ id, createdAt }) => ({ id, createdAt }));
-    useSeenNotificationsStore.setState({ entries: [...newEntries, ...keptEntries].slice(0, MAX_REMEMBERED_COUNT) });
-    return unseen;
+    const keptEntries = entries.filter((entry) => !unseenNotifications.some(({ id }) => id === entry.id));
+    const newEntries = unseenNotifications.map(({ id, createdAt }) => ({ id, createdAt }));
+    useSeenNotificationsStore.setState({ entries: [...newEntries, ...keptEntries].slice(0, MAX_STORED_ENTRIES) });
+    return unseenNotifications;
 }

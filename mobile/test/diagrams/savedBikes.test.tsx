@@ -22,7 +22,7 @@ const MODEL: ModelCode = {
 };
 const NEWER_MODEL = { ...MODEL, code: 'K2C', yearFrom: 2021, yearTo: null };
 
-function prepare({ api }: FakeServer) {
+function serveSavedBikes({ api }: FakeServer) {
     const items: SavedBike[] = [];
     api.handle(vehicleRoutes.listModelCodes, () => ({ items: [NEWER_MODEL, MODEL], nextCursor: null }));
     api.handle(vehicleRoutes.listSavedBikes, () => ({ items, nextCursor: null }));
@@ -39,20 +39,20 @@ async function addBike(nickname: string) {
 }
 
 test('a year narrows the model codes of a line', async () => {
-    await renderApp({ path: 'lines/Vision', prepare });
+    await renderApp({ path: 'lines/Vision', prepare: serveSavedBikes });
     await userEvent.press(await screen.findByRole('tab', { name: '2019' }));
     expect(screen.getByRole('button', { name: /Mã xe/ })).toHaveTextContent(/K44/);
 });
 
 test("a guest's bike survives a restart", async () => {
-    const app = await renderApp({ path: 'bikes?isAdding=true', prepare });
+    const app = await renderApp({ path: 'bikes?isAdding=true', prepare: serveSavedBikes });
     await addBike('Xe đi làm');
     await app.restart('bikes');
     expect(await screen.findByText('Xe đi làm')).toBeOnTheScreen();
 });
 
 test("a guest's bike moves to the account at sign-in", async () => {
-    const app = await renderApp({ path: 'bikes?isAdding=true', prepare });
+    const app = await renderApp({ path: 'bikes?isAdding=true', prepare: serveSavedBikes });
     await addBike('Xe đi làm');
     const user = buildUser();
     app.api.users.push(user);
@@ -65,7 +65,7 @@ test("a guest's bike moves to the account at sign-in", async () => {
 });
 
 test('a failed save is shown and keeps the nickname', async () => {
-    const app = await renderApp({ user: buildUser(), path: 'bikes?isAdding=true', prepare });
+    const app = await renderApp({ user: buildUser(), path: 'bikes?isAdding=true', prepare: serveSavedBikes });
     app.api.handle(vehicleRoutes.saveBike, () => {
         throw new ApiError('too_many_bikes', { max: 30 });
     });

@@ -7,11 +7,14 @@ const mockEnvelopes: unknown[] = [];
 jest.mock('@sentry/react-native', () => {
     jest.useFakeTimers({ advanceTimers: true });
     const sdk = jest.requireActual('@sentry/react-native');
-    const transport = () => ({
+    const createTransport = () => ({
         send: async (envelope: unknown) => mockEnvelopes.push(envelope),
         flush: async () => true
     });
-    return { ...sdk, init: (options: object) => sdk.init({ ...options, transport, enableNative: false }) };
+    return {
+        ...sdk,
+        init: (options: object) => sdk.init({ ...options, transport: createTransport, enableNative: false })
+    };
 });
 
 const PERSONAL_VALUES = {

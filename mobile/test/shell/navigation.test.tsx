@@ -9,7 +9,7 @@ jest.mock('../../src/navigation/areas', () => jest.requireActual('./probeAreas')
 const findTitle = (name: string) => screen.findByRole('heading', { name });
 const getTabLabels = () => screen.queryAllByRole('tab').map((tab) => tab.props.accessibilityLabel);
 const goBack = () => act(async () => navigationRef.goBack());
-const navigate = (name: string, params?: object) =>
+const openScreen = (name: string, params?: object) =>
     act(async () => navigationRef.navigate(...([name, params] as never)));
 
 test('a guest sees the buyer tabs with their badges', async () => {
@@ -45,7 +45,7 @@ test('a screen registered inside the tabs keeps the current tab selected', async
     await renderApp({ path: 'orders' });
     await findTitle('Orders');
 
-    await navigate('Search', { q: 'bugi' });
+    await openScreen('Search', { q: 'bugi' });
 
     expect(await findTitle('Search bugi')).toBeOnTheScreen();
     expect(screen.getByRole('tab', { name: /Đơn hàng/ })).toBeSelected();
@@ -53,7 +53,7 @@ test('a screen registered inside the tabs keeps the current tab selected', async
 
 test('a screen registered inside the tabs returns to the root screen that opened it', async () => {
     await renderApp({ path: 'products/A1' });
-    await navigate('Search', { q: 'bugi' });
+    await openScreen('Search', { q: 'bugi' });
     await findTitle('Search bugi');
 
     await goBack();
@@ -65,9 +65,9 @@ test("navigating to a tab's name shows its first screen from any depth, every ti
     await renderApp();
 
     for (const q of ['bugi', 'lọc gió']) {
-        await navigate('Search', { q });
-        await navigate('Product', { sku: 'A1' });
-        await navigate('Home');
+        await openScreen('Search', { q });
+        await openScreen('Product', { sku: 'A1' });
+        await openScreen('Home');
 
         expect(screen.getByText('count 0')).toBeOnTheScreen();
         expect(navigationRef.canGoBack()).toBe(false);
@@ -85,7 +85,7 @@ test('pressing the selected tab returns to its first screen', async () => {
 test("navigating to another mode's tab switches the tab bar", async () => {
     await renderApp({ user: buildStaffUser() });
 
-    await navigate('DealerStock');
+    await openScreen('DealerStock');
 
     expect(await findTitle('DealerStock')).toBeOnTheScreen();
     expect(getTabLabels()).toEqual(['Đơn hàng', 'Kho hàng']);

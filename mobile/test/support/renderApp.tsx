@@ -24,12 +24,12 @@ interface RenderOptions {
     prepare?: (server: FakeServer) => void;
 }
 
-async function launch(mount: (dependencies: AppDependencies) => void, options: RenderOptions) {
+async function launchApp(mount: (dependencies: AppDependencies) => void, options: RenderOptions) {
     const { user, path, language = 'vi', prepare } = options;
     const server = createFakeServer();
     const gateways = createFakeGateways(server);
 
-    async function start(linkPath: string | undefined) {
+    async function startProcess(linkPath: string | undefined) {
         jest.mocked(Linking.getInitialURL).mockResolvedValue(linkPath ? `khozin://${linkPath}` : null);
         mount({ config: TEST_CONFIG, gateways });
         await waitFor(() => expect(navigationRef.current).not.toBeNull());
@@ -44,7 +44,7 @@ async function launch(mount: (dependencies: AppDependencies) => void, options: R
         await saveTokens(gateways.secureStorage, { userId: user.id, accessToken, refreshToken });
     }
     prepare?.(server);
-    await start(path);
+    await startProcess(path);
 
     return {
         ...server,
@@ -60,14 +60,14 @@ async function launch(mount: (dependencies: AppDependencies) => void, options: R
         async restart(linkPath?: string) {
             screen.unmount();
             await resetProcessState(await readDisk());
-            await start(linkPath);
+            await startProcess(linkPath);
         }
     };
 }
 
 /** Renders the whole app, on a fresh install, against the in-memory stand-ins. */
 export function renderApp(options: RenderOptions = {}) {
-    return launch((dependencies) => {
+    return launchApp((dependencies) => {
         const App = createApp(dependencies);
         render(<App />);
     }, options);
@@ -75,13 +75,13 @@ export function renderApp(options: RenderOptions = {}) {
 
 /** Renders one element inside the app's providers, without the app's screens. */
 export function renderWithServices(element: ReactElement, options: RenderOptions = {}) {
-    return launch((dependencies) => {
+    return launchApp((dependencies) => {
         const services = createServices(dependencies);
-        const wrapper: ComponentType<{ children: ReactNode }> = ({ children }) => (
+        const Providers: ComponentType<{ children: ReactNode }> = ({ children }) => (
             <AppProviders services={services}>
                 <NavigationContainer ref={navigationRef}>{children}</NavigationContainer>
             </AppProviders>
         );
-        render(element, { wrapper });
+        render(element, { wrapper: Providers });
     }, options);
 }

@@ -32,7 +32,7 @@ export function useUrlQuery(schema: z.ZodObject, defaults: QueryChanges, prefix:
         if (value !== '') values[name] = value;
     }
 
-    function update(changes: QueryChanges, cursorHistory: string[]): void {
+    function applyQueryChanges(changes: QueryChanges, cursorHistory: string[]): void {
         // The address bar is read instead of `searchParams`, which lags until the router's transition commits.
         const nextParams = new URLSearchParams(window.location.search);
         for (const [name, change] of Object.entries(changes)) {
@@ -48,6 +48,6 @@ export function useUrlQuery(schema: z.ZodObject, defaults: QueryChanges, prefix:
         values,
         changedNames: Object.keys(values).filter((name) => values[name] !== getDefault(name)),
         cursorHistory: cursorHistories?.[prefix] ?? [],
-        update
+        update: applyQueryChanges
     };
 }

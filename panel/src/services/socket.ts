@@ -54,7 +54,8 @@ export function subscribeToServerEvent<Name extends ServerEventName>(
     name: Name,
     handler: (payload: ServerEventPayload<Name>) => void
 ): () => void {
-    const listener = (payload: unknown): void => handler(serverEvents[name].parse(payload) as ServerEventPayload<Name>);
-    socket.on<string>(name, listener);
-    return () => void socket.off<string>(name, listener);
+    const handlePayload = (payload: unknown): void =>
+        handler(serverEvents[name].parse(payload) as ServerEventPayload<Name>);
+    socket.on<string>(name, handlePayload);
+    return () => void socket.off<string>(name, handlePayload);
 }

@@ -4,7 +4,7 @@ import { AppError } from '../errors';
 import {
     changePassword,
     refreshSession,
-    register,
+    registerUser,
     requestPasswordReset,
     resetPassword,
     signIn,
@@ -31,7 +31,7 @@ function moveRefreshTokenToCookie(response: Response, { refreshToken, ...session
 }
 
 export const authHandlers = [
-    handleRoute(authRoutes.register, ({ context, body, clientAddress }) => register(context, body, clientAddress)),
+    handleRoute(authRoutes.register, ({ context, body, clientAddress }) => registerUser(context, body, clientAddress)),
     handleRoute(authRoutes.signIn, ({ context, body, clientAddress }) => signIn(context, body, { clientAddress })),
     handleRoute(authRoutes.refreshSession, ({ context, body }) => refreshSession(context, body.refreshToken)),
     handleRoute(authRoutes.signOut, ({ context, body }) => signOut(context, body.refreshToken)),

@@ -41,10 +41,10 @@ export function createPreparingPool(pool: pg.Pool): PostgresPool {
         end: () => pool.end(),
         async connect() {
             const client = await pool.connect();
-            const query = (text: string, values: unknown[]) =>
+            const runQuery = (text: string, values: unknown[]) =>
                 client.query({ name: findStatementName(text), text, values });
             // Kysely's other overload takes a cursor, which only streamed queries use.
-            return { query, release: client.release } as unknown as PostgresPoolClient;
+            return { query: runQuery, release: client.release } as unknown as PostgresPoolClient;
         }
     };
 }

@@ -134,9 +134,9 @@ describe('user actions', () => {
 
     test('of two admins who revoke each other together, one remains', async () => {
         const [first, second] = [await createAdmin(server), await createAdmin(server)];
-        const revoke = (actor: TestUser, target: TestUser) =>
+        const revokeAdmin = (actor: TestUser, target: TestUser) =>
             actor.send(adminRoutes.setUserAdmin, { params: { id: target.id }, body: { isAdmin: false } });
-        const responses = await Promise.all([revoke(first, second), revoke(second, first)]);
+        const responses = await Promise.all([revokeAdmin(first, second), revokeAdmin(second, first)]);
         expect(responses.map((response) => response.status).sort()).toEqual([200, 403]);
     });
 

@@ -19,7 +19,7 @@ async function startSession() {
     return createGuest(server).call(authRoutes.signIn, { body: { login, password } });
 }
 
-function refresh({ refreshToken }: { refreshToken: string }) {
+function sendRefresh({ refreshToken }: { refreshToken: string }) {
     return createGuest(server).send(authRoutes.refreshSession, { body: { refreshToken } });
 }
 
@@ -36,7 +36,7 @@ test('an access token expires after 15 minutes', async () => {
 test('a refresh returns a working access token and a new refresh token', async () => {
     const session = await startSession();
     server.clock.advance({ minutes: 16 });
-    const { body: refreshed } = await refresh(session);
+    const { body: refreshed } = await sendRefresh(session);
     expect(refreshed.refreshToken).not.toBe(session.refreshToken);
     expect(await getProfileStatus(refreshed)).toBe(200);
 });
@@ -48,18 +48,18 @@ test('a refresh token is not accepted as an access token', async () => {
 
 test.each([{ seconds: 1 }, { days: 3 }])('a refresh whose reply was lost can be repeated after %j', async (delay) => {
     const session = await startSession();
-    await refresh(session);
+    await sendRefresh(session);
     server.clock.advance(delay);
-    const { body: repeated } = await refresh(session);
-    expect((await refresh(repeated)).status).toBe(200);
+    const { body: repeated } = await sendRefresh(session);
+    expect((await sendRefresh(repeated)).status).toBe(200);
 });
 
 test('reusing a refresh token after its successor was used ends the session', async () => {
     const first = await startSession();
-    const { body: second } = await refresh(first);
-    const { body: third } = await refresh(second);
-    expect((await refresh(first)).status).toBe(401);
-    expect((await refresh(third)).status).toBe(401);
+    const { body: second } = await sendRefresh(first);
+    const { body: third } = await sendRefresh(second);
+    expect((await sendRefresh(first)).status).toBe(401);
+    expect((await sendRefresh(third)).status).toBe(401);
     expect(await getProfileStatus(third)).toBe(401);
 });
 

@@ -4,7 +4,7 @@ import { createApiClient, createGuest, createUser, setUpTestServer } from '../su
 const server = setUpTestServer({ rateLimitFactor: 1 });
 const password = 'mật khẩu đủ dài';
 
-function register(login: string) {
+function sendRegistration(login: string) {
     return createGuest(server).call(authRoutes.register, { body: { login, password, displayName: 'Khách thử' } });
 }
 
@@ -13,7 +13,7 @@ function signInExpectingError(body: object) {
 }
 
 test('a new account is a retail buyer with no points', async () => {
-    const { accessToken } = await register('new@example.test');
+    const { accessToken } = await sendRegistration('new@example.test');
     const user = await createApiClient(server.url, () => accessToken).call(authRoutes.getCurrentUser);
     expect(user).toMatchObject({
         email: 'new@example.test',
@@ -28,13 +28,13 @@ test.each([
     ['0900 000 031', '+84 900.000.031'],
     ['Mixed.Case@Example.test', ' mixed.case@example.TEST ']
 ])('an account registered as "%s" signs in as "%s"', async (registeredLogin, typedLogin) => {
-    const { user } = await register(registeredLogin);
+    const { user } = await sendRegistration(registeredLogin);
     const session = await createGuest(server).call(authRoutes.signIn, { body: { login: typedLogin, password } });
     expect(session.user.id).toBe(user.id);
 });
 
 test('a password typed with decomposed accents signs in', async () => {
-    const { user } = await register('accents@example.test');
+    const { user } = await sendRegistration('accents@example.test');
     const session = await createGuest(server).call(authRoutes.signIn, {
         body: { login: 'accents@example.test', password: password.normalize('NFD') }
     });
@@ -42,7 +42,7 @@ test('a password typed with decomposed accents signs in', async () => {
 });
 
 test('another spelling of a registered phone number is taken', async () => {
-    await register('0900000032');
+    await sendRegistration('0900000032');
     const error = await createGuest(server).callExpectingError(authRoutes.register, {
         body: { login: '84900000032', password, displayName: 'Khách thử' }
     });

@@ -49,9 +49,11 @@ test('a deep cut sends free installation to review', async () => {
 });
 
 test('selected SKUs of another store are not touched', async () => {
-    const own = await createProduct(server, store.id);
-    const foreign = await createProduct(server, (await createStore(server)).id);
-    expect(await applyRule({ kind: 'percent', percent: 10 }, [own.sku, foreign.sku])).toEqual({ changedCount: 1 });
+    const ownProduct = await createProduct(server, store.id);
+    const otherStoreProduct = await createProduct(server, (await createStore(server)).id);
+    expect(await applyRule({ kind: 'percent', percent: 10 }, [ownProduct.sku, otherStoreProduct.sku])).toEqual({
+        changedCount: 1
+    });
 });
 
 test('one preview cannot be applied twice', async () => {

@@ -82,10 +82,11 @@ describe('substitutes', () => {
 });
 
 describe('explaining a part number', () => {
-    const explain = async (q: string) => (await guest.call(routes.explainPartNumber, { query: { q } })).explanation;
+    const fetchExplanation = async (q: string) =>
+        (await guest.call(routes.explainPartNumber, { query: { q } })).explanation;
 
     test('names the prefix and the model', async () => {
-        expect((await explain('06455k44v80'))?.segments).toEqual([
+        expect((await fetchExplanation('06455k44v80'))?.segments).toEqual([
             { kind: 'component', text: '06455', meaning: 'Má phanh trước' },
             { kind: 'model', text: 'K44', meaning: 'Vision 110 2014–2020' },
             { kind: 'revision', text: 'V80', meaning: null }
@@ -99,13 +100,13 @@ describe('explaining a part number', () => {
         ['2ND-H3922-0000', 'Yamaha', { model: '2ND', component: 'H3922', revision: '00', finish: '00' }],
         ['17210-VT5-000', 'SYM', { component: '17210', model: 'VT5', revision: '000' }]
     ])('splits %s as a %s number', async (partNumber, maker, expectedSegments) => {
-        expect(await explain(partNumber)).toMatchObject({
+        expect(await fetchExplanation(partNumber)).toMatchObject({
             maker,
             segments: Object.entries(expectedSegments).map(([kind, text]) => ({ kind, text }))
         });
     });
 
     test.each(['HCT-0162', 'vision 2019', 'lead 2019', 'má phanh'])('does not explain "%s"', async (text) => {
-        expect(await explain(text)).toBeNull();
+        expect(await fetchExplanation(text)).toBeNull();
     });
 });

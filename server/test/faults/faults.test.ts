@@ -67,7 +67,7 @@ async function expectPurchaseRecordedOnce(buyer: Workload['buyers'][number]) {
     ]);
 }
 
-async function expectNothingLost({ buyers, mechanic, product }: Workload) {
+async function expectNoDataLoss({ buyers, mechanic, product }: Workload) {
     for (const buyer of buyers) await expectPurchaseRecordedOnce(buyer);
     expect((await mechanic.call(pointsRoutes.getPointsHistory)).balance).toBe(BUYER_COUNT * INSTALL_REWARD);
     expect(await getStockLevels(server, product)).toEqual({ onHand: INITIAL_STOCK - BUYER_COUNT, reserved: 0 });
@@ -95,7 +95,7 @@ describe('two server processes', () => {
         const tables = ['points_transactions', 'files', 'messages', 'batch_items', 'vouchers', 'redemptions'];
         await runWithFaults(workload, tables, cluster.cutConnections);
         expect(workload.counts.retries).toBeGreaterThanOrEqual(tables.length);
-        await expectNothingLost(workload);
+        await expectNoDataLoss(workload);
     });
 
     test('lose nothing while file writes fail', async () => {
@@ -103,7 +103,7 @@ describe('two server processes', () => {
         await cluster.storage.failWrites();
         const outage = waitUntil(() => workload.counts.retries >= BUYER_COUNT, 'the uploads to be refused');
         await Promise.all([workload.run(), outage.finally(cluster.storage.restoreWrites)]);
-        await expectNothingLost(workload);
+        await expectNoDataLoss(workload);
     });
 
     test('deliver the mail of an outage once the mail server is back', async () => {
@@ -115,7 +115,7 @@ describe('two server processes', () => {
         await cluster.mailServer.stop();
         await workload.run();
         await waitUntil(hasMailFailed, 'a mail job to fail').finally(cluster.mailServer.start);
-        await expectNothingLost(workload);
+        await expectNoDataLoss(workload);
     });
 
     test('keep running when the connection is cut as a job completes', async () => {
@@ -139,7 +139,7 @@ describe('two server processes', () => {
     test('lose nothing when one is killed between storing a photo and committing it', async () => {
         const workload = await createWorkload(server, cluster);
         await runWithFaults(workload, ['files'], cluster.killProcess);
-        await expectNothingLost(workload);
+        await expectNoDataLoss(workload);
 
         async function hasOnlyRecordedFiles() {
             await server.context.jobQueue.send('remove-orphaned-files', {});

@@ -8,7 +8,7 @@ export async function startMailServer() {
     let smtpServer: SMTPServer;
     let port = 0;
 
-    async function start() {
+    async function startListening() {
         smtpServer = new SMTPServer({
             disabledCommands: ['AUTH', 'STARTTLS'],
             disableReverseLookup: true,
@@ -25,10 +25,10 @@ export async function startMailServer() {
         port = smtpServer.server.address().port;
     }
 
-    await start();
+    await startListening();
     return {
         url: `smtp://127.0.0.1:${port}`,
-        start,
+        start: startListening,
         stop: () => new Promise((resolve) => smtpServer.close(resolve)),
         /** Delivery is at least once, so a repeated message counts as one. */
         countMessages: (recipient: string) =>

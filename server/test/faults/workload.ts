@@ -46,7 +46,7 @@ function createRetryingClient({ processes }: Cluster) {
         return reply!;
     }
 
-    function send(user: TestUser, route: RouteDefinition, request: object = {}) {
+    function sendWithRetry(user: TestUser, route: RouteDefinition, request: object = {}) {
         const idempotencyKey = randomUUID();
         return retryUntilAnswered(route.path, async (url) => {
             const response = await createApiClient(url, user.getAccessToken).send(route, {
@@ -59,14 +59,14 @@ function createRetryingClient({ processes }: Cluster) {
 
     return {
         counts,
-        async call(...args: Parameters<typeof send>) {
-            const { ok, body } = await send(...args);
+        async call(...args: Parameters<typeof sendWithRetry>) {
+            const { ok, body } = await sendWithRetry(...args);
             assert(ok, `${args[1].path} failed: ${JSON.stringify(body)}`);
             return body;
         },
         /** A status change has no key: when the reply to an attempt is lost, the retry finds the change made. */
-        async changeStatus(...args: Parameters<typeof send>) {
-            const { ok, body } = await send(...args);
+        async changeStatus(...args: Parameters<typeof sendWithRetry>) {
+            const { ok, body } = await sendWithRetry(...args);
             assert(ok || body.error.code === 'order_state_conflict', `${args[1].path} failed: ${JSON.stringify(body)}`);
         },
         async sendMessage(user: TestUser, message: object) {

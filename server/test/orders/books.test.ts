@@ -136,11 +136,14 @@ describe('random order histories', () => {
     function listMoves(order: Order, ratio: number, file: object): Move[] {
         const params = { id: order.id };
         const reason = 'Lý do thử';
-        const scale = (value: number) => Math.max(1, Math.ceil(value * ratio));
+        const scaleByRatio = (value: number) => Math.max(1, Math.ceil(value * ratio));
         const items = order.items
-            .map((line) => ({ sku: line.sku, qty: Math.min(getRemainingQty(line), scale(getRemainingQty(line))) }))
+            .map((line) => ({
+                sku: line.sku,
+                qty: Math.min(getRemainingQty(line), scaleByRatio(getRemainingQty(line)))
+            }))
             .filter((item) => item.qty > 0);
-        const payment = { amount: scale(order.due) };
+        const payment = { amount: scaleByRatio(order.due) };
         const cancellation: Move = [1, orderRoutes.cancelOrder, { params, body: { reason } }];
         const selectMoves = (actions: string[], moves: Record<string, Move>) =>
             actions.filter((action) => action in moves).map((action) => moves[action]!);
@@ -150,11 +153,15 @@ describe('random order histories', () => {
                 confirm: [8, orderRoutes.confirmOrder, { params }],
                 create_batch: [10, orderRoutes.createBatch, { params, body: { items, ...TEST_TRACKING } }],
                 record_transfer: [2, orderRoutes.recordTransfer, { params, body: payment }],
-                record_cash: [2, orderRoutes.recordCash, { params, body: { amount: scale(order.codToCollect) } }],
+                record_cash: [
+                    2,
+                    orderRoutes.recordCash,
+                    { params, body: { amount: scaleByRatio(order.codToCollect) } }
+                ],
                 pay_refund: [
                     2,
                     orderRoutes.recordRefund,
-                    { params, body: { amount: Math.min(order.refundOwed, scale(order.refundOwed)) } }
+                    { params, body: { amount: Math.min(order.refundOwed, scaleByRatio(order.refundOwed)) } }
                 ],
                 close_units: [2, orderRoutes.closeUnits, { params, body: { items: items.slice(0, 1), reason } }],
                 cancel: cancellation,
@@ -182,7 +189,7 @@ describe('random order histories', () => {
                     record_cash: [
                         2,
                         orderRoutes.recordCash,
-                        { params, body: { batchId: id, amount: scale(codAmount) } }
+                        { params, body: { batchId: id, amount: scaleByRatio(codAmount) } }
                     ]
                 })
             )

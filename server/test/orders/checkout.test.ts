@@ -172,19 +172,19 @@ describe('refusals', () => {
     test('a 409 lists every changed line and creates nothing', async () => {
         const unchanged = await createProduct(server, store.id);
         const repriced = await createProduct(server, store.id);
-        const scarce = await createProduct(server, store.id, { onHand: 1 });
+        const lowStockProduct = await createProduct(server, store.id, { onHand: 1 });
         const archived = await createProduct(server, store.id, { archivedAt: new Date() });
         const error = await getCheckoutError(buyer, [
             unchanged,
             { ...repriced, unitPrice: 90_000 },
-            scarce,
-            scarce,
+            lowStockProduct,
+            lowStockProduct,
             archived
         ]);
         expect(error).toMatchObject({ status: 409, code: 'cart_changed' });
         expect(error.details.lines).toEqual([
             { sku: repriced.sku, reason: 'price_changed', price: 100_000, stock: 10 },
-            { sku: scarce.sku, reason: 'insufficient_stock', price: 100_000, stock: 1 },
+            { sku: lowStockProduct.sku, reason: 'insufficient_stock', price: 100_000, stock: 1 },
             { sku: archived.sku, reason: 'unavailable', price: null, stock: 0 }
         ]);
         expect((await buyer.call(orderRoutes.listOrders)).items).toEqual([]);
@@ -235,9 +235,9 @@ describe('refusals', () => {
     });
 
     test('a pending deletion blocks new orders', async () => {
-        const departingBuyer = await createUser(server, { deletionRequestedAt: server.clock.now() });
+        const buyerPendingDeletion = await createUser(server, { deletionRequestedAt: server.clock.now() });
         const product = await createProduct(server, store.id);
-        expect(await getCheckoutError(departingBuyer, [product])).toMatchObject({
+        expect(await getCheckoutError(buyerPendingDeletion, [product])).toMatchObject({
             code: 'ordering_blocked_by_deletion'
         });
     });

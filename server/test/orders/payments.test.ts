@@ -326,13 +326,13 @@ describe('expiry', () => {
 
     test('an order that fails does not block the others', async () => {
         const { db } = server.context;
-        const failing = await createVietQrFixture();
-        const following = await createVietQrFixture();
-        await sql`alter table orders add constraint injected_failure check (id <> ${sql.lit(failing.order.id)}) not valid`.execute(
+        const failingFixture = await createVietQrFixture();
+        const nextFixture = await createVietQrFixture();
+        await sql`alter table orders add constraint injected_failure check (id <> ${sql.lit(failingFixture.order.id)}) not valid`.execute(
             db
         );
         await expect(runExpiryAfter({ hours: 25 })).rejects.toThrow(/1 of \d+ orders failed/);
         await sql`alter table orders drop constraint injected_failure`.execute(db);
-        expect((await fetchOrder(following.buyer, following.order)).status).toBe('cancelled');
+        expect((await fetchOrder(nextFixture.buyer, nextFixture.order)).status).toBe('cancelled');
     });
 });

@@ -173,13 +173,13 @@ describe('redeeming', () => {
         const mechanics = [mechanic, (await createPartner(server)).owner];
         const request = { ...buildScannedRequest(voucher), idempotencyKey: randomUUID() };
         const responses = await Promise.all(mechanics.map((user) => user.send(partnerRoutes.redeemVoucher, request)));
-        const winnerIndex = responses.findIndex((response) => response.ok);
-        expect(responses[1 - winnerIndex]!.body.error.code).toBe('voucher_already_used');
+        const successIndex = responses.findIndex((response) => response.ok);
+        expect(responses[1 - successIndex]!.body.error.code).toBe('voucher_already_used');
 
-        const retry = await mechanics[winnerIndex]!.call(partnerRoutes.redeemVoucher, request);
-        expect(retry).toEqual(responses[winnerIndex]!.body);
-        expect(await getBalance(mechanics[winnerIndex]!)).toBe(20_000);
-        expect(await getBalance(mechanics[1 - winnerIndex]!)).toBe(0);
+        const retry = await mechanics[successIndex]!.call(partnerRoutes.redeemVoucher, request);
+        expect(retry).toEqual(responses[successIndex]!.body);
+        expect(await getBalance(mechanics[successIndex]!)).toBe(20_000);
+        expect(await getBalance(mechanics[1 - successIndex]!)).toBe(0);
     });
 
     test('a shop applies, is certified, redeems a voucher and spends the reward on an order', async () => {

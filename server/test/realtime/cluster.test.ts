@@ -80,11 +80,11 @@ describe('two server processes', () => {
         await waitUntil(() => staff.socket.disconnected, 'the survivor to notice the dead process', 40_000);
 
         const storedMessages = await staff.listMessages();
-        const heardSeqs = staff.getPayloads('message.new').map(({ seq }) => seq);
+        const receivedSeqs = staff.getPayloads('message.new').map(({ seq }) => seq);
         expect(storedMessages.map(({ seq, clientId }) => [seq, clientId])).toEqual(
             clientIds.map((clientId, index) => [index + 1, clientId])
         );
-        expect(new Set(heardSeqs).size).toBe(heardSeqs.length);
+        expect(new Set(receivedSeqs).size).toBe(receivedSeqs.length);
         expect(await staff.getConversation()).toMatchObject({ unreadCount: clientIds.length });
     });
 

@@ -12,7 +12,7 @@ beforeAll(async () => {
 });
 
 const addTerm = (body: SearchTermInput) => admin.call(searchRoutes.createSearchTerm, { body });
-const search = (q: string) => createGuest(server).call(searchRoutes.searchProducts, { query: { q } });
+const searchAsGuest = (q: string) => createGuest(server).call(searchRoutes.searchProducts, { query: { q } });
 const listMisses = async (q: string) => (await admin.call(searchRoutes.listSearchMisses, { query: { q } })).items;
 
 describe('added terms', () => {
@@ -82,31 +82,31 @@ test('the reindex job rebuilds documents of another lexicon version', async () =
 
 describe('searches that found nothing', () => {
     test('are counted across accents and case', async () => {
-        await search('tựa lưng');
-        await search('TUA LUNG');
+        await searchAsGuest('tựa lưng');
+        await searchAsGuest('TUA LUNG');
         expect(await listMisses('tua lung')).toMatchObject([{ query: 'tựa lưng', searchCount: 2 }]);
     });
 
     test('replace their half-typed forms', async () => {
-        for (const q of ['qqzx', 'qqzxw', 'qqzxwv']) await search(q);
+        for (const q of ['qqzx', 'qqzxw', 'qqzxwv']) await searchAsGuest(q);
         expect(await listMisses('qqzx')).toMatchObject([{ query: 'qqzxwv' }]);
     });
 
     test('leave the list when their phrase is added', async () => {
-        await search('hộp quẹt ga');
+        await searchAsGuest('hộp quẹt ga');
         await addTerm({ phrase: 'hộp quẹt', type: 'part', targets: ['horn'] });
         expect(await listMisses('hop quet')).toEqual([]);
     });
 
     test('can be dismissed', async () => {
-        await search('wwkkz');
+        await searchAsGuest('wwkkz');
         const [miss] = await listMisses('wwkkz');
         await admin.call(searchRoutes.dismissSearchMiss, { params: { id: miss!.id } });
         expect(await listMisses('wwkkz')).toEqual([]);
     });
 
     test('expire after 90 days', async () => {
-        await search('jjkkz');
+        await searchAsGuest('jjkkz');
         server.clock.set(addDays(server.clock.now(), 91));
         expect(await deleteExpiredSearchMisses(server.context)).toBeGreaterThan(0);
         server.clock.reset();

@@ -153,9 +153,11 @@ describe('the license photo', () => {
     });
 
     test("another store's license is not served under the caller's store", async () => {
-        const own = await createStoreApplication(server);
+        const ownApplication = await createStoreApplication(server);
         const other = await createStoreApplication(server);
-        const response = await own.applicant.download(other.store.licenseUrl!.replace(other.store.id, own.store.id));
+        const response = await ownApplication.applicant.download(
+            other.store.licenseUrl!.replace(other.store.id, ownApplication.store.id)
+        );
         expect(response.status).toBe(404);
     });
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useOnlineStoreIds } from '../../hooks/chat/useOnlineStoreIds';
-import { useTypistName } from '../../hooks/chat/useTyping';
+import { useTypingUserName } from '../../hooks/chat/useTyping';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { createStyles } from '../../hooks/useTheme';
@@ -34,7 +34,7 @@ function StatusText({ text, isLive }: { text: string; isLive: boolean }): ReactN
 
 function StoreStatus({ conversation: { id, storeId, store } }: { conversation: Conversation }): ReactNode {
     const { t } = useTranslation('chat');
-    const isTyping = useTypistName(id) !== undefined;
+    const isTyping = useTypingUserName(id) !== undefined;
     const isOnline = useOnlineStoreIds().includes(storeId);
     if (isTyping || isOnline) return <StatusText text={t(isTyping ? 'thread.typing' : 'thread.online')} isLive />;
     return <StatusText text={store.openingHours || t('thread.away')} isLive={false} />;
@@ -42,7 +42,7 @@ function StoreStatus({ conversation: { id, storeId, store } }: { conversation: C
 
 function BuyerStatus({ conversation: { id, buyer } }: { conversation: Conversation }): ReactNode {
     const { t } = useTranslation('chat');
-    const name = useTypistName(id);
+    const name = useTypingUserName(id);
     if (name)
         return (
             <StatusText

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Icon, Touchable, type ButtonAction } from '../ui';
 
 /** The area, from a corner, in which three buttons would overlap a callout. */
-export const CONTROLS_FOOTPRINT = { width: 141, height: 54 };
+export const CONTROLS_SIZE = { width: 141, height: 54 };
 
 export function CanvasControls({ actions, style }: { actions: Required<ButtonAction>[]; style: ViewStyle }): ReactNode {
     return (

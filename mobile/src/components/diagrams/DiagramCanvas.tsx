@@ -18,7 +18,7 @@ import {
 } from '../../utils/diagramGeometry';
 import { Notice, type ButtonAction } from '../ui';
 import { CalloutMarker } from './CalloutMarker';
-import { CanvasControls, CONTROLS_FOOTPRINT } from './CanvasControls';
+import { CanvasControls, CONTROLS_SIZE } from './CanvasControls';
 import { DrawingImage } from './DrawingImage';
 
 const ZOOM_STEP = 1.6;
@@ -107,7 +107,7 @@ function ZoomableDrawing({
                 </View>
             </GestureDetector>
             <CanvasControls
-                style={findClearCorner(callouts, layout, CONTROLS_FOOTPRINT)}
+                style={findClearCorner(callouts, layout, CONTROLS_SIZE)}
                 actions={[
                     { icon: 'add', label: t('viewer.zoomIn'), onPress: () => zoomBy(ZOOM_STEP) },
                     { icon: 'remove', label: t('viewer.zoomOut'), onPress: () => zoomBy(1 / ZOOM_STEP) },

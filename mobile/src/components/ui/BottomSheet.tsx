@@ -92,11 +92,11 @@ function OpenSheet({
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
     const confirmDiscard = useConfirmDiscard();
-    const entrance = useEntrance();
+    const entranceProgress = useEntrance();
     const dragOffset = useSharedValue(0);
-    const scrimStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+    const scrimStyle = useAnimatedStyle(() => ({ opacity: entranceProgress.get() }));
     const slideStyle = useAnimatedStyle(() => ({
-        transform: [{ translateY: (1 - entrance.get()) * height + dragOffset.get() }]
+        transform: [{ translateY: (1 - entranceProgress.get()) * height + dragOffset.get() }]
     }));
 
     async function requestClose(): Promise<void> {

@@ -14,8 +14,8 @@ import { Text } from './Text';
 export function ConfirmDialog({ title, message, confirmLabel, cancelLabel, isDestructive }: ConfirmOptions): ReactNode {
     const { t } = useTranslation('ui');
     const styles = useStyles();
-    const entrance = useEntrance();
-    const entranceStyle = useAnimatedStyle(() => ({ opacity: entrance.get() }));
+    const entranceProgress = useEntrance();
+    const entranceStyle = useAnimatedStyle(() => ({ opacity: entranceProgress.get() }));
     return (
         <Animated.View role="alertdialog" aria-modal aria-label={title} style={[styles.scrim, entranceStyle]}>
             <ScrollView style={styles.dialog} contentContainerStyle={styles.content} alwaysBounceVertical={false}>

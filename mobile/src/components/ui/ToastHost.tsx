@@ -28,10 +28,10 @@ const APPEARANCES: Record<ToastTone, { tone: Tone; icon: IconName; haptic?: Noti
 function Toast({ message, title, tone = 'info', action }: ToastOptions): ReactNode {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
-    const entrance = useEntrance();
+    const entranceProgress = useEntrance();
     const entranceStyle = useAnimatedStyle(() => ({
-        opacity: entrance.get(),
-        transform: [{ translateY: (entrance.get() - 1) * SLIDE_DISTANCE }]
+        opacity: entranceProgress.get(),
+        transform: [{ translateY: (entranceProgress.get() - 1) * SLIDE_DISTANCE }]
     }));
 
     function handleAction(): void {

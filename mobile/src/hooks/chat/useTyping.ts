@@ -19,7 +19,7 @@ export function useAnnounceTyping(conversationId: string): () => void {
 }
 
 /** Returns the name of whoever else is typing in the conversation, a colleague included. */
-export function useTypistName(conversationId: string): string | undefined {
+export function useTypingUserName(conversationId: string): string | undefined {
     const userId = useCurrentUser()?.id;
     const [typist, setTypist] = useState<ServerEventPayload<'conversation.typing'>>();
 

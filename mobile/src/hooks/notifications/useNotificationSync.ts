@@ -66,9 +66,9 @@ function useSystemNotifications(): void {
     });
     useTaskOnConnect(async () => {
         const { items } = await api.call(notificationRoutes.listNotifications, {});
-        const unseen = takeUnseenNotifications(items);
+        const unseenNotifications = takeUnseenNotifications(items);
         // What the inbox held at sign-in is history, not news.
-        if (useSeenNotificationsStore.getState().hasBaseline) await presentAll(unseen);
+        if (useSeenNotificationsStore.getState().hasBaseline) await presentAll(unseenNotifications);
         else useSeenNotificationsStore.setState({ hasBaseline: true });
     });
 }

@@ -56,7 +56,7 @@ export function useVoucherRedemption(): VoucherRedemption {
         onError: playErrorHaptic
     });
 
-    function restart(text: string): void {
+    function resetCodeEntry(text: string): void {
         setCodeText(text);
         lookup.reset();
         redeem.reset();
@@ -64,13 +64,13 @@ export function useVoucherRedemption(): VoucherRedemption {
 
     function checkVoucher({ code, secret }: VoucherCredential): void {
         Keyboard.dismiss();
-        restart(code);
+        resetCodeEntry(code);
         lookup.mutate({ params: { code }, body: { secret } });
     }
 
     function changeCodeText(text: string): void {
         const code = normalizeVoucherCode(text);
-        if (!code) restart(text);
+        if (!code) resetCodeEntry(text);
         else if (code !== codeText) checkVoucher({ code });
     }
 

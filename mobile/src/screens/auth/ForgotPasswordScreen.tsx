@@ -11,7 +11,7 @@ import { usePhoneCall } from '../../hooks/usePhoneCall';
 import { usePublicSettings } from '../../hooks/usePublicSettings';
 import type { ScreenProps } from '../../navigation/types';
 
-function HotlineNotice(): ReactNode {
+function SmsUnavailableNotice(): ReactNode {
     const { t } = useTranslation('auth');
     const hotline = usePublicSettings()?.hotline;
     const callPhone = usePhoneCall();
@@ -56,7 +56,7 @@ export function ForgotPasswordScreen({ navigation, route }: ScreenProps<'ForgotP
                 returnKeyType="send"
                 onSubmitEditing={form.submitForm}
             />
-            {requestCode.data?.channel === 'hotline' && <HotlineNotice />}
+            {requestCode.data?.channel === 'hotline' && <SmsUnavailableNotice />}
         </AuthLayout>
     );
 }

@@ -8,7 +8,7 @@ import { createBoundedStorage } from './boundedStorage';
 const MAX_AGE_MS = milliseconds({ days: 30 });
 const MAX_PERSISTED_PAGES = 5;
 
-// Separate budgets, so that browsing the catalog never evicts orders. Android gives AsyncStorage 6 MB in all.
+// Separate size limits, so that browsing the catalog never evicts orders. Android gives AsyncStorage 6 MB in all.
 const PARTITION_BYTES = { catalog: 2_500_000, private: 1_500_000, user: 100_000 };
 type Partition = keyof typeof PARTITION_BYTES;
 

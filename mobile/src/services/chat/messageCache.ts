@@ -28,9 +28,9 @@ function advanceSeq(
 export function cacheMessage(queryClient: QueryClient, message: ChatMessage): void {
     const queryKey = getMessagesKey(message.conversationId);
     advanceSeq(queryClient, message.conversationId, 'lastSeq', message.seq);
-    const known = queryClient.getQueryData<ChatMessage[]>(queryKey);
-    if (known) queryClient.setQueryData(queryKey, mergeMessages(known, [message]));
-    if (known && message.seq <= getLastContiguousSeq(known) + 1) return;
+    const cachedMessages = queryClient.getQueryData<ChatMessage[]>(queryKey);
+    if (cachedMessages) queryClient.setQueryData(queryKey, mergeMessages(cachedMessages, [message]));
+    if (cachedMessages && message.seq <= getLastContiguousSeq(cachedMessages) + 1) return;
     // Invalidation alone would reuse a first fetch in flight, whose reply may predate the message.
     void queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));
 }

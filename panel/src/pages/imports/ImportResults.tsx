@@ -27,7 +27,7 @@ const OUTCOME_APPEARANCES: Record<ImportOutcome, { icon: IconType; tone: Tone }>
     unchanged: { icon: IoRemoveCircleOutline, tone: 'neutral' },
     faulty: { icon: IoAlertCircleOutline, tone: 'red' }
 };
-const OUTCOMES_BY_URGENCY: ImportOutcome[] = ['faulty', 'updated', 'created', 'unchanged'];
+const OUTCOMES_BY_PRIORITY: ImportOutcome[] = ['faulty', 'updated', 'created', 'unchanged'];
 
 function RowDetails({ outcome, problems, changes }: ImportRow): ReactElement {
     if (problems.length + changes.length === 0) return <Text c="dimmed">{OUTCOME_LABELS[outcome]}</Text>;
@@ -59,7 +59,7 @@ interface ImportResultsProps {
 }
 
 export function ImportResults({ id, counts, isApplied }: ImportResultsProps): ReactElement {
-    const defaultOutcome = isApplied ? 'faulty' : OUTCOMES_BY_URGENCY.find((outcome) => counts[outcome] > 0);
+    const defaultOutcome = isApplied ? 'faulty' : OUTCOMES_BY_PRIORITY.find((outcome) => counts[outcome] > 0);
     const table = useTableState(importRoutes.listImportRows, {
         params: { id },
         defaults: { outcome: defaultOutcome },

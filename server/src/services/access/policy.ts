@@ -83,7 +83,7 @@ export function assertCanReadPartnerPhoto(actor: Actor, uploaderId: string): voi
 }
 
 /** `members` is the redeeming partner's whole team, so that colleagues cannot redeem for each other. */
-export function assertNoInterestInVoucher(
+export function assertNoConflictOfInterest(
     members: { userId: string; storeId: string | null }[],
     voucher: OwnedRecord
 ): void {

@@ -9,9 +9,9 @@ export async function findDeviceSessions(db: Database, actor: Actor, page: PageQ
         .select(['id', 'deviceName', 'refreshedAt', 'createdAt'])
         .where('userId', '=', actor.userId);
     const current = await sessions.where('id', '=', actor.sessionId).executeTakeFirst();
-    const others = await fetchPage(sessions.where('id', '!=', actor.sessionId), page, {
+    const otherSessionsPage = await fetchPage(sessions.where('id', '!=', actor.sessionId), page, {
         keys: ['createdAt', 'id'],
         direction: 'desc'
     });
-    return { ...others, current: requireFound(current, `Session ${actor.sessionId}`) };
+    return { ...otherSessionsPage, current: requireFound(current, `Session ${actor.sessionId}`) };
 }

@@ -21,7 +21,7 @@ export async function createAccount(
     });
 }
 
-export async function register(
+export async function registerUser(
     context: ServerContext,
     registration: Registration,
     clientAddress: string

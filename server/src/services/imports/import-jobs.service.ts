@@ -79,8 +79,8 @@ async function runStep(context: Context, record: ImportRecord): Promise<void> {
     } else {
         await deleteImportRows(context.db, id, IMPORT_OUTCOMES);
         // Only the faulty rows are kept, because the stock rows are locked by then.
-        const beforeCommit = (context: Context) => storeResults(context, id, 'applied', rows, ['faulty']);
-        await commitImport(context, { ...record, rows }, { onProgress, beforeCommit });
+        const storeFaultyRows = (context: Context) => storeResults(context, id, 'applied', rows, ['faulty']);
+        await commitImport(context, { ...record, rows }, { onProgress, beforeCommit: storeFaultyRows });
     }
 }
 

@@ -45,7 +45,7 @@ interface OrderList {
     sheetName: string | null;
 }
 
-function findUnclearColumn({ fields }: Header<Column>): Column | undefined {
+function findAmbiguousColumn({ fields }: Header<Column>): Column | undefined {
     return (['code', 'qty'] as const).find((column) => fields.filter((field) => field === column).length !== 1);
 }
 
@@ -53,7 +53,7 @@ function findUnclearColumn({ fields }: Header<Column>): Column | undefined {
 function findHeader({ rows }: Sheet): Header<Column> | undefined {
     const header = detectHeader(rows, COLUMN_ALIASES);
     if (!header || header.fields.length === 1) return undefined;
-    const column = findUnclearColumn(header);
+    const column = findAmbiguousColumn(header);
     if (!column) return header;
     throw new AppError('order_list_column_unclear', `Row ${header.headerRow} must name exactly one ${column} column.`, {
         row: header.headerRow,
@@ -63,7 +63,7 @@ function findHeader({ rows }: Sheet): Header<Column> | undefined {
 
 function hasCompleteHeader({ rows }: Sheet): boolean {
     const header = detectHeader(rows, COLUMN_ALIASES);
-    return header !== undefined && !findUnclearColumn(header);
+    return header !== undefined && !findAmbiguousColumn(header);
 }
 
 /** True for a total, and for a title, note or repeated header, none of which has a digit or a hyphenated code. */

@@ -2,7 +2,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { getVietnamDate, getVietnamDateRange, type VoucherCredential } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { AppError } from '../../errors';
-import { assertNoInterestInVoucher, type PartnerActor } from '../access';
+import { assertNoConflictOfInterest, type PartnerActor } from '../access';
 import { lockPartner, type LockedPartner } from '../partners';
 import { getSettings } from '../settings';
 import { buildFailureKeys, recordLookupFailure, requireTypedAttempts } from './entry-lockout.service';
@@ -70,7 +70,7 @@ export async function checkVoucher(
 
     if (voucher.status === 'redeemed') throw new AppError('voucher_already_used', 'The voucher is already used.');
     if (voucher.status === 'void') throw new AppError('voucher_void', 'The voucher is void.');
-    assertNoInterestInVoucher(partner.members, voucher);
+    assertNoConflictOfInterest(partner.members, voucher);
     if ((await countTodayRedemptions(context, partner.id)) >= maxDailyRedemptions) {
         throw new AppError('daily_redemption_limit', `The partner has made ${maxDailyRedemptions} redemptions today.`, {
             maxCount: maxDailyRedemptions
