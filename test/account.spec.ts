@@ -2,10 +2,7 @@ import { authRoutes } from '@kho-zin/contract';
 import type { Page } from '@playwright/test';
 import { createUser, TEST_TAX_CODE } from '../server/test/support';
 import { expect, getField, submitSignIn, test } from './support';
-
-function getButton(page: Page, name: string) {
-    return page.getByRole('button', { name, exact: true });
-}
+import { getButton } from './support/controls';
 
 async function choosePlace(page: Page, fieldName: string, query: string) {
     await page.getByRole('button', { name: new RegExp(`^${fieldName}`) }).click();

@@ -6,8 +6,7 @@ import { linkSubstitute, TEST_VAT } from '../server/test/support/business';
 import { getFixturePath, readFixture } from '../server/test/support/imports';
 import { createOrderFixture, deliverOrder, fetchOrder } from '../server/test/support/orders';
 import { expect, getField, test } from './support';
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton } from './support/controls';
 
 async function chooseFile(page: Page, buttonName: string, filePath: string) {
     const fileChooser = page.waitForEvent('filechooser');

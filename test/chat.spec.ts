@@ -3,10 +3,10 @@ import type { Page, Route } from '@playwright/test';
 import { createPhotoFile, createProduct, createStore, createUser } from '../server/test/support';
 import { createChatFixture } from '../server/test/support/chat';
 import { expect, getField, submitSignIn, test } from './support';
+import { getButton } from './support/controls';
 
 const SAMPLE_SKU = '06455-K66-V02';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getMessage = (page: Page, text: string) =>
     page.getByTestId('chat-message').filter({ has: page.getByText(text, { exact: true }) });
 

@@ -3,12 +3,11 @@ import { createProduct, createStore, createUser, runCli, TEST_BANK_ACCOUNT } fro
 import { getFixturePath } from '../server/test/support/imports';
 import { placeOrder } from '../server/test/support/orders';
 import { expect, getField, test } from './support';
+import { getButton, getVisibleByTestId } from './support/controls';
 import {
     blockSocket,
     createBuyer,
     dropNextReply,
-    getButton,
-    getVisible,
     listOrders,
     openCart,
     openCheckout,
@@ -33,7 +32,7 @@ test("a part from a shop's imported price list is found, ordered with points and
 
     await page.getByRole('searchbox').fill('06455kvbt01');
     await page.keyboard.press('Enter');
-    await getVisible(page, 'product-card')
+    await getVisibleByTestId(page, 'product-card')
         .filter({ hasText: store.name })
         .getByRole('button', { name: /^Thêm .* vào giỏ$/ })
         .click();
@@ -56,13 +55,13 @@ test("a part from a shop's imported price list is found, ordered with points and
 
     expect(await scanTransfer(page)).toMatchObject({ amount: 2 * 176_000 + 30_000 - 20_000 });
     await sendProofPhoto(page);
-    await expect(getVisible(page, 'order-hero')).toContainText('Chờ xác nhận');
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Chờ xác nhận');
     const { id, waitingProof, total } = (await listOrders(buyer))[0]!;
     await store.owner.call(orderRoutes.approveProof, {
         params: { id, proofId: waitingProof!.id },
         body: { amount: total }
     });
-    await expect(getVisible(page, 'order-hero')).toContainText(/Đã xác nhận.*Đã thanh toán 362\.000/);
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText(/Đã xác nhận.*Đã thanh toán 362\.000/);
     expect((await buyer.call(accountRoutes.listAddresses, {})).items).toMatchObject([{ street: '12 Đường Mẫu' }]);
 });
 
@@ -79,7 +78,7 @@ test('two stores make two orders, each with its share of the points and its own 
     await openCheckout(page, buyer, products);
 
     await getButton(page, 'Tối đa').click();
-    await expect(getVisible(page, 'total-bar')).toHaveText('Tổng cộng · 2 đơn260.000 ₫');
+    await expect(getVisibleByTestId(page, 'total-bar')).toHaveText('Tổng cộng · 2 đơn260.000 ₫');
     await getButton(page, 'Đặt hàng').click();
 
     await expect(page.getByText('Đơn 1/2')).toBeVisible();
@@ -88,7 +87,7 @@ test('two stores make two orders, each with its share of the points and its own 
     await expect(page.getByText('Đơn 2/2')).toBeVisible();
     expect(await scanTransfer(page)).toMatchObject({ amount: 96_667, accountNumber: otherAccount.accountNumber });
     await sendProofPhoto(page);
-    await expect(getVisible(page, 'order-card')).toContainText(['Chờ xác nhận', 'Chờ xác nhận']);
+    await expect(getVisibleByTestId(page, 'order-card')).toContainText(['Chờ xác nhận', 'Chờ xác nhận']);
 });
 
 test('a 409 adjusts the cart, says what changed and asks again', async ({ server, openApp }) => {
@@ -109,7 +108,7 @@ test('a 409 adjusts the cart, says what changed and asks again', async ({ server
     expect(await listOrders(buyer)).toEqual([]);
 
     await getButton(page, 'Đặt hàng với tổng mới').click();
-    await expect(getVisible(page, 'order-hero')).toContainText('COD 330.000 ₫');
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText('COD 330.000 ₫');
 });
 
 test("another buyer's order lowers an open cart's quantity", async ({ server, openApp }) => {
@@ -154,12 +153,12 @@ test('a cart of 500 lines is ordered while only a few rows are mounted', async (
     const mountedRows = page.getByText('Vòng đệm thử');
 
     await openCheckout(page, buyer, products);
-    await expect(getVisible(page, 'total-bar')).toContainText('530.000 ₫');
+    await expect(getVisibleByTestId(page, 'total-bar')).toContainText('530.000 ₫');
     expect(await mountedRows.count()).toBeLessThan(50);
 
     await page.getByRole('radio', { name: 'COD' }).click();
     await getButton(page, 'Đặt hàng').click();
-    await expect(getVisible(page, 'order-hero')).toContainText('COD 530.000 ₫');
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText('COD 530.000 ₫');
     await getButton(page, 'Xem tất cả 500 mã hàng').click();
     await expect(page.getByRole('dialog')).toContainText('Vòng đệm thử 7');
     expect(await mountedRows.count()).toBeLessThan(50);

@@ -13,8 +13,9 @@ import {
     uploadProof
 } from '../server/test/support/orders';
 import { expect, getField, test } from './support';
+import { getButton, getVisibleByTestId } from './support/controls';
 import { getBatchCard, pickHandoverPdf } from './support/dealer';
-import { blockSocket, getButton, getVisible } from './support/orders';
+import { blockSocket } from './support/orders';
 
 test.describe('queues', () => {
     test('a new order appears in the open queue with its count', async ({ server, openApp }) => {
@@ -23,7 +24,7 @@ test.describe('queues', () => {
         await expect(page.getByRole('tab', { name: 'Cần xử lý · 1' })).toBeVisible();
         await placeOrder(buyer, [product]);
         await expect(page.getByRole('tab', { name: 'Cần xử lý · 2' })).toBeVisible();
-        await expect(getVisible(page, 'dealer-order-card')).toHaveCount(2);
+        await expect(getVisibleByTestId(page, 'dealer-order-card')).toHaveCount(2);
     });
 
     test('a search by amount finds an order outside the selected queue', async ({ server, openApp }) => {
@@ -31,7 +32,7 @@ test.describe('queues', () => {
         const unpaidOrder = await placeOrder(buyer, [product], { payMethod: 'vietqr' });
         const page = await openApp({ account: staff, path: '/dealer/orders' });
         await page.getByRole('searchbox').fill('130.000');
-        await expect(getVisible(page, 'dealer-order-card')).toHaveText([new RegExp(unpaidOrder.code)]);
+        await expect(getVisibleByTestId(page, 'dealer-order-card')).toHaveText([new RegExp(unpaidOrder.code)]);
     });
 });
 
@@ -46,11 +47,11 @@ test.describe('payments', () => {
         await expect(page.getByRole('alertdialog')).toContainText('Còn thiếu 30.000 ₫');
         expect(await fetchOrder(staff, order)).toMatchObject({ cashAccepted: 0 });
         await getButton(page, 'Vẫn ghi nhận').click();
-        await expect(getVisible(page, 'order-hero')).toContainText('Chờ thanh toán');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Chờ thanh toán');
 
         await uploadProof(buyer, order, 30_000);
         await getButton(page, 'Duyệt').click();
-        await expect(getVisible(page, 'order-hero')).toContainText('Đã xác nhận');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Đã xác nhận');
         expect(await fetchOrder(staff, order)).toMatchObject({ cashAccepted: 230_000, due: 0 });
     });
 
@@ -61,7 +62,7 @@ test.describe('payments', () => {
         await getButton(page, 'Từ chối').click();
         await page.getByRole('radio', { name: 'Chưa thấy tiền về tài khoản' }).click();
         await getButton(page, 'Từ chối ảnh').click();
-        await expect(getVisible(page, 'order-hero')).toContainText('Chờ thanh toán');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Chờ thanh toán');
         expect((await fetchOrder(buyer, order)).proofs).toMatchObject([
             { rejectionReason: 'Chưa thấy tiền về tài khoản' }
         ]);
@@ -87,7 +88,7 @@ test.describe('payments', () => {
         await getButton(page, 'Từ chối và hủy đơn').click();
         await getButton(page, 'Ghi nhận hoàn tiền').click();
         await getButton(page, 'Đã hoàn tiền').click();
-        await expect(getVisible(page, 'order-hero')).toContainText('Đã hoàn 230.000 ₫');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Đã hoàn 230.000 ₫');
     });
 
     test('a transfer that a colleague has just recorded is not booked twice', async ({ server, openApp }) => {
@@ -100,7 +101,7 @@ test.describe('payments', () => {
         await getButton(page, 'Vẫn ghi nhận').click();
         await expect(page.getByRole('alert')).toContainText('Đơn hàng đã thay đổi');
         await expect(page.getByRole('dialog')).toBeHidden();
-        await expect(getVisible(page, 'order-hero')).toContainText('Cần chuyển 130.000 ₫');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Cần chuyển 130.000 ₫');
     });
 });
 
@@ -114,7 +115,7 @@ test.describe('an order', () => {
         await buyer.call(orderRoutes.cancelOrder, { params });
         await getButton(page, 'Xác nhận đơn').click();
         await expect(page.getByRole('alert')).toContainText('Đơn hàng đã thay đổi');
-        await expect(getVisible(page, 'order-hero')).toContainText('Đã hủy');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Đã hủy');
     });
 
     test('closing units lowers the total', async ({ server, openApp }) => {
@@ -125,7 +126,7 @@ test.describe('an order', () => {
         await getButton(page, /^Tăng số lượng/).click();
         await getButton(page, 'Bớt khỏi đơn').click();
         await getButton(page, 'Bớt hàng').click();
-        await expect(getVisible(page, 'order-hero')).toContainText('COD 430.000 ₫');
+        await expect(getVisibleByTestId(page, 'order-hero')).toContainText('COD 430.000 ₫');
     });
 
     test('staff start a chat with the buyer, with the order attached', async ({ server, openApp }) => {
@@ -150,7 +151,7 @@ test.describe('batches', () => {
         await pickHandoverPdf(getButton(page, 'Biên bản bàn giao'), (await createPdfFile(1)).bytes);
         await getButton(page, /Bỏ chọn hết/).click();
         await page.getByRole('searchbox').fill('large1499');
-        await expect(getVisible(page, 'selectable-line')).toHaveCount(1);
+        await expect(getVisibleByTestId(page, 'selectable-line')).toHaveCount(1);
         await page.getByRole('checkbox').click();
         await getButton(page, 'Lưu đợt giao').click();
         await expect(getButton(page, 'Biên bản bàn giao đợt 1')).toBeVisible();

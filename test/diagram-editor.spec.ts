@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import { createPhotoFile } from '../server/test/support/files';
 import { buildSaveRequest, createDraft, createModel } from '../server/test/support/diagrams';
 import { expect, test } from './support';
+import { getButton } from './support/controls';
 
 const DRAWING = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 400 300">
     <circle cx="200" cy="150" r="80" fill="none" stroke="black"/><text x="100" y="150">1</text><text x="300" y="150">3</text>
 </svg>`;
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getDialogButton = (page: Page, name: string) =>
     page.getByRole('dialog').getByRole('button', { name, exact: true });
 

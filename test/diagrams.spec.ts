@@ -1,9 +1,9 @@
 import type { Locator, Page } from '@playwright/test';
 import { createUser } from '../server/test/support/users';
 import { expect, submitSignIn, test } from './support';
+import { getButton } from './support/controls';
 import { findSampleDiagram } from './support/diagrams';
 
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const getCallout = (scope: Page | Locator, no: number) => scope.getByRole('button', { name: `Số ${no}:` }).first();
 
 async function getCenter(locator: Locator) {

@@ -11,15 +11,8 @@ import {
     uploadProof
 } from '../server/test/support/orders';
 import { expect, getField, test } from './support';
-import {
-    blockSocket,
-    decodeTransfer,
-    getButton,
-    getVisible,
-    listOrders,
-    openCart,
-    scanTransfer
-} from './support/orders';
+import { getButton, getVisibleByTestId } from './support/controls';
+import { blockSocket, decodeTransfer, listOrders, openCart, scanTransfer } from './support/orders';
 
 test('the shared QR image holds the same transfer as the screen', async ({ server, openApp }) => {
     const { buyer, order } = await createOrderFixture(server, { payMethod: 'vietqr' });
@@ -68,15 +61,15 @@ test('deleting an unreviewed photo returns the order to awaiting payment', async
 
     await getButton(page, 'Xóa ảnh').click();
     await page.getByRole('alertdialog').getByRole('button', { name: 'Xóa ảnh' }).click();
-    await expect(getVisible(page, 'order-hero')).toContainText('Chờ thanh toán');
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Chờ thanh toán');
 });
 
 test('confirming receipt of the last batch delivers the order and shows its voucher', async ({ server, openApp }) => {
     const { buyer, staff, order } = await createOrderFixture(server);
     await shipOrder(staff, order);
     const page = await openApp({ account: buyer, path: `/orders/${order.id}` });
-    await expect(getVisible(page, 'batch-card')).toContainText(TEST_TRACKING.trackingNo);
-    await expect(getVisible(page, 'batch-card')).toContainText('Tiền thu hộ (COD)230.000 ₫');
+    await expect(getVisibleByTestId(page, 'batch-card')).toContainText(TEST_TRACKING.trackingNo);
+    await expect(getVisibleByTestId(page, 'batch-card')).toContainText('Tiền thu hộ (COD)230.000 ₫');
 
     await getButton(page, 'Đã nhận đợt 1').click();
     await getButton(page, 'Đã nhận đủ').click();
@@ -117,22 +110,22 @@ test("a link opens an order that is older than the list's first page", async ({ 
     while ((await listOrders(buyer)).some(({ id }) => id === order.id)) await placeOrder(buyer, [product]);
 
     const page = await openApp({ account: buyer, path: `/orders/${order.id}` });
-    await expect(getVisible(page, 'order-hero')).toContainText(order.code);
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText(order.code);
 });
 
 test('the cart and orders open offline after a restart, with ordering disabled', async ({ server, openApp }) => {
     const { buyer, product, order } = await createOrderFixture(server);
     const page = await openApp({ account: buyer, path: '/orders' });
-    await getVisible(page, 'order-card').click();
-    await expect(getVisible(page, 'order-hero')).toContainText(order.code);
+    await getVisibleByTestId(page, 'order-card').click();
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText(order.code);
 
     await blockSocket(page);
     await page.route(/\/(api\/|health$)/, (route) => route.abort('connectionrefused'));
     await page.goto('/orders');
-    await getVisible(page, 'order-card').click();
-    await expect(getVisible(page, 'order-hero')).toContainText(order.code);
+    await getVisibleByTestId(page, 'order-card').click();
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText(order.code);
     await openCart(page, buyer, [product]);
-    await expect(getVisible(page, 'cart-line')).toContainText(product.name);
+    await expect(getVisibleByTestId(page, 'cart-line')).toContainText(product.name);
     await expect(page.getByText('Đang ngoại tuyến')).toBeVisible();
     await expect(getButton(page, 'Mua hàng')).toBeDisabled();
 

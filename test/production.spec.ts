@@ -6,11 +6,10 @@ import { MIGRATIONS } from '../server/src/db/migrations';
 import { runCli } from '../server/test/support';
 import { getFixturePath } from '../server/test/support/imports';
 import { test as baseTest, expect, getField, submitSignIn } from './support';
-import { selectOption } from './support/catalog';
-import { clickButton, getVisibleText } from './support/controls';
+import { clickButton, getVisibleByTestId, getVisibleText, selectOption } from './support/controls';
 import { openApp } from './support/open-app';
 import { openPanel } from './support/open-panel';
-import { getVisible, sendProofPhoto } from './support/orders';
+import { sendProofPhoto } from './support/orders';
 import { createDeployment, type Deployment } from './support/production-server';
 import { fillLocation, requestBankAccount, submitStoreApplication } from './support/store-steps';
 import { startTlsProxy } from './support/tls-proxy';
@@ -101,7 +100,7 @@ test('an operator goes from an empty database to an approved payment', async ({ 
         await panel.getByRole('link', { name: /Duyệt thanh toán/ }).click();
         await clickButton(panel, 'Xem và duyệt');
         await clickButton(panel.getByRole('dialog'), 'Duyệt');
-        await expect(getVisible(buyerApp, 'order-hero')).toContainText(/Đã xác nhận.*Đã thanh toán 190\.000/);
+        await expect(getVisibleByTestId(buyerApp, 'order-hero')).toContainText(/Đã xác nhận.*Đã thanh toán 190\.000/);
     });
 });
 

@@ -9,9 +9,9 @@ import {
 } from '../server/test/support';
 import { createStoreApplication } from '../server/test/support/store-applications';
 import { expect, getField, test } from './support';
-import { clickButton, getVisibleText, pickPhoto } from './support/controls';
+import { clickButton, getVisibleByTestId, getVisibleText, pickPhoto } from './support/controls';
 import { fillTracking, markBatchDelivered } from './support/dealer';
-import { createBuyer, getVisible, sendProofPhoto } from './support/orders';
+import { createBuyer, sendProofPhoto } from './support/orders';
 import { requestBankAccount, submitStoreApplication } from './support/store-steps';
 
 test('a store goes from application to a delivered first order through screens alone', async ({
@@ -74,12 +74,15 @@ test('a store goes from application to a delivered first order through screens a
         await getField(staffApp, 'Tồn kho').fill('5');
         await getField(staffApp, 'Giá lẻ').fill('150000');
         await clickButton(staffApp, 'Đăng bán');
-        await expect(getVisible(staffApp, 'listing-card')).toContainText('TRANGAN-001');
+        await expect(getVisibleByTestId(staffApp, 'listing-card')).toContainText('TRANGAN-001');
     });
 
     const buyerApp = await openApp({ account: await createBuyer(server), path: '/search?q=TRANGAN-001' });
     await test.step('a buyer orders the part and sends the transfer photo', async () => {
-        await clickButton(getVisible(buyerApp, 'product-card').filter({ hasText: 'Tràng An' }), /^Thêm .* vào giỏ$/);
+        await clickButton(
+            getVisibleByTestId(buyerApp, 'product-card').filter({ hasText: 'Tràng An' }),
+            /^Thêm .* vào giỏ$/
+        );
         await clickButton(buyerApp, 'Xem giỏ');
         await clickButton(buyerApp, 'Mua hàng');
         await clickButton(buyerApp, 'Đặt hàng');
@@ -96,7 +99,7 @@ test('a store goes from application to a delivered first order through screens a
         await fillTracking(staffApp, 'GHTK', 'VD0000000041');
         await clickButton(staffApp, 'Xác nhận gửi hàng');
         await markBatchDelivered(staffApp, 1);
-        await expect(getVisible(buyerApp, 'order-hero')).toContainText(/Đã giao.*Đã thanh toán 170\.000/);
+        await expect(getVisibleByTestId(buyerApp, 'order-hero')).toContainText(/Đã giao.*Đã thanh toán 170\.000/);
     });
 
     expect((await owner.call(storeRoutes.getOwnStore)).store).toMatchObject({

@@ -1,14 +1,7 @@
 import { createProduct, createStore } from '../../server/test/support';
 import { expect, getField, test } from '../support';
-import {
-    createBuyer,
-    fetchPoints,
-    getButton,
-    getVisible,
-    listOrders,
-    openCheckout,
-    scanTransfer
-} from '../support/orders';
+import { getButton, getVisibleByTestId } from '../support/controls';
+import { createBuyer, fetchPoints, listOrders, openCheckout, scanTransfer } from '../support/orders';
 
 test('100,000 points on a subtotal of 80,000 are capped, and only shipping is left to pay', async ({
     server,
@@ -23,7 +16,7 @@ test('100,000 points on a subtotal of 80,000 are capped, and only shipping is le
     await getField(page, 'Dùng điểm').pressSequentially('100000');
     await expect(getField(page, 'Dùng điểm')).toHaveValue('80.000');
     await expect(page.getByText('Dùng được tối đa 80.000 điểm')).toBeVisible();
-    await expect(getVisible(page, 'total-bar')).toHaveText('Tổng cộng30.000 ₫');
+    await expect(getVisibleByTestId(page, 'total-bar')).toHaveText('Tổng cộng30.000 ₫');
 
     await getButton(page, 'Đặt hàng').click();
     expect(await scanTransfer(page)).toMatchObject({ amount: 30_000 });

@@ -1,6 +1,7 @@
 import { createOrderFixture } from '../../server/test/support/orders';
 import { expect, test } from '../support';
-import { dropNextReply, fetchPoints, getButton, getVisible, scanTransfer } from '../support/orders';
+import { getButton, getVisibleByTestId } from '../support/controls';
+import { dropNextReply, fetchPoints, scanTransfer } from '../support/orders';
 
 test('deleting the points payment refunds once, even when it is retried', async ({ server, openApp }) => {
     const { buyer, order } = await createOrderFixture(server, { payMethod: 'vietqr', pointsUsed: 30_000 });
@@ -24,12 +25,12 @@ test('deleting the points payment refunds once, even when it is retried', async 
     await page.unrouteAll();
 
     await page.goto('/points');
-    await expect(getVisible(page, 'points-balance')).toContainText('100.000 điểm');
-    await expect(getVisible(page, 'points-row').filter({ hasText: 'Hoàn điểm' })).toHaveText([
+    await expect(getVisibleByTestId(page, 'points-balance')).toContainText('100.000 điểm');
+    await expect(getVisibleByTestId(page, 'points-row').filter({ hasText: 'Hoàn điểm' })).toHaveText([
         /xóa thanh toán\+30\.000/
     ]);
 
     await page.goto(`/payment/${order.id}`);
-    await expect(getVisible(page, 'amount-due')).toContainText('Cần chuyển230.000 ₫');
+    await expect(getVisibleByTestId(page, 'amount-due')).toContainText('Cần chuyển230.000 ₫');
     expect(await scanTransfer(page)).toMatchObject({ amount: 230_000 });
 });

@@ -1,14 +1,7 @@
 import { createProduct, createStore, TEST_BANK_ACCOUNT } from '../../server/test/support';
 import { expect, test } from '../support';
-import {
-    createBuyer,
-    getButton,
-    getVisible,
-    listOrders,
-    openCheckout,
-    scanTransfer,
-    sendProofPhoto
-} from '../support/orders';
+import { getButton, getVisibleByTestId } from '../support/controls';
+import { createBuyer, listOrders, openCheckout, scanTransfer, sendProofPhoto } from '../support/orders';
 
 test('VietQR shows a code for the exact total, and a photo moves the order to awaiting confirmation', async ({
     server,
@@ -30,7 +23,7 @@ test('VietQR shows a code for the exact total, and a photo moves the order to aw
     await expect(page.getByRole('timer')).toContainText('23:59:');
 
     await sendProofPhoto(page);
-    await expect(getVisible(page, 'order-hero')).toContainText('Chờ xác nhận');
-    await expect(getVisible(page, 'payment-row')).toContainText(/586\.500.*Chờ duyệt/);
+    await expect(getVisibleByTestId(page, 'order-hero')).toContainText('Chờ xác nhận');
+    await expect(getVisibleByTestId(page, 'payment-row')).toContainText(/586\.500.*Chờ duyệt/);
     expect(await listOrders(buyer)).toMatchObject([{ status: 'awaiting_confirmation' }]);
 });

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import { createPdfFile } from '../../server/test/support';
 import { createOrderFixture } from '../../server/test/support/orders';
 import { expect, test } from '../support';
+import { getButton, getVisibleByTestId } from '../support/controls';
 import { fillTracking, getBatchCard, markBatchDelivered, pickHandoverPdf } from '../support/dealer';
-import { getButton, getVisible } from '../support/orders';
 
 const BATCHES = [
     { number: 1, qty: 4, carrier: 'Viettel Post', trackingNo: 'VD0000000001', pageCount: 2 },
@@ -19,7 +19,7 @@ test('a buyer sees both batches, both handover records and a push for each chang
     const { staff, buyer, order } = await createOrderFixture(server, { qty: 10 });
     const buyerApp = await openApp({ account: buyer, path: `/orders/${order.id}` });
     const dealerApp = await openApp({ account: staff, path: `/dealer/orders/${order.id}` });
-    await expect(getVisible(buyerApp, 'order-hero')).toContainText('Chờ xác nhận');
+    await expect(getVisibleByTestId(buyerApp, 'order-hero')).toContainText('Chờ xác nhận');
 
     await getButton(dealerApp, 'Xác nhận đơn').click();
     await expectBanner(buyerApp, 'Cửa hàng đã xác nhận');
@@ -60,8 +60,8 @@ test('a buyer sees both batches, both handover records and a push for each chang
 
     await markBatchDelivered(dealerApp, 1);
     await expectBanner(buyerApp, 'Đã giao đợt 1');
-    await expect(getVisible(buyerApp, 'order-hero')).toContainText('Đợt 1 đã giao, đợt 2 đang trên đường');
+    await expect(getVisibleByTestId(buyerApp, 'order-hero')).toContainText('Đợt 1 đã giao, đợt 2 đang trên đường');
     await markBatchDelivered(dealerApp, 2);
     await expectBanner(buyerApp, 'Đã giao xong');
-    await expect(getVisible(buyerApp, 'batch-card')).toContainText(['Đã giao', 'Đã giao']);
+    await expect(getVisibleByTestId(buyerApp, 'batch-card')).toContainText(['Đã giao', 'Đã giao']);
 });

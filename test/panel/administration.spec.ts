@@ -1,11 +1,7 @@
 import { authRoutes } from '@kho-zin/contract';
-import type { Page } from '@playwright/test';
 import { createUser } from '../../server/test/support';
 import { expect, test } from '../support';
-
-function submitDialog(page: Page) {
-    return page.getByRole('dialog').locator('button[type=submit]').click();
-}
+import { clickDialogSubmitButton } from '../support/controls';
 
 test('the user search is kept in the URL across a reload', async ({ server, openPanel }) => {
     await createUser(server, { displayName: 'Gara Hồ Tây' });
@@ -26,7 +22,7 @@ test('a points deduction appears in the ledger', async ({ server, openPanel }) =
     await page.getByLabel('Số điểm').fill('20.000');
     await page.getByLabel('Ghi chú').fill('Cộng nhầm');
 
-    await submitDialog(page);
+    await clickDialogSubmitButton(page);
 
     await expect(page.getByRole('row', { name: /Cộng nhầm/ })).toContainText(/−20\.000.*30\.000/);
 });
@@ -38,7 +34,7 @@ test('a tier change appears in the audit log with both values', async ({ server,
     await page.getByRole('combobox', { name: 'Hạng mới' }).click();
     await page.getByRole('option', { name: 'Hạng C03' }).click();
     await page.getByLabel('Lý do').fill('Hợp đồng năm');
-    await submitDialog(page);
+    await clickDialogSubmitButton(page);
 
     await page.getByRole('link', { name: 'Lịch sử thay đổi' }).click();
 
@@ -52,7 +48,7 @@ test('a suspension signs the user out', async ({ server, openPanel }) => {
     await page.getByRole('menuitem', { name: 'Khóa tài khoản' }).click();
     await page.getByLabel('Lý do').fill('Đặt đơn ảo');
 
-    await submitDialog(page);
+    await clickDialogSubmitButton(page);
 
     await expect(page.getByText('Đang khóa')).toBeVisible();
     expect((await user.send(authRoutes.getCurrentUser)).status).toBe(401);
@@ -63,7 +59,7 @@ test('the test mail reaches the mail gateway', async ({ server, openPanel }) => 
     await page.getByRole('button', { name: 'Gửi thư thử' }).click();
     await page.getByLabel('Gửi đến e-mail').fill('operator@example.test');
 
-    await submitDialog(page);
+    await clickDialogSubmitButton(page);
 
     await expect.poll(() => server.outbox.messages.at(-1)?.to).toBe('operator@example.test');
 });

@@ -2,7 +2,8 @@ import { catalogRoutes } from '@kho-zin/contract';
 import { createProduct, createStore, moveProductStock } from '../../server/test/support';
 import { getFixturePath } from '../../server/test/support/imports';
 import { expect, getField, test } from '../support';
-import { finishImportStep, selectOption } from '../support/catalog';
+import { finishImportStep } from '../support/catalog';
+import { selectOption } from '../support/controls';
 
 test('a saved price shows in an open app, and a sale shows in the panel', async ({ openPanel, openApp, server }) => {
     const { id, sku, name } = await createProduct(server, (await createStore(server)).id, { partNo: 'PANEL-90/90' });

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { OVERDUE_ORDER_HOURS } from '@kho-zin/contract';
-import type { Page } from '@playwright/test';
 import { subHours } from 'date-fns/subHours';
 import { createPdfFile } from '../../server/test/support';
 import {
@@ -14,12 +13,7 @@ import {
 } from '../../server/test/support/orders';
 import { readSheetRecords } from '../../server/test/support/workbooks';
 import { expect, getField, test } from '../support';
-import { getButton } from '../support/orders';
-
-async function submitDialog(page: Page, buttonName: string) {
-    await page.getByRole('dialog').getByRole('button', { name: buttonName, exact: true }).click();
-    await expect(page.getByRole('dialog')).toHaveCount(0);
-}
+import { getButton, submitDialog } from '../support/controls';
 
 test('approving a proof from the queue confirms its order', async ({ server, openPanel }) => {
     const { buyer, order } = await createOrderFixture(server, { payMethod: 'vietqr' });

@@ -1,6 +1,7 @@
 import { readFixture } from '../../server/test/support/imports';
 import { captureScreen, expect, getField, test } from '../support';
-import { finishImportStep, selectOption } from '../support/catalog';
+import { finishImportStep } from '../support/catalog';
+import { selectOption } from '../support/controls';
 
 const BRAKE_PAD_SKU = '45105-KZL-901';
 const VARIANTS = [

@@ -1,7 +1,7 @@
 import { orderRoutes, type OrderQueue, type OrderSummary } from '@kho-zin/contract';
 import type { ApiClient } from '../../server/test/support';
 import { captureScreen, expect, test } from '../support';
-import { getButton, getVisible } from '../support/orders';
+import { getButton, getVisibleByTestId } from '../support/controls';
 
 const VARIANTS = [
     { suffix: '', options: {} },
@@ -19,7 +19,7 @@ async function findLargestOrderId(staff: ApiClient, queue: OrderQueue, nextActio
 for (const { suffix, options } of VARIANTS) {
     test(`dealer orders${suffix}`, async ({ openApp }) => {
         const page = await openApp({ account: 'staff', path: '/dealer/orders', ...options });
-        await expect(getVisible(page, 'dealer-order-card').first()).toBeVisible();
+        await expect(getVisibleByTestId(page, 'dealer-order-card').first()).toBeVisible();
         await captureScreen(page, `dealer-orders${suffix}`);
         for (const [actionName, screenName] of [
             ['Duyệt thanh toán', 'proof'],
@@ -35,7 +35,7 @@ for (const { suffix, options } of VARIANTS) {
 
 test('dealer payments', async ({ openApp }) => {
     const page = await openApp({ account: 'staff', path: '/dealer/payments' });
-    await expect(getVisible(page, 'payment-queue-card').first()).toBeVisible();
+    await expect(getVisibleByTestId(page, 'payment-queue-card').first()).toBeVisible();
     await captureScreen(page, 'dealer-payments');
     await page.getByRole('tab', { name: 'Cần thu COD' }).click();
     await getButton(page, 'Ghi nhận tiền thu hộ').first().click();
@@ -45,7 +45,7 @@ test('dealer payments', async ({ openApp }) => {
 test('dealer confirmation and unit closure', async ({ openApp, api }) => {
     const orderId = await findLargestOrderId(await api('staff'), 'needsAction', 'confirm');
     const page = await openApp({ account: 'staff', path: `/dealer/orders/${orderId}` });
-    await expect(getVisible(page, 'buyer-card')).toBeVisible();
+    await expect(getVisibleByTestId(page, 'buyer-card')).toBeVisible();
     await captureScreen(page, 'dealer-confirm');
     await getButton(page, /Bớt hàng thiếu/).click();
     await page.getByRole('checkbox').first().click();

@@ -3,8 +3,9 @@ import type { Page } from '@playwright/test';
 import type { ApiClient, TestServer } from '../../server/test/support';
 import { deliverOrder, placeOrder, shipOrder, uploadProof } from '../../server/test/support/orders';
 import { captureScreen, expect, test } from '../support';
+import { getButton, getVisibleByTestId } from '../support/controls';
 import type { AppOptions } from '../support/open-app';
-import { chooseProofPhoto, createBuyer, dropNextReply, getButton, getVisible, openCart } from '../support/orders';
+import { chooseProofPhoto, createBuyer, dropNextReply, openCart } from '../support/orders';
 
 const VARIANTS: Record<string, AppOptions> = {
     light: {},
@@ -54,7 +55,7 @@ for (const [variant, options] of Object.entries(VARIANTS)) {
         const page = await openApp({ ...options, account: buyer, path: '/cart' });
 
         await openCart(page, buyer, cartEntries);
-        await expect(getVisible(page, 'cart-line')).toHaveCount(3);
+        await expect(getVisibleByTestId(page, 'cart-line')).toHaveCount(3);
         await captureScreen(page, `orders-cart-${variant}`);
         await getButton(page, /^(Mua hàng|Check out)$/).click();
         const pointsField = page.getByRole('textbox', { name: /Dùng điểm|Use points/ });
@@ -95,7 +96,7 @@ test('checkout states', async ({ server, openApp }) => {
     await page.getByRole('switch').click();
     await captureScrolled(page, 'orders-checkout-vat', 1000);
     await page.getByRole('switch').click();
-    await getVisible(page, 'address-card').click();
+    await getVisibleByTestId(page, 'address-card').click();
     await captureScreen(page, 'orders-checkout-addresses');
     await page.getByRole('dialog').getByRole('radio').click();
 
@@ -122,7 +123,7 @@ test('order states', async ({ server, api, openApp }) => {
         body: { reason: 'Ảnh mờ, không rõ số tiền' }
     });
     const page = await openApp({ account: buyer, path: `/orders/${order.id}` });
-    await expect(getVisible(page, 'order-hero')).toBeVisible();
+    await expect(getVisibleByTestId(page, 'order-hero')).toBeVisible();
     await captureScreen(page, 'orders-detail-unpaid');
     await captureScrolled(page, 'orders-detail-unpaid-end', 3000);
 

@@ -2,11 +2,6 @@ import type { Page } from '@playwright/test';
 import { runImportJob } from '../../server/src/services/imports';
 import type { TestServer } from '../../server/test/support';
 
-export async function selectOption(page: Page, label: string, optionName: string) {
-    await page.getByRole('combobox', { name: label, exact: true }).click();
-    await page.getByRole('option', { name: optionName, exact: true }).click();
-}
-
 /** Does the job worker's part of the import step that the open panel page has started. */
 export async function finishImportStep(page: Page, server: TestServer) {
     await page.getByRole('progressbar', { name: 'Tiến độ', exact: true }).waitFor({ state: 'attached' });

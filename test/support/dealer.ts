@@ -1,9 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { getButton, getVisibleByTestId } from './controls';
 import { getField } from './forms';
-import { getButton, getVisible } from './orders';
 
 export function getBatchCard(page: Page, number: number) {
-    return getVisible(page, 'batch-card').nth(number - 1);
+    return getVisibleByTestId(page, 'batch-card').nth(number - 1);
 }
 
 /** Clicks `opener`, then picks `bytes` as the handover PDF. */

@@ -8,6 +8,7 @@ import {
     type TestServer,
     type TestUser
 } from '../../server/test/support';
+import { getButton } from './controls';
 import { decodeQrCode } from './qr-code';
 
 /** Creates a user who has a saved address. */
@@ -17,15 +18,6 @@ export async function createBuyer(server: TestServer, attributes?: Parameters<ty
         body: { ...TEST_ADDRESS, name: attributes?.displayName ?? TEST_ADDRESS.name }
     });
     return buyer;
-}
-
-export function getButton(page: Page, name: string | RegExp) {
-    return page.getByRole('button', { name, exact: true });
-}
-
-/** Ignores the screens that stay mounted under the current one. */
-export function getVisible(page: Page, testId: string) {
-    return page.getByTestId(testId).filter({ visible: true });
 }
 
 /** Stores a cart as an earlier launch would have, and opens it. */
