@@ -3,6 +3,7 @@ export { showErrorToast, showSuccessToast } from '../services/toasts';
 export { useActiveItem } from './useActiveItem';
 export { useApiMutation } from './useApiMutation';
 export { useApiQuery } from './useApiQuery';
+export { useDebouncedSearch } from './useDebouncedSearch';
 export { useDownload } from './useDownload';
 export { useDataChanged, useQueueCounts } from './useRealtime';
 export { useSchemaForm, type SchemaForm } from './useSchemaForm';

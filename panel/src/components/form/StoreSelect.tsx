@@ -1,17 +1,14 @@
 import { MAX_PAGE_SIZE, searchTextSchema, storeRoutes } from '@kho-zin/contract';
 import { Select, type SelectProps } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactElement } from 'react';
-import { useApiQuery } from '../../hooks';
-
-const SEARCH_DEBOUNCE_MS = 250;
+import { useApiQuery, useDebouncedSearch } from '../../hooks';
 
 /** Picks a store by id, searching on the server. */
 export function StoreSelect({ value, ...selectProps }: SelectProps): ReactElement {
     const [searchText, setSearchText] = useState('');
     const selectedStore = useApiQuery(storeRoutes.getManagedStore, value ? { params: { id: value } } : null).data;
     // Mantine puts the selected name into the search box; that is not a search.
-    const [q] = useDebouncedValue(searchText === selectedStore?.name ? '' : searchText, SEARCH_DEBOUNCE_MS);
+    const q = useDebouncedSearch(searchText === selectedStore?.name ? '' : searchText);
     const query = { q, sort: 'name', direction: 'asc', limit: MAX_PAGE_SIZE } as const;
     const matches =
         useApiQuery(storeRoutes.listManagedStores, { query }, { keepsPreviousData: true }).data?.items ?? [];

@@ -1,15 +1,12 @@
 import { formatModelYears, MAX_PAGE_SIZE, vehicleRoutes } from '@kho-zin/contract';
 import { Select, Text, type SelectProps } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactElement } from 'react';
-import { useApiQuery } from '../../hooks';
-
-const SEARCH_DEBOUNCE_MS = 250;
+import { useApiQuery, useDebouncedSearch } from '../../hooks';
 
 /** Searches the server by code, name or year. The field itself shows only the code. */
 export function ModelCodeSelect({ value, ...selectProps }: SelectProps): ReactElement {
     const [searchText, setSearchText] = useState('');
-    const [q] = useDebouncedValue(searchText === value ? '' : searchText, SEARCH_DEBOUNCE_MS);
+    const q = useDebouncedSearch(searchText === value ? '' : searchText);
     const models =
         useApiQuery(vehicleRoutes.listModelCodes, { query: { q, limit: MAX_PAGE_SIZE } }, { keepsPreviousData: true })
             .data?.items ?? [];

@@ -7,15 +7,13 @@ import {
     type DiagramRowInput
 } from '@kho-zin/contract';
 import { Autocomplete, NumberInput } from '@mantine/core';
-import { useDebouncedValue } from '@mantine/hooks';
 import { useState, type ReactElement } from 'react';
 import { IoSearchOutline } from 'react-icons/io5';
 import { IntegerInput, ProductCell } from '../../../components';
-import { useApiQuery } from '../../../hooks';
+import { useApiQuery, useDebouncedSearch } from '../../../hooks';
 import { createEmptyRow, moveSpot, renumberCallout, replaceCalloutRows } from './diagram-document';
 import type { DiagramEditorState, SelectedCallout } from './useDiagramEditor';
 
-const SEARCH_DEBOUNCE_MS = 250;
 const SUGGESTION_COUNT = 6;
 
 export interface CalloutFieldProps {
@@ -50,7 +48,7 @@ export function NumberField({ editor, callout: { no, spotIndex } }: CalloutField
 export function PartNumberField({ editor, callout: { no, rows } }: CalloutFieldProps): ReactElement {
     const [row = createEmptyRow(no), ...variants] = rows;
     const [searchText, setSearchText] = useState('');
-    const [q] = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+    const q = useDebouncedSearch(searchText.trim());
     const parts =
         useApiQuery(referenceRoutes.listReferenceParts, q ? { query: { q, limit: SUGGESTION_COUNT } } : null).data
             ?.items ?? [];
