@@ -10,14 +10,10 @@ interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onCh
     /** Null while the box is empty. */
     value: number | null;
     onChange: (value: number | null) => void;
-    /** Pass false for a year or another number that is written without separators. */
-    isGrouped?: boolean;
 }
 
 /** A box for a non-negative integer that is not bound to a form. */
-export function NumberInput({ value, onChange, isGrouped = true, ...inputProps }: NumberInputProps): ReactNode {
-    const formatValue = isGrouped ? formatNumber : String;
-
+export function NumberInput({ value, onChange, ...inputProps }: NumberInputProps): ReactNode {
     function handleChangeText(text: string): void {
         const digits = text.replace(/\D/g, '').slice(0, MAX_DIGIT_COUNT);
         onChange(digits === '' ? null : Number(digits));
@@ -26,7 +22,7 @@ export function NumberInput({ value, onChange, isGrouped = true, ...inputProps }
     return (
         <Input
             inputMode="numeric"
-            value={value === null ? '' : formatValue(value)}
+            value={value === null ? '' : formatNumber(value)}
             onChangeText={handleChangeText}
             {...inputProps}
         />
