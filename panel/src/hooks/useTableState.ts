@@ -73,7 +73,7 @@ export interface TableState<Route extends ListRoute> extends TableModel<ListItem
 }
 
 function createPagination(
-    { values, cursorHistory, update }: UrlQuery,
+    { values, cursorHistory, applyQueryChanges }: UrlQuery,
     nextCursor: string | null | undefined
 ): Pagination {
     const { cursor = '', limit = DEFAULT_PAGE_SIZE } = values;
@@ -82,11 +82,13 @@ function createPagination(
     return {
         pageSize: Number(limit),
         pageIndex: isHistoryComplete ? cursorHistory.length : undefined,
-        setPageSize: (pageSize) => update({ limit: pageSize, cursor: undefined }, []),
+        setPageSize: (pageSize) => applyQueryChanges({ limit: pageSize, cursor: undefined }, []),
         openPreviousPage: cursor
-            ? () => update({ cursor: cursorHistory.at(-1) }, cursorHistory.slice(0, -1))
+            ? () => applyQueryChanges({ cursor: cursorHistory.at(-1) }, cursorHistory.slice(0, -1))
             : undefined,
-        openNextPage: nextCursor ? () => update({ cursor: nextCursor }, [...cursorHistory, cursor]) : undefined
+        openNextPage: nextCursor
+            ? () => applyQueryChanges({ cursor: nextCursor }, [...cursorHistory, cursor])
+            : undefined
     };
 }
 
@@ -103,7 +105,7 @@ export function useTableState<Route extends ListRoute>(
     { params, defaults = {}, fixedQuery, prefix = '' }: TableOptions<Route> = {}
 ): TableState<Route> {
     const urlQuery = useUrlQuery(route.query, defaults as QueryChanges, prefix);
-    const { values, changedNames, update } = urlQuery;
+    const { values, changedNames, applyQueryChanges } = urlQuery;
     const { limit, cursor, ...urlFilters } = values;
     const filters = { ...urlFilters, ...fixedQuery } as TableState<Route>['filters'];
     const filterNames = Object.keys(route.query.shape).filter((name) => !NON_FILTER_NAMES.includes(name));
@@ -112,7 +114,7 @@ export function useTableState<Route extends ListRoute>(
     const result = useApiQuery(route, request as ApiRequest<Route>, { keepsPreviousData: true });
     const page = result.data as Page<ListItem<Route>> | undefined;
     const selection = useSelection<ListItem<Route>>(hashKey([params, filters]));
-    const setFilters = (changes: QueryChanges): void => update({ ...changes, cursor: undefined }, []);
+    const setFilters = (changes: QueryChanges): void => applyQueryChanges({ ...changes, cursor: undefined }, []);
 
     return {
         ...selection,

@@ -14,7 +14,7 @@ export interface UrlQuery {
     /** Cursors of the pages before the current one. Kept in the history entry, so it survives a reload. */
     cursorHistory: string[];
     /** `null` clears a field and `undefined` restores its default. */
-    update: (changes: QueryChanges, cursorHistory: string[]) => void;
+    applyQueryChanges: (changes: QueryChanges, cursorHistory: string[]) => void;
 }
 
 /** Stores the fields of a route's query schema in the page URL, each under `prefix` + its name. */
@@ -48,6 +48,6 @@ export function useUrlQuery(schema: z.ZodObject, defaults: QueryChanges, prefix:
         values,
         changedNames: Object.keys(values).filter((name) => values[name] !== getDefault(name)),
         cursorHistory: cursorHistories?.[prefix] ?? [],
-        update: applyQueryChanges
+        applyQueryChanges
     };
 }
