@@ -13,7 +13,7 @@ test('100,000 points on a subtotal of 80,000 are capped, and only shipping is le
     const page = await openApp({ account: buyer, path: '/cart' });
     await openCheckout(page, buyer, [product]);
 
-    await getField(page, 'Dùng điểm').pressSequentially('100000');
+    await getField(page, 'Dùng điểm').fill('100000');
     await expect(getField(page, 'Dùng điểm')).toHaveValue('80.000');
     await expect(page.getByText('Dùng được tối đa 80.000 điểm')).toBeVisible();
     await expect(getVisibleByTestId(page, 'total-bar')).toHaveText('Tổng cộng30.000 ₫');

@@ -15,7 +15,7 @@ function InvoiceBuyer({ buyer }: Pick<Invoice, 'buyer'>): ReactNode {
                 {buyer.company}
             </Text>
             <Row gap="md">
-                <Text variant="caption" color="secondary">
+                <Text variant="caption" color="secondary" shrink>
                     {t('taxCode')}: {buyer.taxCode}
                 </Text>
                 <CopyButton text={buyer.taxCode} name={t('taxCode')} variant="icon" />
