@@ -11,7 +11,8 @@ describe.each([
         catalogName: 'maker-wording',
         minHitRates: { sample: 0.95, 'maker-wording': 0.95, 'free-text': 0.9, complaint: 0.8 }
     },
-    { catalogName: 'shop-wording', minHitRates: { 'shop-wording': 0.9 } }
+    { catalogName: 'shop-wording', minHitRates: { 'shop-wording': 0.9 } },
+    { catalogName: 'blind', minHitRates: { blind: 0.95 } }
 ])('on the $catalogName catalog', ({ catalogName, minHitRates }) => {
     let catalog: Awaited<ReturnType<typeof createFixtureCatalog>>;
     beforeAll(async () => {

@@ -41,6 +41,9 @@ describe('words', () => {
         ['da yên xe', 'Vỏ yên', 'Yên xe'],
         ['co bo thang khong', 'Má phanh', 'Cổ pô'],
         ['lộp trước', 'Lốp trước', 'Ốp trước'],
+        ['chắn bùng', 'Chắn bùn', 'Ốp gầm'],
+        ['xe bị xì pô', 'Gioăng cổ xả', 'Yên Xipo'],
+        ['xe ra khói trắng, hao nhớt', 'Xéc măng', 'Dầu nhớt'],
         ['ống xả', 'Cây pô', 'Ống xả cặn']
     ])('%s means %s and not %s', async (q, expectedName, otherName) => {
         const shop = await createShop(otherName, { name: expectedName, onHand: 0 });
@@ -55,6 +58,16 @@ describe('words', () => {
     test('a position leaves out the opposite one', async () => {
         const shop = await createShop('Má phanh trước', 'Má phanh', 'Má phanh sau');
         expect(await shop.findNames({ q: 'bố thắng sau' })).toEqual(['Má phanh sau', 'Má phanh']);
+    });
+
+    test('a position within the name of a part leaves out the opposite one', async () => {
+        const shop = await createShop('Vành trước', 'Vành sau');
+        expect(await shop.findNames({ q: 'bánh sau' })).toEqual(['Vành sau']);
+    });
+
+    test('an everyday word in a complaint is not read as a model nickname', async () => {
+        const shop = await createShop('Ắc quy Vision');
+        expect(await shop.findNames({ q: 'đề không quay' })).toEqual(['Ắc quy Vision']);
     });
 
     test('words outside the lexicon match as tokens, with the typed accents first', async () => {

@@ -19,6 +19,17 @@ function listUnknownSyllables(tokens: Token[], segments: Segment[]): Token[] {
         .filter((token) => isSyllable(token.folded));
 }
 
+/** Returns the indexes of tokens that match their phrase only with another accent: "bùng" read as "bụng" may be "bùn". */
+function listWrongAccentIndexes(tokens: Token[], segments: Segment[]): number[] {
+    return segments.flatMap(({ start, end, phrases: [phrase] }) => {
+        if (phrase?.tokens.length !== end - start) return [];
+        return phrase.tokens.flatMap((expected, offset) => {
+            const index = start + offset;
+            return hasExtraMarks(tokens.slice(index, index + 1), [expected]) ? index : [];
+        });
+    });
+}
+
 /** Segments the text again with its misspelled and half-typed words corrected, except those at `literalIndexes`. */
 export function correctSegments(
     { tokens, matches, segments }: SegmentedText,
@@ -33,7 +44,7 @@ export function correctSegments(
                 end - start === 1 && phrases.some(({ meaning }) => ['filler', 'attribute'].includes(meaning.type))
         )
         .map((segment) => segment.start);
-    const suspectIndexes = [...unknownIndexes, ...weakIndexes]
+    const suspectIndexes = [...unknownIndexes, ...weakIndexes, ...listWrongAccentIndexes(tokens, segments)]
         .filter((index) => !literalIndexes.includes(index))
         .slice(0, MAX_SUSPECT_TOKENS);
     if (suspectIndexes.length === 0) return segments;

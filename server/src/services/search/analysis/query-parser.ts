@@ -1,12 +1,13 @@
 import type { SearchChip } from '@kho-zin/contract';
 import { isHardwareKind, isPopularKind } from '../lexicon';
 import { correctSegments } from './corrections';
+import { isSyllable } from './input-methods';
 import { findPhraseMatches, listIndexes, type Span } from './phrase-matcher';
 import { tokenizeQuery, type QueryToken } from './query-tokenizer';
-import { getMeaning, segmentTokens, type Segment } from './segmenter';
+import { getMeaning, isPosition, segmentTokens, type Segment } from './segmenter';
 import { findSimilarSymptom, findSymptom, type SymptomIndex, type SymptomMatch } from './symptom-matcher';
 import { isSize, parseEngineSize, parseYear, type Token } from './tokenizer';
-import { findVocabularyMatches, type Vocabulary } from './vocabulary';
+import { findVocabularyMatches, type Meaning, type Vocabulary } from './vocabulary';
 
 export interface QueryTerm extends Span {
     type: SearchChip['type'] | 'word';
@@ -49,28 +50,51 @@ function createWordTerm(token: QueryToken, start: number, hasModel: boolean): Qu
     return { ...term, type: isSize(token) ? 'size' : 'word' };
 }
 
+/** Splits the last token of a part's term into a term for `position`. */
+function splitPosition(term: QueryTerm, { id, label }: Meaning): QueryTerm[] {
+    const lastIndex = term.end - 1;
+    return [
+        { ...term, end: lastIndex, tokens: term.tokens.slice(0, -1) },
+        { ...term, type: 'attribute', label, ids: [id], start: lastIndex, tokens: term.tokens.slice(-1) }
+    ];
+}
+
 function createTerms(tokens: QueryToken[], segments: Segment[]): QueryTerm[] {
     const hasModel = segments.some((segment) => getMeaning(segment)?.type === 'model');
     return segments.flatMap((segment) => {
-        const { start, end, phrases, isCorrection } = segment;
+        const { start, end, phrases, isCorrection, position } = segment;
         const termTokens = tokens.slice(start, end);
         const meaning = getMeaning(segment);
         if (!meaning) return termTokens.map((token) => createWordTerm(token, start, hasModel));
         const { type, label } = meaning;
         if (type === 'filler') return [];
         const ids = type === 'part' ? [...new Set(phrases.map((phrase) => phrase.meaning.id))] : [meaning.id];
-        return { type, label, ids, start, end, tokens: termTokens, isInferred: isCorrection };
+        // Without its accent, the nickname "quây" is the everyday word "quay".
+        const isInexactNickname =
+            type === 'model' && termTokens.length === 1 && termTokens[0]?.marks !== phrases[0]?.tokens[0]?.marks;
+        const term = {
+            type,
+            label,
+            ids,
+            start,
+            end,
+            tokens: termTokens,
+            isInferred: isCorrection || isInexactNickname
+        };
+        return position ? splitPosition(term, position) : term;
     });
+}
+
+function describesBike({ type, ids, start, tokens, isInferred }: QueryTerm, { keywordIndexes }: SymptomMatch): boolean {
+    // In a complaint, a lone syllable that only resembles a model's nickname is an everyday word.
+    if (type === 'model') return !isInferred || tokens.length > 1 || !isSyllable(tokens[0]?.folded ?? '');
+    if (ids.some(isPosition)) return keywordIndexes.has(start - 1) || keywordIndexes.has(start);
+    return type === 'year' || type === 'engineSize';
 }
 
 /** Keeps the bike from a complaint, and puts a part that the buyer named ahead of the symptom's own. */
 function createSymptomTerms(tokens: Token[], terms: QueryTerm[], symptom: SymptomMatch): QueryTerm[] {
-    const bikeTerms = terms.filter(
-        ({ type, ids, start }) =>
-            ['model', 'year', 'engineSize'].includes(type) ||
-            (['front', 'rear'].includes(ids[0] ?? '') &&
-                [start - 1, start].some((index) => symptom.keywordIndexes.has(index)))
-    );
+    const bikeTerms = terms.filter((term) => describesBike(term, symptom));
     const partTerms = terms.filter(
         ({ type, ids, isInferred }) => type === 'part' && !isInferred && !ids.some(isHardwareKind)
     );

@@ -8,6 +8,8 @@ export interface Segment extends Span {
     /** The equally good readings, likeliest first. Empty for an unknown word. */
     phrases: Phrase<Meaning>[];
     isCorrection: boolean;
+    /** The attribute that the last word of a part's phrase also states: rear in "bánh sau". */
+    position?: Meaning;
 }
 
 const FILLER_WEIGHT = 0.6;
@@ -18,6 +20,10 @@ const SCORE_TOLERANCE = 0.035;
 
 export function getMeaning(segment: Segment | undefined): Meaning | undefined {
     return segment?.phrases[0]?.meaning;
+}
+
+export function isPosition(attributeId: string): boolean {
+    return attributeId === 'front' || attributeId === 'rear';
 }
 
 function isPart(phrase: Phrase<Meaning>): boolean {
@@ -72,6 +78,8 @@ function resolveNonPartReadings(segments: Segment[]): void {
         ambiguousSegments.length === partSegments.length
             ? ambiguousSegments.sort((first, second) => getPriority(first) - getPriority(second))
             : [];
+    if (onlyPart && onlyPart.end - onlyPart.start > 1)
+        onlyPart.position = onlyPart.phrases.find(({ meaning }) => isPosition(meaning.id))?.meaning;
     for (const segment of ambiguousSegments) {
         segment.phrases = segment.phrases.filter((phrase) => isPart(phrase) === (segment === onlyPart));
     }

@@ -122,11 +122,15 @@ export function findSimilarSymptom(tokens: Token[], ignoredIndexes = new Set<num
 export function findSymptom(tokens: Token[], segments: Segment[], indexes: SymptomIndex[]): SymptomMatch | undefined {
     const [symptom, ...otherSymptoms] = findKeywordSymptoms(tokens, segments, indexes);
     if (!symptom) return undefined;
-    const secondSymptom =
-        otherSymptoms.find(
-            ({ label, keywordIndexes }) =>
-                label !== symptom.label && [...keywordIndexes].some((index) => !symptom.keywordIndexes.has(index))
-        ) ?? findSimilarSymptom(tokens, symptom.keywordIndexes);
-    const otherKinds = secondSymptom?.kinds.slice(0, 2) ?? [];
-    return { ...symptom, kinds: symptom.kinds.toSpliced(LEADING_KIND_COUNT, 0, ...otherKinds) };
+    const secondSymptom = otherSymptoms.find(
+        ({ label, keywordIndexes }) =>
+            label !== symptom.label && [...keywordIndexes].some((index) => !symptom.keywordIndexes.has(index))
+    );
+    const otherKinds = (secondSymptom ?? findSimilarSymptom(tokens, symptom.keywordIndexes))?.kinds.slice(0, 2) ?? [];
+    return {
+        label: symptom.label,
+        kinds: symptom.kinds.toSpliced(LEADING_KIND_COUNT, 0, ...otherKinds),
+        // The "nhớt" of a second complaint, "hao nhớt", is not a part that the buyer asks for.
+        keywordIndexes: new Set([...symptom.keywordIndexes, ...(secondSymptom?.keywordIndexes ?? [])])
+    };
 }

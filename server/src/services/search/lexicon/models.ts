@@ -12,7 +12,7 @@ export const MODELS: ModelDefinition[] = [
     ['Wave RSX', `[${WAVE}] rsx`, 'Wave'],
     ['Wave S', 'ws, wave s110', 'Wave'],
     ['Wave RS', 'wave rsv, rs', 'Wave'],
-    ['Lead', 'lít đờ, lead ninja, led 125, scr'],
+    ['Lead', 'lít đờ, (lít|lét|lis) (110|125), lead ninja, led 125, scr'],
     ['SH', 'shi, sh (việt|ý|nhập|vn|i), ét hát'],
     ['SH Mode', 'sh (mod|mốt|mode), mode, shm'],
     ['Winner', 'winer, uyn nơ, win, winner (v1|r)'],

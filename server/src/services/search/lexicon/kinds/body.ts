@@ -13,7 +13,7 @@ export const BODY_KINDS = {
     underCover: ['Ốp gầm', `(ốp|tấm chắn|chắn|che|nắp) (gầm|bụng|lườn|dưới), lườn, mỏ cày`],
     floorPanel: ['Sàn để chân', `[ốp|tấm] sàn [để chân|xe]`],
     floorMat: ['Thảm để chân', `thảm [để chân|lót chân|lót sàn|sàn], lót (chân|sàn)`],
-    fender: ['Chắn bùn', `[tấm|dè] chắn bùn, dè, vè, gác đờ bu, garde boue`, ['mudFlap']],
+    fender: ['Chắn bùn', `[tấm|dè] chắn bùn, dè, vè, gác đờ bu, garde boue, gạc đờ bu, (gác|gạc) đờ bù`, ['mudFlap']],
     mudFlap: ['Chắn bùn phụ', `(dè|vè|chắn bùn) (con|phụ|trong|lửng)`, ['fender']],
     windscreen: ['Kính chắn gió', `(kính|kiếng|mica) [chắn] gió, chắn gió`],
     seat: ['Yên xe', `yên, (đệm|nệm|mút) (yên|ngồi)`],

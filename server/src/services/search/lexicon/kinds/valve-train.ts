@@ -6,7 +6,7 @@ export const VALVE_TRAIN_KINDS = {
     camshaft: ['Trục cam', `(cốt|cây) cam, cam`],
     camChain: ['Xích cam', `[dây] ${CHAIN} [trục] cam, dây cam`],
     camSprocket: ['Bánh răng cam', `(${GEAR}|dĩa|đĩa) [trục|xích|sên] cam, nhông chia thì`],
-    camTensioner: ['Tăng xích cam', `[cần|cục|bơm|ty|bộ] (tăng|căng|nâng căng|tăng đơ) [${CHAIN}] cam [tự động]`],
+    camTensioner: ['Tăng xích cam', `[cần|cục|bơm|ty|bộ] (tăng|căng|nâng căng|tăng đơ) [${CHAIN}] cam [tự động], (bộ|cụm|cần) (nâng|đẩy|điều chỉnh) (cần|độ|bộ) căng [${CHAIN}] cam`],
     camChainGuide: ['Dẫn hướng xích cam', `[thanh|cây|bánh|cao su] (dẫn hướng|dẫn|đỡ|tỳ|đè|ép|lướt) ${CHAIN} cam, (bánh|cao su|thanh) (tỳ|dẫn) cam, lưỡi lam cam`],
     camBearing: ['Vòng bi trục cam', `${BEARING} [trục|cốt] cam`, ['bearing']],
     rockerArm: ['Cò mổ', `cò [mổ] [${VALVE}], (dàn|giàn) cò, cò (cam|bi)`],

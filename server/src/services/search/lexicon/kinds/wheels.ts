@@ -6,7 +6,7 @@ export const WHEEL_KINDS = {
     tire: ['Lốp', `lốp [xe], vỏ, vỏ (lốp|bánh|bánh xe), tire, tyre`],
     innerTube: ['Săm', `săm, xăm, ruột, ruột (lốp|bánh|bánh xe)`],
     tireValve: ['Van lốp', `(van|vòi|chân van) (lốp|vỏ|vành|mâm|bơm|hơi|bánh xe|không săm|không ruột), chân van, đầu van`],
-    wheel: ['Vành xe', `vành [bánh|bánh xe], bánh [xe|trước|sau], la zăng, la giăng`, ['castWheel', 'spokedRim']],
+    wheel: ['Vành xe', `vành [bánh|bánh xe], bánh [xe|trước|sau], la zăng, la giăng, la (răng|dăng), lazang`, ['castWheel', 'spokedRim']],
     castWheel: ['Vành đúc', `mâm [đúc], (vành|bánh) (đúc|mâm)`, ['wheel']],
     spokedRim: ['Vành nan hoa', `niềng [nhôm|sắt|căm], vành (nan hoa|nan|căm|tăm), bánh căm`, ['wheel']],
     spoke: ['Nan hoa', `căm, tăm, nan, (đũa|tăm|căm) (vành|bánh)`],
