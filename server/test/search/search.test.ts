@@ -106,6 +106,11 @@ describe('words', () => {
         const shop = await createShop('Bugi', 'Bugi', 'Ắc quy', 'Gương');
         expect(await shop.findNames({ q: 'xe đề không nổ' })).toEqual(['Bugi', 'Ắc quy', 'Bugi']);
     });
+
+    test('an accented keyword that resembles a filler word still counts toward a symptom', async () => {
+        const shop = await createShop('Xích cam', 'Gương');
+        expect(await shop.findNames({ q: 'tiếng lạch xạch trong máy' })).toEqual(['Xích cam']);
+    });
 });
 
 describe('fitment', () => {

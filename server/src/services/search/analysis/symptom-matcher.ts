@@ -55,8 +55,12 @@ function isKeyword(match: PhraseMatch<Keyword>, segments: Segment[]): boolean {
     const segment = segments.find((candidate) => containsSpan(candidate, match));
     const type = getMeaning(segment)?.type;
     if (!segment || !type) return true;
-    if (type === 'filler')
+    if (type === 'filler') {
+        // "máy", typed with its accent, is the keyword and not a slip for the filler "mấy".
+        const isAccented = match.phrase.tokens.some((token) => token.text !== token.folded);
+        if (isAccented && match.cost === 0 && containsSpan(match, segment)) return true;
         return segment.phrases.some(({ tokens }) => joinText(tokens) === joinText(match.phrase.tokens));
+    }
 
     // The last group is the complaint, which cannot be inside a name. The groups before it are its subject.
     const { symptom, groupIndex } = match.phrase.meaning;
