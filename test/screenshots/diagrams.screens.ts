@@ -58,6 +58,7 @@ test('parts that nobody sells', async ({ openApp, api }) => {
     for (const { no, name, substitute } of rows.filter((row) => !row.offer)) {
         await page.goto(`/diagrams/${id}?calloutNo=${no}`);
         await expect(page.getByText(name, { exact: true })).toBeInViewport();
+        if (substitute) await expect(page.getByText(substitute.partNo)).toBeInViewport();
         await captureScreen(page, substitute ? 'diagrams-superseded' : 'diagrams-unsold');
     }
 });

@@ -25,13 +25,21 @@ export function PartsList({ rows, state, onRefresh, ...handlers }: PartsListProp
     const hasVariants = (callouts[selectedIndex]?.rows.length ?? 0) > 1;
 
     useEffect(() => {
-        if (!isMeasured || selectedIndex < 0 || selection?.source === 'list') return;
-        void listRef.current?.scrollToIndex({
+        if (!isMeasured || selectedIndex < 0 || selection?.source === 'list') return undefined;
+        const scrollParams = {
             index: selectedIndex,
             // Variants may need the list's whole height.
             viewPosition: hasVariants ? 0 : 0.35,
             animated: selection?.source === 'drawing'
+        };
+        let isStale = false;
+        // The first scroll uses estimated row heights, and stops short of a tall row at the end of the list.
+        void listRef.current?.scrollToIndex(scrollParams).then(async () => {
+            if (!isStale) await listRef.current?.scrollToIndex(scrollParams);
         });
+        return () => {
+            isStale = true;
+        };
     }, [isMeasured, selectedIndex, hasVariants, selection]);
 
     return (
