@@ -22,7 +22,7 @@ import { seedUsers } from './users';
 import { seedVehicles } from './vehicles';
 import { seedVouchers } from './vouchers';
 
-/** In dependency order. */
+/** In dependency order, with the most recent activity last, because ledgers and inboxes list by insertion order. */
 const SEEDERS = [
     seedVehicles,
     seedCatalog,
@@ -32,8 +32,8 @@ const SEEDERS = [
     seedStoreApplications,
     seedPartners,
     seedBusiness,
-    seedOrders,
     seedVouchers,
+    seedOrders,
     seedChat,
     settleNotifications
 ];
