@@ -2,6 +2,7 @@ import { orderRoutes, type Batch, type Order } from '@kho-zin/contract';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderMutation } from '../../hooks/orders/useOrderMutation';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useShareFile } from '../../hooks/useShareFile';
 import { Button } from '../ui';
 import { HandoverSourceSheet } from './HandoverSourceSheet';
@@ -9,6 +10,7 @@ import { HandoverSourceSheet } from './HandoverSourceSheet';
 /** Prints the filled-in handover record through the share sheet, and attaches the signed one. */
 export function HandoverButtons({ order, batch }: { order: Order; batch: Batch }): ReactNode {
     const { t } = useTranslation('dealer');
+    const isNarrowWindow = useIsNarrowWindow();
     const { isSharing, shareRoute } = useShareFile();
     const [isSheetOpen, setIsSheetOpen] = useState(false);
     const attachHandover = useOrderMutation(orderRoutes.attachHandover, { successMessage: t('handover.attached') });
@@ -19,7 +21,7 @@ export function HandoverButtons({ order, batch }: { order: Order; batch: Batch }
             {batch.actions.includes('print_handover') && (
                 <Button
                     label={t('handover.print')}
-                    icon="print-outline"
+                    icon={isNarrowWindow ? undefined : 'print-outline'}
                     variant="tonal"
                     tone="neutral"
                     size="small"
@@ -30,7 +32,7 @@ export function HandoverButtons({ order, batch }: { order: Order; batch: Batch }
             {batch.actions.includes('attach_handover') && (
                 <Button
                     label={t(batch.handoverUrl ? 'handover.replace' : 'handover.attach')}
-                    icon="attach"
+                    icon={isNarrowWindow ? undefined : 'attach'}
                     variant="tonal"
                     tone="neutral"
                     size="small"

@@ -68,6 +68,8 @@ export function DealerInboxScreen(): ReactNode {
                     icon="flash-outline"
                     label={t('savedReplies.title')}
                     variant="onBrand"
+                    shape="square"
+                    size={46}
                     onPress={() => setIsEditingReplies(true)}
                 />
             </Row>
