@@ -223,7 +223,7 @@ test("a suspension in the panel shows on the owner's open store tab", async ({ o
 test('a member who leaves the store returns to buyer mode', async ({ openApp, server }) => {
     const member = await createStoreMember(server, (await createStore(server)).id);
     const app = await openApp({ account: member, path: '/dealer/store' });
-    await clickButton(app, /Nhân viên/);
+    await clickButton(app, /^Nhân viên/);
     await clickButton(app, /Rời cửa hàng/);
     await clickButton(app.getByRole('alertdialog'), 'Rời cửa hàng');
     await expect(getVisibleText(app, 'Trang chủ')).toBeVisible();

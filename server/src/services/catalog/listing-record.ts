@@ -1,4 +1,10 @@
-import { buildTierPrices, DEFAULT_LISTING_UNIT, getMinServiceablePrice, type PlatformSettings, type PriceLadder } from '@kho-zin/contract';
+import {
+    buildTierPrices,
+    DEFAULT_LISTING_UNIT,
+    getMinServiceablePrice,
+    type PlatformSettings,
+    type PriceLadder
+} from '@kho-zin/contract';
 
 /** The editable state of a listing, without its stock. */
 export interface ListingValues extends PriceLadder {

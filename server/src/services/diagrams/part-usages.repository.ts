@@ -58,8 +58,8 @@ export async function findPartUsagePage(
 ): Promise<Page<CalloutSummary> & { total: number }> {
     const partKeys = await findReplacedPartKeys(db, getPartKey(partNo));
     const usages = // A callout that lists both the old and the new number counts once.
-    selectCalloutSummaries(db).where('diagramRows.partKey', '=', sql<string>`any(${partKeys})`)
-        .where(sql<boolean>`not exists (
+        selectCalloutSummaries(db).where('diagramRows.partKey', '=', sql<string>`any(${partKeys})`)
+            .where(sql<boolean>`not exists (
             select from diagram_rows as earlier
             where (earlier.diagram_id, earlier.callout_no) = (diagram_rows.diagram_id, diagram_rows.callout_no)
                 and earlier.row_index < diagram_rows.row_index and earlier.part_key = any(${partKeys})

@@ -75,12 +75,12 @@ export function findStatementEntries(
         .where('deliveredAt', '>=', start.toISOString())
         .where('deliveredAt', '<', end.toISOString())
         .select((eb) => [
-        'id as orderId',
-        'code as orderCode',
-        'subtotal',
-        'pointsUsed',
-        eb.ref('deliveredAt').$notNull().as('deliveredAt')
-    ]);
+            'id as orderId',
+            'code as orderCode',
+            'subtotal',
+            'pointsUsed',
+            eb.ref('deliveredAt').$notNull().as('deliveredAt')
+        ]);
     return fetchPage(query, page, { keys: ['deliveredAt', 'id'], direction: 'desc' });
 }
 
