@@ -1,4 +1,4 @@
-import type { User } from '@kho-zin/contract';
+import { isActivePartnerStatus, isActiveStoreStatus, type User } from '@kho-zin/contract';
 import { navigationRef } from '../navigation/navigationRef';
 import { useAppModeStore, type AppMode } from '../stores/appModeStore';
 import { useCurrentUser } from './useCurrentUser';
@@ -15,8 +15,8 @@ interface AppModeControls {
 /** A suspended store or partner keeps its mode, to finish open orders and to read its history. */
 function getAvailableModes(user: User | null): AppMode[] {
     const modes: AppMode[] = ['buyer'];
-    if (user?.store?.status === 'verified' || user?.store?.status === 'suspended') modes.push('dealer');
-    if (user?.partner?.status === 'certified' || user?.partner?.status === 'suspended') modes.push('partner');
+    if (isActiveStoreStatus(user?.store?.status)) modes.push('dealer');
+    if (isActivePartnerStatus(user?.partner?.status)) modes.push('partner');
     return modes;
 }
 
