@@ -1,19 +1,16 @@
 import { createSecretKey } from 'node:crypto';
 import { once } from 'node:events';
-import http from 'node:http';
 import type { AddressInfo } from 'node:net';
 import type { Express } from 'express';
 import { createApp } from './app';
 import type { ServerConfig } from './config';
 import type { ServerContext } from './context';
 import type { MailGateway, SmsGateway } from './gateways';
+import { createHttpServer, drainHttpServer } from './http-server';
 import { attachRealtime } from './realtime';
 import { createRuntime, type RuntimeDependencies } from './runtime';
 
 const DRAIN_TIMEOUT_MS = 20_000;
-const IDLE_CONNECTION_POLL_MS = 50;
-// Longer than a proxy's idle timeout, so that the proxy never reuses a connection which the server is closing.
-const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 
 export interface ServerDependencies extends RuntimeDependencies {
     mail: MailGateway;
@@ -28,14 +25,6 @@ export interface RunningServer {
     close(): Promise<void>;
 }
 
-async function drainHttpServer(httpServer: http.Server): Promise<void> {
-    const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
-    const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), DRAIN_TIMEOUT_MS);
-    await once(httpServer.close(), 'close');
-    clearInterval(idleTimer);
-    clearTimeout(timeoutTimer);
-}
-
 /** Serves HTTP and sockets on a migrated database. The entry point starts the job workers. */
 export async function createServer(config: ServerConfig, dependencies: ServerDependencies): Promise<RunningServer> {
     const runtime = await createRuntime(config, dependencies);
@@ -47,7 +36,7 @@ export async function createServer(config: ServerConfig, dependencies: ServerDep
         sms: dependencies.sms
     };
     const app = createApp(context);
-    const httpServer = http.createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+    const httpServer = createHttpServer(app);
     attachRealtime(context, runtime.io, httpServer);
     await once(httpServer.listen(config.port, config.host), 'listening');
 
@@ -57,7 +46,7 @@ export async function createServer(config: ServerConfig, dependencies: ServerDep
         port: (httpServer.address() as AddressInfo).port,
         async close() {
             const drained = Promise.all([
-                drainHttpServer(httpServer),
+                drainHttpServer(httpServer, DRAIN_TIMEOUT_MS),
                 context.jobQueue.stop({ timeout: DRAIN_TIMEOUT_MS })
             ]);
             runtime.io.engine.close();

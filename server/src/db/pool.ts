@@ -4,6 +4,8 @@ import type { Logger } from 'pino';
 import { findStatementName } from './prepared-query';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A connection holds the plans of its prepared statements, so a lull in traffic must not close it.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 // Both ends probe an idle connection, so that a vanished host neither keeps its locks nor leaves a listener waiting.
 const KEEPALIVE_IDLE_SECONDS = 30;
 const KEEPALIVE_OPTIONS = `-c tcp_keepalives_idle=${KEEPALIVE_IDLE_SECONDS} -c tcp_keepalives_interval=10 -c tcp_keepalives_count=3`;
@@ -24,6 +26,7 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
         connectionString: databaseUrl,
         max: maxConnections,
         connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+        idleTimeoutMillis: IDLE_TIMEOUT_MS,
         keepAlive: true,
         keepAliveInitialDelayMillis: KEEPALIVE_IDLE_SECONDS * 1000,
         options: `-c timezone=UTC ${PLANNER_OPTIONS} ${KEEPALIVE_OPTIONS}`,
@@ -35,16 +38,24 @@ export function createPool(databaseUrl: string, maxConnections: number, logger: 
     return pool;
 }
 
+/** The callback form lets V8 free the rows early; pg's promise form keeps them until a full garbage collection. */
+function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promise<pg.QueryResult> {
+    return new Promise((resolve, reject) =>
+        client.query({ name: findStatementName(text), text, values }, (error, result) =>
+            error ? reject(error) : resolve(result)
+        )
+    );
+}
+
 /** Adapts `pool` for Kysely so that the queries of `definePreparedQuery` run as named statements. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
     return {
         end: () => pool.end(),
         async connect() {
             const client = await pool.connect();
-            const runQuery = (text: string, values: unknown[]) =>
-                client.query({ name: findStatementName(text), text, values });
+            const query = (text: string, values: unknown[]) => runQuery(client, text, values);
             // Kysely's other overload takes a cursor, which only streamed queries use.
-            return { query: runQuery, release: client.release } as unknown as PostgresPoolClient;
+            return { query, release: client.release } as unknown as PostgresPoolClient;
         }
     };
 }
