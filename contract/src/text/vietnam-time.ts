@@ -4,7 +4,7 @@ import { addMonths } from 'date-fns/addMonths';
 import { lightFormat } from 'date-fns/lightFormat';
 
 // Vietnam has no daylight saving time, so a fixed offset avoids Intl time zones, which Hermes supports only in part.
-const UTC_OFFSET_HOURS = 7;
+export const VIETNAM_UTC_OFFSET_HOURS = 7;
 export const VIETNAM_TIME_ZONE = 'Asia/Ho_Chi_Minh';
 
 type Instant = Date | string | number;
@@ -17,7 +17,7 @@ export interface TimeRange {
 
 /** Formats `instant` in Vietnam's time zone with a date-fns `lightFormat` pattern. */
 export function formatInVietnamTime(instant: Instant, pattern: string): string {
-    return lightFormat(addHours(new UTCDateMini(instant), UTC_OFFSET_HOURS), pattern);
+    return lightFormat(addHours(new UTCDateMini(instant), VIETNAM_UTC_OFFSET_HOURS), pattern);
 }
 
 export function formatDate(instant: Instant): string {
@@ -45,8 +45,8 @@ export function getVietnamMonth(instant: Instant): string {
 /** Returns the instants covered by the Vietnam days `firstDate` to `lastDate` (YYYY-MM-DD), both included. */
 export function getVietnamDateRange(firstDate: string, lastDate: string = firstDate): TimeRange {
     return {
-        start: addHours(new Date(firstDate), -UTC_OFFSET_HOURS),
-        end: addHours(new Date(lastDate), 24 - UTC_OFFSET_HOURS)
+        start: addHours(new Date(firstDate), -VIETNAM_UTC_OFFSET_HOURS),
+        end: addHours(new Date(lastDate), 24 - VIETNAM_UTC_OFFSET_HOURS)
     };
 }
 
@@ -54,8 +54,8 @@ export function getVietnamDateRange(firstDate: string, lastDate: string = firstD
 export function getVietnamMonthRange(month: string): TimeRange {
     const firstDay = new UTCDateMini(`${month}-01`);
     return {
-        start: addHours(firstDay.getTime(), -UTC_OFFSET_HOURS),
-        end: addHours(addMonths(firstDay, 1).getTime(), -UTC_OFFSET_HOURS)
+        start: addHours(firstDay.getTime(), -VIETNAM_UTC_OFFSET_HOURS),
+        end: addHours(addMonths(firstDay, 1).getTime(), -VIETNAM_UTC_OFFSET_HOURS)
     };
 }
 

@@ -1,4 +1,4 @@
-import { VIETNAM_TIME_ZONE } from '@kho-zin/contract';
+import { VIETNAM_UTC_OFFSET_HOURS } from '@kho-zin/contract';
 import type pg from 'pg';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -10,6 +10,8 @@ import { QUEUED_JOBS, SCHEDULED_JOBS } from './job-registry';
 // With exponential backoff from 5 s, 15 retries span about three days.
 const QUEUED_JOB_RETRY_OPTIONS = { retryLimit: 15, retryDelay: 5, retryBackoff: true, expireInMinutes: 15 };
 const QUEUED_JOB_BATCH_SIZE = 20;
+// pg-boss evaluates every schedule twice a minute on the event loop, and a named zone makes that twice as slow.
+const SCHEDULE_TIME_ZONE = `UTC+${VIETNAM_UTC_OFFSET_HOURS}`;
 
 function createSqlExecutor(pool: pg.Pool): PgBoss.Db {
     return { executeSql: (text, values) => pool.query(text, values) };
@@ -41,7 +43,7 @@ export async function startJobWorkers(context: ServerContext): Promise<void> {
     process.on('unhandledRejection', (error) => logger.error({ error }, 'Unhandled promise rejection'));
     await jobQueue.start();
     for (const job of SCHEDULED_JOBS) {
-        await jobQueue.schedule(job.name, job.cron, {}, { tz: VIETNAM_TIME_ZONE });
+        await jobQueue.schedule(job.name, job.cron, {}, { tz: SCHEDULE_TIME_ZONE });
         await jobQueue.send(job.name, {});
         await jobQueue.work(job.name, () => runScheduledJob(context, job));
     }
