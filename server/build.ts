@@ -1,10 +1,12 @@
 import { rm } from 'node:fs/promises';
 import { build } from 'esbuild';
-import manifest from './package.json';
+
+/** These have native code or read their own files, so they load from node_modules. */
+const EXTERNAL_PACKAGES = ['@node-rs/argon2', 'exceljs', 'pdfjs-dist', 'pdfkit', 'sharp', 'swagger-ui-express'];
 
 await rm('dist', { recursive: true, force: true });
 
-// The contract is TypeScript source, so it is bundled; every other dependency loads from node_modules.
+// V8 keeps the text of every loaded module, so a compact bundle takes less memory and starts sooner.
 await build({
     entryPoints: {
         main: 'src/main.ts',
@@ -17,7 +19,15 @@ await build({
     format: 'esm',
     platform: 'node',
     target: 'node20',
+    // Identifiers are kept, so that logged stack frames name their functions.
+    minifyWhitespace: true,
+    minifySyntax: true,
+    legalComments: 'external',
     sourcemap: true,
-    external: Object.keys(manifest.dependencies).filter((name) => name !== '@kho-zin/contract'),
+    external: EXTERNAL_PACKAGES,
+    // Bundled CommonJS packages load Node's own modules through `require`, which an ES module lacks.
+    banner: {
+        js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);"
+    },
     logLevel: 'info'
 });
