@@ -22,15 +22,11 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
         dispatchEvent({ type: 'events.missed' })
     );
     const peerMonitor = new PeerMonitor();
-    io.on(CLUSTER_EVENT_NAME, (header: BatchHeader, events: DomainEvent[]) => {
-        peerMonitor.recordBatch(header);
-        events.forEach(dispatchEvent);
-    });
-
     const processId = randomUUID();
     const pendingEvents: DomainEvent[] = [];
     let batchNumber = 0;
     let batchTimer: NodeJS.Timeout | undefined;
+    let hasWithheldEvents = false;
     let isClosed = false;
 
     /** An empty batch is a heartbeat. */
@@ -38,7 +34,8 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
         if (isClosed) return;
         isClosed = isFinal;
         batchNumber += 1;
-        const header: BatchHeader = { processId, batchNumber, isFinal };
+        const header: BatchHeader = { processId, batchNumber, isFinal, hasWithheldEvents };
+        hasWithheldEvents = false;
         io.serverSideEmit(CLUSTER_EVENT_NAME, header, pendingEvents.splice(0));
     }
 
@@ -51,6 +48,14 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
         }, BATCH_INTERVAL_MS).unref();
     }
 
+    io.on(CLUSTER_EVENT_NAME, (header: BatchHeader, events: DomainEvent[]) => {
+        peerMonitor.recordBatch(header);
+        if (header.hasWithheldEvents) dispatchEvent({ type: 'events.missed' });
+        events.forEach(dispatchEvent);
+        // Tells a new process at once, while it has no sockets to close.
+        if (hasWithheldEvents) sendBatch();
+    });
+
     sendBatch();
     const heartbeatTimer = setInterval(() => {
         scheduleBatch();
@@ -59,8 +64,12 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
 
     return {
         publish(event) {
-            scheduleBatch();
-            pendingEvents.push(event);
+            if (peerMonitor.isOnlyProcess()) {
+                hasWithheldEvents = true;
+            } else {
+                scheduleBatch();
+                pendingEvents.push(event);
+            }
             dispatchEvent(event);
         },
         subscribe(type, listener) {

@@ -10,6 +10,8 @@ export interface BatchHeader {
     batchNumber: number;
     /** The process is stopping cleanly. */
     isFinal: boolean;
+    /** Since its previous batch, the process kept events to itself because it knew of no other process. */
+    hasWithheldEvents?: boolean;
 }
 
 interface Peer {
@@ -23,6 +25,12 @@ interface Peer {
 /** Notices events that never arrived: a batch was dropped, or its process died between a commit and the NOTIFY. */
 export class PeerMonitor {
     private readonly peers = new Map<string, Peer>();
+    private heartbeatCount = 0;
+
+    /** Reports whether this process has listened for long enough to have heard any other, and knows of none. */
+    isOnlyProcess(): boolean {
+        return this.peers.size === 0 && this.heartbeatCount > MAX_SILENT_HEARTBEATS;
+    }
 
     recordBatch({ processId, batchNumber, isFinal }: BatchHeader): void {
         const peer = this.peers.get(processId) ?? {
@@ -43,6 +51,7 @@ export class PeerMonitor {
 
     /** Call it once per heartbeat. It reports each loss once. */
     detectLoss(): boolean {
+        this.heartbeatCount += 1;
         let hasLoss = false;
         for (const [processId, peer] of this.peers) {
             peer.stalledCount += 1;

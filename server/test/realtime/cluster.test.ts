@@ -119,6 +119,16 @@ describe('PeerMonitor', () => {
     }
 
     test('accepts reordered batches and a clean stop', () => expect(countLosses([5, 7, 8, 6], 8)).toBe(0));
+    test('does not assume that it is alone before others could be heard', () =>
+        expect(new PeerMonitor().isOnlyProcess()).toBe(false));
+    test('is not alone while another process sends heartbeats', () => {
+        const monitor = new PeerMonitor();
+        for (let batchNumber = 1; batchNumber <= 20; batchNumber++) {
+            monitor.recordBatch({ processId: 'peer', batchNumber, isFinal: false });
+            monitor.detectLoss();
+        }
+        expect(monitor.isOnlyProcess()).toBe(false);
+    });
     test('reports a dropped batch once', () => expect(countLosses([1, 3], 3)).toBe(1));
     test('reports a process that falls silent once', () => expect(countLosses([1, 2])).toBe(1));
 });
