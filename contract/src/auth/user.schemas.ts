@@ -84,8 +84,10 @@ export type User = z.output<typeof userSchema>;
 export const DELETION_GRACE_HOURS = 24;
 
 /** Members of a verified store are staff, and stay so during a suspension in order to finish open orders. */
+export const ACTIVE_STORE_STATUSES: readonly StoreStatus[] = ['verified', 'suspended'];
+
 export function isActiveStoreStatus(status: StoreStatus | null | undefined): boolean {
-    return status === 'verified' || status === 'suspended';
+    return ACTIVE_STORE_STATUSES.some((activeStatus) => activeStatus === status);
 }
 
 /** Members of a certified partner keep partner mode and their history during a suspension. */

@@ -24,7 +24,9 @@ export const registerChatRealtime: RealtimeFeature = (context, io) => {
         context.events.subscribe(name, ({ type, audience, ...payload }) => emitToAudience(io, audience, type, payload));
     }
     return [
-        handleSocketEvent('message.send', ({ actor, payload }) => sendMessage(context, actor, payload)),
+        handleSocketEvent('message.send', ({ actor, payload }) => sendMessage(context, actor.sessionId, payload), {
+            checksSession: true
+        }),
         handleSocketEvent('typing.send', async ({ actor, payload }) => {
             await announceTyping(context, actor, payload.conversationId);
             return {};

@@ -33,7 +33,8 @@ export function createSocketDispatcher(
     async function handleEvent(socket: ClientSocket, name: unknown, input: unknown): Promise<unknown> {
         const handler = requireFound(handlersByName.get(name), 'The socket event');
         const definition: ClientEventDefinition = clientEvents[handler.name];
-        const actor = socket.data.actor && (await authenticateSession(context, socket.data.actor.sessionId));
+        let { actor } = socket.data;
+        if (actor && !handler.checksSession) actor = await authenticateSession(context, actor.sessionId);
         assertAccessLevel(actor, definition.access);
         return handler.handle({ socket, actor, payload: parseInput(definition.payload, input, 'payload') });
     }

@@ -18,14 +18,17 @@ export interface SocketHandlerInput<Name extends ClientEventName> {
 
 export interface SocketHandler {
     name: ClientEventName;
+    /** The handler checks the session in its own statement, so `actor` is not reloaded and only its `sessionId` holds. */
+    checksSession?: boolean;
     handle(input: { socket: ClientSocket; actor: unknown; payload: unknown }): unknown;
 }
 
 export function handleSocketEvent<Name extends ClientEventName>(
     name: Name,
-    handle: (input: SocketHandlerInput<Name>) => ClientEventResponse<Name> | Promise<ClientEventResponse<Name>>
+    handle: (input: SocketHandlerInput<Name>) => ClientEventResponse<Name> | Promise<ClientEventResponse<Name>>,
+    options?: Pick<SocketHandler, 'checksSession'>
 ): SocketHandler {
-    return { name, handle };
+    return { name, handle, ...options };
 }
 
 /** Subscribes one feature to its domain events and returns the client events that it handles. */

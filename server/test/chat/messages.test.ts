@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { authRoutes, chatRoutes, MAX_MESSAGE_LENGTH } from '@kho-zin/contract';
+import { authRoutes, chatRoutes, DELETION_GRACE_HOURS, MAX_MESSAGE_LENGTH } from '@kho-zin/contract';
 import { connectSocket, createAdmin, createStore, createUser, setUpTestServer, waitUntil } from '../support';
 import { createChatFixture, joinConversation } from '../support/chat';
 
@@ -165,6 +165,37 @@ describe('access', () => {
 
         await waitUntil(() => phone.socket.disconnected, 'the disconnect');
         expect(phone.getPayloads('message.new')).toEqual([]);
+    });
+});
+
+// These changes publish no event, so the socket stays open and only the check of each message can refuse it.
+describe('a change that the socket was not told of', () => {
+    const updateUser = (id: string, values: object) =>
+        server.context.db.updateTable('users').set(values).where('id', '=', id).execute();
+
+    test('an ended session cannot send', async () => {
+        const { buyer } = await createChatFixture(server);
+        await server.context.db.deleteFrom('sessions').where('id', '=', buyer.sessionId).execute();
+        expect(await buyer.emitMessage({ text: 'a' })).toMatchObject({ error: { code: 'unauthenticated' } });
+    });
+
+    test('a suspended account cannot send', async () => {
+        const { buyer } = await createChatFixture(server);
+        await updateUser(buyer.id, { suspendedAt: server.clock.now() });
+        expect(await buyer.emitMessage({ text: 'a' })).toMatchObject({ error: { code: 'unauthenticated' } });
+    });
+
+    test('an account that is due for erasure cannot send', async () => {
+        const { buyer } = await createChatFixture(server);
+        await updateUser(buyer.id, { deletionRequestedAt: server.clock.now() });
+        server.clock.advance({ hours: DELETION_GRACE_HOURS });
+        expect(await buyer.emitMessage({ text: 'a' })).toMatchObject({ error: { code: 'unauthenticated' } });
+    });
+
+    test('a removed member cannot send', async () => {
+        const { colleague } = await createChatFixture(server);
+        await server.context.db.deleteFrom('storeMembers').where('userId', '=', colleague.id).execute();
+        expect(await colleague.emitMessage({ text: 'a' })).toMatchObject({ error: { code: 'forbidden' } });
     });
 });
 

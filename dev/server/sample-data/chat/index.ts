@@ -4,6 +4,7 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { sql } from 'kysely';
 import { requireFound } from '../../../../server/src/errors';
 import type { Actor } from '../../../../server/src/services/access';
+import { deleteSessions, insertSession } from '../../../../server/src/services/auth/sessions.repository';
 import {
     assignConversation,
     createSavedReply,
@@ -73,13 +74,21 @@ async function sendSampleMessage(
         photoIds.push(photo.id);
     }
     const card = (await findCard(context, conversation, message)) ?? null;
-    await sendMessage(context, sender, {
+    const now = context.clock.now();
+    const session = await insertSession(context.db, {
+        id: randomUUID(),
+        userId: sender.userId,
+        createdAt: now,
+        refreshedAt: now
+    });
+    await sendMessage(context, session.id, {
         conversationId,
         clientId: randomUUID(),
         text: message.text ?? '',
         photoIds,
         card
     });
+    await deleteSessions(context.db, { sessionId: session.id });
 }
 
 async function seedThread(context: SampleContext, thread: SampleThread): Promise<void> {

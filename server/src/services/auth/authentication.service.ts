@@ -1,15 +1,14 @@
-import { isActivePartnerStatus, isActiveStoreStatus } from '@kho-zin/contract';
+import { isActivePartnerStatus } from '@kho-zin/contract';
 import type { Context, ServerContext } from '../../context';
 import { AppError } from '../../errors';
 import type { Actor } from '../access';
-import { isPastDeletionGrace } from '../users';
-import { selectSessionActor } from './sessions.repository';
+import { getErasureCutoff } from '../users';
+import { selectSessionActor } from './session-actor.repository';
 import { verifyToken } from './tokens';
 
-/** Returns null when the session ended, or its account is suspended or due for erasure. */
 export async function findSessionActor(context: Context, sessionId: string): Promise<Actor | null> {
-    const [row] = await selectSessionActor(context.db, { sessionId });
-    if (!row || isPastDeletionGrace(context, row.deletionRequestedAt)) return null;
+    const [row] = await selectSessionActor(context.db, { sessionId, erasureCutoff: getErasureCutoff(context) });
+    if (!row) return null;
     const { storeId, storeRole, partnerId, partnerRole } = row;
     return {
         userId: row.userId,
@@ -18,7 +17,7 @@ export async function findSessionActor(context: Context, sessionId: string): Pro
         tier: row.tier,
         isAdmin: row.isAdmin,
         isDeletionPending: row.deletionRequestedAt !== null,
-        store: storeId && storeRole && isActiveStoreStatus(row.storeStatus) ? { id: storeId, role: storeRole } : null,
+        store: storeId && storeRole ? { id: storeId, role: storeRole } : null,
         partner:
             partnerId && partnerRole && isActivePartnerStatus(row.partnerStatus)
                 ? { id: partnerId, role: partnerRole, isSuspended: row.partnerStatus === 'suspended' }

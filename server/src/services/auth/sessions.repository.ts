@@ -1,32 +1,7 @@
 import type { Insertable, Selectable, Updateable } from 'kysely';
-import { definePreparedQuery, type Database, type ParamFactory, type Tables } from '../../db';
+import type { Database, Tables } from '../../db';
 
 export type SessionRecord = Selectable<Tables['sessions']>;
-
-export const selectSessionActor = definePreparedQuery((db, param: ParamFactory<{ sessionId: string }>) =>
-    db
-        .selectFrom('sessions')
-        .innerJoin('users', 'users.id', 'sessions.userId')
-        .leftJoin('storeMembers', 'storeMembers.userId', 'users.id')
-        .leftJoin('stores', 'stores.id', 'storeMembers.storeId')
-        .leftJoin('partnerMembers', 'partnerMembers.userId', 'users.id')
-        .leftJoin('partners', 'partners.id', 'partnerMembers.partnerId')
-        .select([
-            'sessions.userId',
-            'users.displayName',
-            'users.tier',
-            'users.isAdmin',
-            'users.deletionRequestedAt',
-            'storeMembers.storeId',
-            'storeMembers.role as storeRole',
-            'stores.status as storeStatus',
-            'partnerMembers.partnerId',
-            'partnerMembers.role as partnerRole',
-            'partners.status as partnerStatus'
-        ])
-        .where('sessions.id', '=', param('sessionId'))
-        .where('users.suspendedAt', 'is', null)
-);
 
 export function insertSession(db: Database, session: Insertable<Tables['sessions']>): Promise<SessionRecord> {
     return db.insertInto('sessions').values(session).returningAll().executeTakeFirstOrThrow();

@@ -1,7 +1,7 @@
 import { buildMediaUrl, TIERS, type Product, type StoreSummary, type Tier } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { definePreparedQuery, type Database, type ParamFactory } from '../../db';
+import { definePreparedQuery, IS_ACTIVE_STORE, type Database, type ParamFactory } from '../../db';
 import { IS_ON_SALE, selectProductSummaries } from '../listings';
 import { selectStoreSummaries } from '../stores';
 import { MODEL_LINE_NAMES } from './listing-columns';
@@ -38,7 +38,7 @@ function defineProductQuery(tier: Tier) {
                     .as('store')
             ])
             .where('products.sku', '=', param('sku'))
-            .where('stores.status', 'in', ['verified', 'suspended'])
+            .where(IS_ACTIVE_STORE)
     );
 }
 

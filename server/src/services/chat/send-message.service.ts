@@ -6,24 +6,25 @@ import {
     type NewMessage
 } from '@kho-zin/contract';
 import type { Context } from '../../context';
-import { isConstraintViolation } from '../../db';
 import { AppError } from '../../errors';
 import type { DomainEventOf } from '../../events';
-import type { Actor } from '../access';
+import { authenticateSession } from '../auth';
 import { findPricesByTier } from './cards.repository';
 import { resolveSendableCard } from './cards.service';
 import { getConversationAudience, loadConversation } from './conversation-access.service';
+import { writeMessage } from './message-writer.service';
 import { findMessageByClientId } from './messages.repository';
 import { presentMessages } from './messages.service';
 import { attachPhotos } from './photos.service';
-import { CLIENT_ID_CONSTRAINT, insertMessage, type InsertedMessage } from './send-message.repository';
+import type { InsertedMessage } from './send-message.repository';
 
 type Attachments = Pick<ChatMessage, 'kind' | 'photos' | 'card'> &
     Pick<DomainEventOf<'message.created'>, 'pricesByTier'>;
 
-async function resolveAttachments(context: Context, actor: Actor, input: NewMessage): Promise<Attachments> {
+async function resolveAttachments(context: Context, sessionId: string, input: NewMessage): Promise<Attachments> {
     if (!input.card && input.photoIds.length === 0) return { kind: 'text', photos: [], card: null };
 
+    const actor = await authenticateSession(context, sessionId);
     const conversation = await loadConversation(context, actor, input.conversationId);
     const card = input.card && (await resolveSendableCard(context, actor, conversation, input.card));
     return {
@@ -36,7 +37,7 @@ async function resolveAttachments(context: Context, actor: Actor, input: NewMess
 
 function buildPreview({ text, kind }: Pick<ChatMessage, 'text' | 'kind'>): LocalizedText {
     // Cut by code point, because jsonb refuses half of a surrogate pair.
-    const preview = [...text].slice(0, MESSAGE_PREVIEW_LENGTH).join('');
+    const preview = text.length > MESSAGE_PREVIEW_LENGTH ? [...text].slice(0, MESSAGE_PREVIEW_LENGTH).join('') : text;
     return preview ? { vi: preview, en: preview } : MESSAGE_KIND_LABELS[kind];
 }
 
@@ -66,34 +67,27 @@ function publishNotifications(
 }
 
 /** Returns undefined when nothing was stored. */
-async function storeMessage(context: Context, actor: Actor, input: NewMessage): Promise<ChatMessage | undefined> {
+async function storeMessage(context: Context, sessionId: string, input: NewMessage): Promise<ChatMessage | undefined> {
     const { conversationId, clientId, text } = input;
-    const { kind, photos, card, pricesByTier } = await resolveAttachments(context, actor, input);
+    const { kind, photos, card, pricesByTier } = await resolveAttachments(context, sessionId, input);
     const createdAt = context.clock.now().toISOString();
-    const fields = {
+    const preview = buildPreview({ text, kind });
+
+    const inserted = await writeMessage(context, {
+        sessionId,
         conversationId,
         clientId,
-        text,
         kind,
-        createdAt,
-        senderId: actor.userId,
-        senderName: actor.displayName
-    };
-    const preview = buildPreview(fields);
-
-    const [inserted] = await insertMessage(context.db, {
-        ...fields,
-        senderStoreId: actor.store?.id ?? null,
-        photos: JSON.stringify(photos.map(({ id, width, height }) => ({ id, width, height }))),
-        card: input.card && JSON.stringify(input.card),
-        preview: JSON.stringify(preview)
-    }).catch((error: unknown) => {
-        if (isConstraintViolation(error, CLIENT_ID_CONSTRAINT)) return [];
-        throw error;
+        text,
+        photos: photos.map(({ id, width, height }) => ({ id, width, height })),
+        card: input.card,
+        preview,
+        createdAt
     });
     if (!inserted) return undefined;
 
-    const message = { ...fields, seq: inserted.seq, side: inserted.side, photos, card };
+    const { seq, side, senderId, senderName } = inserted;
+    const message = { conversationId, seq, clientId, side, senderId, senderName, kind, text, photos, card, createdAt };
     context.events.publish({
         type: 'message.created',
         message,
@@ -104,11 +98,15 @@ async function storeMessage(context: Context, actor: Actor, input: NewMessage): 
     return message;
 }
 
-/** Stores a message once per client id and returns it. A new text message costs a single statement. */
-export async function sendMessage(context: Context, actor: Actor, input: NewMessage): Promise<ChatMessage> {
-    const message = await storeMessage(context, actor, input);
+/**
+ * Stores a message from the user of `sessionId`, once per client id, and returns it. A new text message costs a single
+ * statement, which also checks the session.
+ */
+export async function sendMessage(context: Context, sessionId: string, input: NewMessage): Promise<ChatMessage> {
+    const message = await storeMessage(context, sessionId, input);
     if (message) return message;
 
+    const actor = await authenticateSession(context, sessionId);
     const { id } = await loadConversation(context, actor, input.conversationId);
     const earlierRecord = await findMessageByClientId(context.db, id, actor.userId, input.clientId);
     const [earlierMessage] = earlierRecord ? await presentMessages(context, actor, [earlierRecord]) : [];

@@ -1,10 +1,10 @@
 import type { Database } from '../../db';
 
-export async function findDueUserIds(db: Database, latestRequestTime: Date): Promise<string[]> {
+export async function findDueUserIds(db: Database, erasureCutoff: string): Promise<string[]> {
     const users = await db
         .selectFrom('users')
         .select('id')
-        .where('deletionRequestedAt', '<=', latestRequestTime.toISOString())
+        .where('deletionRequestedAt', '<=', erasureCutoff)
         .orderBy('deletionRequestedAt')
         .execute();
     return users.map(({ id }) => id);

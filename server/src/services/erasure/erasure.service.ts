@@ -1,5 +1,3 @@
-import { DELETION_GRACE_HOURS } from '@kho-zin/contract';
-import { subHours } from 'date-fns/subHours';
 import { runInTransaction, type Context } from '../../context';
 import { endSessions } from '../auth';
 import { deleteFiles } from '../files';
@@ -8,7 +6,7 @@ import { releasePartnerMembership } from '../partners';
 import { redactReversalReasons } from '../redemptions';
 import { deleteMissesNamingUser } from '../search';
 import { releaseStoreMembership } from '../stores';
-import { isPastDeletionGrace, lockUserRecord } from '../users';
+import { getErasureCutoff, isPastDeletionGrace, lockUserRecord } from '../users';
 import { voidOrderVouchers } from '../vouchers';
 import {
     deleteUserRecord,
@@ -45,7 +43,7 @@ async function eraseAccount(context: Context, userId: string): Promise<void> {
  * Each has its own transaction, so a failure is reported only after the others are erased.
  */
 export async function eraseDueAccounts(context: Context): Promise<number> {
-    const userIds = await findDueUserIds(context.db, subHours(context.clock.now(), DELETION_GRACE_HOURS));
+    const userIds = await findDueUserIds(context.db, getErasureCutoff(context));
     let failureCount = 0;
     for (const userId of userIds) {
         try {

@@ -55,5 +55,5 @@ export function buildConversationNotificationUpsert(sourceName: string): RawBuil
         on conflict (conversation_id, user_id) where conversation_id is not null do update
         set sequence_number = default, title = excluded.title, body = excluded.body, read_at = null,
             subject_user_id = excluded.subject_user_id, created_at = excluded.created_at, is_silent = excluded.is_silent
-        returning ${STORED_COLUMNS}`;
+        returning ${STORED_COLUMNS}, conversation_id`;
 }

@@ -14,7 +14,7 @@ import {
 } from '@kho-zin/contract';
 import { sql, type Expression, type ExpressionBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
-import { buildContainsPattern, fetchPage, selectMediaUrl, type Database, type Tables } from '../../db';
+import { buildContainsPattern, fetchPage, IS_ACTIVE_STORE, selectMediaUrl, type Database, type Tables } from '../../db';
 import { selectStoreSummaries } from './store-summary.repository';
 
 type ManagedStoreRow = Omit<ManagedStore, 'licenseUrl'> & { licenseId: string | null };
@@ -85,10 +85,7 @@ export function findVerifiedStores(
 
 /** A suspended store keeps its page, because its buyers' orders and chats link to it. */
 export function findStorefront(db: Database, storeId: string): Promise<Storefront | undefined> {
-    return selectStorefronts(db)
-        .where('id', '=', storeId)
-        .where('status', 'in', ['verified', 'suspended'])
-        .executeTakeFirst();
+    return selectStorefronts(db).where('id', '=', storeId).where(IS_ACTIVE_STORE).executeTakeFirst();
 }
 
 export async function findManagedStore(db: Database, storeId: string): Promise<ManagedStore | undefined> {

@@ -1,11 +1,12 @@
 import {
-    getErasureTime,
+    DELETION_GRACE_HOURS,
     isActivePartnerStatus,
     isActiveStoreStatus,
     type ManagedUser,
     type User,
     type UserRole
 } from '@kho-zin/contract';
+import { subHours } from 'date-fns/subHours';
 import type { Context } from '../../context';
 import { createId, isConstraintViolation } from '../../db';
 import { AppError, requireFound } from '../../errors';
@@ -56,7 +57,11 @@ export async function updateUser(context: Context, userId: string, changes: User
     }
 }
 
-/** Reports whether the account counts as erased, even when the erasure job has not run yet. */
+/** An account whose deletion was requested at or before this time counts as erased, even before the erasure job runs. */
+export function getErasureCutoff({ clock }: Context): string {
+    return subHours(clock.now(), DELETION_GRACE_HOURS).toISOString();
+}
+
 export function isPastDeletionGrace(context: Context, deletionRequestedAt: string | null): boolean {
-    return deletionRequestedAt !== null && context.clock.now() >= getErasureTime(deletionRequestedAt);
+    return deletionRequestedAt !== null && deletionRequestedAt <= getErasureCutoff(context);
 }
