@@ -3,9 +3,9 @@ import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 
 /** Applies the pending migrations in one transaction. Kysely's lock makes concurrent calls safe. */
-export async function migrateDatabase(db: Database): Promise<string[]> {
+export async function migrateDatabase(db: Database, statementsByName = MIGRATIONS): Promise<string[]> {
     const migrations = Object.fromEntries(
-        Object.entries(MIGRATIONS).map(([name, statements]): [string, Migration] => [
+        Object.entries(statementsByName).map(([name, statements]): [string, Migration] => [
             name,
             { up: async (transaction) => void (await sql.raw(statements).execute(transaction)) }
         ])

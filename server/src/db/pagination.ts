@@ -15,35 +15,48 @@ export function decodeCursor<Schema extends z.ZodType>(cursor: string, schema: S
     }
 }
 
+/** Returns the first `limit` of `rows`, with a cursor when there are more. */
+export function createPage<Row>(rows: Row[], limit: number, getCursorValue: (row: Row) => unknown): Page<Row> {
+    const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+    return { items: rows.slice(0, limit), nextCursor: lastRow ? encodeCursor(getCursorValue(lastRow)) : null };
+}
+
 export interface PageOrder<DB, Table extends keyof DB> {
     /** Non-null columns or expressions that are unique together, such as `createdAt` and `id`. */
     keys: (StringReference<DB, Table> | Expression<unknown>)[];
     direction: SortDirection;
 }
 
+function toExpressions(keys: (string | Expression<unknown>)[]): Expression<unknown>[] {
+    return keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
+}
+
+/** Sorts `query` and starts it after `cursor`, without limiting it. */
+export function seekPage<DB, Table extends keyof DB, Row>(
+    query: SelectQueryBuilder<DB, Table, Row>,
+    cursor: PageQuery['cursor'],
+    { keys, direction }: PageOrder<DB, Table>
+): SelectQueryBuilder<DB, Table, Row> {
+    const keyExpressions = toExpressions(keys);
+    let sortedQuery = query;
+    for (const key of keyExpressions) sortedQuery = sortedQuery.orderBy(key, direction);
+    if (!cursor) return sortedQuery;
+    const lastKey = decodeCursor(cursor, z.array(z.union([z.string(), z.number(), z.boolean()])).length(keys.length));
+    const operator = sql.raw(direction === 'asc' ? '>' : '<');
+    return sortedQuery.where(sql<SqlBool>`(${sql.join(keyExpressions)}) ${operator} (${sql.join(lastKey)})`);
+}
+
 /** Runs `query` with keyset pagination, so that a deep page costs the same as the first when an index covers the keys. */
 export async function fetchPage<DB, Table extends keyof DB, Row>(
     query: SelectQueryBuilder<DB, Table, Row>,
     { limit, cursor }: PageQuery,
-    { keys, direction }: PageOrder<DB, Table>
+    order: PageOrder<DB, Table>
 ): Promise<Page<Row>> {
-    const keyExpressions = keys.map((key) => (typeof key === 'string' ? sql.ref(key) : key));
-    let pageQuery = query.limit(limit + 1);
-    for (const key of keyExpressions) pageQuery = pageQuery.orderBy(key, direction);
-    if (cursor) {
-        const lastKey = decodeCursor(
-            cursor,
-            z.array(z.union([z.string(), z.number(), z.boolean()])).length(keys.length)
-        );
-        const operator = sql.raw(direction === 'asc' ? '>' : '<');
-        pageQuery = pageQuery.where(sql<SqlBool>`(${sql.join(keyExpressions)}) ${operator} (${sql.join(lastKey)})`);
-    }
-    const rows = await pageQuery
-        .select(sql`json_build_array(${sql.join(keyExpressions)})`.as('pageKey'))
+    const rows = await seekPage(query, cursor, order)
+        .limit(limit + 1)
+        .select(sql`json_build_array(${sql.join(toExpressions(order.keys))})`.as('pageKey'))
         .$castTo<{ pageKey: unknown }>()
         .execute();
-    return {
-        items: rows.slice(0, limit).map(({ pageKey, ...row }) => row as Row),
-        nextCursor: rows.length > limit ? encodeCursor(rows[limit - 1]?.pageKey) : null
-    };
+    const { items, nextCursor } = createPage(rows, limit, (row) => row.pageKey);
+    return { items: items.map(({ pageKey, ...row }) => row as Row), nextCursor };
 }

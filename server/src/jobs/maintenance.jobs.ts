@@ -3,6 +3,7 @@ import { deleteExpiredCredentials } from '../services/auth';
 import { removeOrphanedFiles } from '../services/files';
 import { deleteExpiredIdempotencyKeys } from '../services/idempotency';
 import type { JobDefinition } from '../services/jobs';
+import { mergePlatformTotals } from '../services/overview';
 import { deleteExpiredRateLimits } from '../services/rate-limits';
 import { deleteExpiredLookupFailures } from '../services/redemptions';
 
@@ -26,5 +27,11 @@ export const maintenanceJobs: JobDefinition[] = [
         title: 'Dọn tệp đã xóa hoặc tải lên dở dang',
         cron: '*/5 * * * *',
         run: removeOrphanedFiles
+    },
+    {
+        name: 'merge-totals',
+        title: 'Gộp số liệu tổng quan',
+        cron: '*/5 * * * *',
+        run: ({ db }) => mergePlatformTotals(db)
     }
 ];

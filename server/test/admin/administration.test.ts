@@ -9,6 +9,7 @@ import {
     createProduct,
     createStore,
     createUser,
+    runJob,
     setUpTestServer,
     waitUntil,
     type TestUser
@@ -45,6 +46,14 @@ describe('the overview', () => {
         const { pointsOutstanding } = await admin.call(adminRoutes.getOverview);
         await createUser(server, { points: 700 });
         expect((await admin.call(adminRoutes.getOverview)).pointsOutstanding).toBe(pointsOutstanding + 700);
+    });
+
+    test('keeps its totals when their rows are merged', async () => {
+        await createUser(server, { points: 700 });
+        const overview = await admin.call(adminRoutes.getOverview);
+        await runJob(server, 'merge-totals');
+        expect(await server.context.db.selectFrom('platformTotals').selectAll().execute()).toHaveLength(1);
+        expect(await admin.call(adminRoutes.getOverview)).toEqual(overview);
     });
 });
 

@@ -58,6 +58,9 @@ describe('check-books', () => {
         ['update batches set cod_amount = cod_amount + 1', 'uncollected COD'],
         ['update points_accounts set balance = balance + 1', 'points balance'],
         ['update daily_sales set amount = amount + 1', 'daily sales'],
+        ['insert into platform_totals (points) values (1)', "panel's totals"],
+        ['insert into platform_totals (issued_voucher_count) values (1)', "panel's totals"],
+        ['update search_sort_keys set retail_price = retail_price + 1', 'sort keys'],
         ['update orders set points_used = 0', 'less its refunds'],
         ['update batch_items set qty = qty + 1', 'line quantities'],
         ["update orders set status = 'shipping' where status = 'delivered'", 'unused vouchers']
@@ -104,6 +107,14 @@ describe("an erased buyer's orders", () => {
         expect((await fetchOrder(staff, order)).address).toEqual(order.address);
         await staff.call(orderRoutes.deliverBatch, { params: { id } });
         expect(await fetchOrder(staff, order)).toMatchObject({ status: 'delivered', subtotal: 500_000, address: null });
+    });
+
+    test('a shipping order is still found by its contact', async () => {
+        const { buyer, staff, order } = await createOrderFixture(server);
+        await shipOrder(staff, order);
+        await eraseBuyer(buyer);
+        const { items } = await staff.call(orderRoutes.listDealerOrders, { query: { q: order.address!.phone } });
+        expect(items).toMatchObject([{ id: order.id }]);
     });
 
     test('a transfer photo is kept until its refund is paid', async () => {

@@ -1,9 +1,9 @@
-import { getPartKey, searchRoutes } from '@kho-zin/contract';
+import { catalogRoutes, getPartKey, searchRoutes } from '@kho-zin/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
-import { buildProductTextCondition, indexProducts } from '../../src/services/search';
+import { indexProducts } from '../../src/services/search';
 import { findOrCreateModelLines, upsertModelCodes } from '../../src/services/vehicles';
-import { createGuest, createUser, setUpTestServer } from '../support';
+import { collectPages, createGuest, createUser, setUpTestServer } from '../support';
 import { createSearchableStore } from '../support/search';
 
 const server = setUpTestServer();
@@ -248,17 +248,19 @@ describe('live data and filters', () => {
         expect(await shop.findNames({ q: 'bugi' })).toEqual([]);
     });
 
-    test('an archived listing is hidden from buyers and found by the staff condition', async () => {
+    test('an archived listing is hidden from buyers and found by its staff', async () => {
         const shop = await createShop({ name: 'Má phanh', archivedAt: server.clock.now() }, 'Bugi');
-        const condition = await buildProductTextCondition(server.context, 'bo thang');
-        const rows = await server.context.db
-            .selectFrom('products')
-            .select('name')
-            .where('storeId', '=', shop.id)
-            .where(condition)
-            .execute();
+        const { items } = await shop.owner.call(catalogRoutes.listListings, {
+            query: { q: 'bo thang', status: 'archived' }
+        });
         expect(await shop.findNames({ q: 'bo thang' })).toEqual([]);
-        expect(rows).toEqual([{ name: 'Má phanh' }]);
+        expect(items).toMatchObject([{ name: 'Má phanh' }]);
+    });
+
+    test('"đèn" finds no black parts among the listings of a store', async () => {
+        const shop = await createShop('Gương màu đen', 'Đèn hậu');
+        const { items } = await shop.owner.call(catalogRoutes.listListings, { query: { q: 'đèn' } });
+        expect(items).toMatchObject([{ name: 'Đèn hậu' }]);
     });
 
     test("the price sort follows the viewer's tier and leaves out the part's bolts", async () => {
@@ -329,13 +331,8 @@ describe('paging', () => {
         [{ q: 'kèn không kêu' }, BULK_COUNT + 2],
         [{ q: 'còi', sort: 'price_desc' as const }, BULK_COUNT + 1]
     ])('the pages of %o hold each match once', async (query, expectedCount) => {
-        const skus: string[] = [];
-        let cursor: string | undefined;
-        do {
-            const page = await shop.search({ ...query, limit: cursor ? 100 : 1, cursor });
-            skus.push(...page.items.map((item) => item.sku));
-            cursor = page.nextCursor ?? undefined;
-        } while (cursor);
+        const items = await collectPages((cursor) => shop.search({ ...query, limit: cursor ? 100 : 1, cursor }));
+        const skus = items.map((item) => item.sku);
         expect([skus.length, new Set(skus).size]).toEqual([expectedCount, expectedCount]);
     });
 

@@ -2,6 +2,7 @@ export * from './api-client';
 export * from './cli';
 export * from './files';
 export * from './jobs';
+export * from './pages';
 export * from './products';
 export * from './sockets';
 export * from './stores';

@@ -7,10 +7,13 @@ import { startDevServer, type DevServer, type DevServerOptions } from '../../../
 export type TestServer = DevServer & { databaseUrl: string; filesDirectory: string };
 
 /** Gives the test file its own database and server. The returned object is filled before the first test. */
-export function setUpTestServer(options: Partial<DevServerOptions> = {}) {
+export function setUpTestServer(
+    options: Partial<DevServerOptions> = {},
+    createDatabase = () => createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL)
+) {
     const server = {} as TestServer;
     beforeAll(async () => {
-        const databaseUrl = await createTemporaryDatabase(process.env.TEMPLATE_DATABASE_URL);
+        const databaseUrl = await createDatabase();
         const filesDirectory = await mkdtemp(path.join(os.tmpdir(), 'kho-zin-files-'));
         Object.assign(
             server,

@@ -16,6 +16,9 @@ import invoices from './0015-invoices';
 import addresses from './0016-addresses';
 import administration from './0017-administration';
 import dailySales from './0018-daily-sales';
+import searchSortKeys from './0019-search-sort-keys';
+import textSearch from './0020-text-search';
+import platformTotals from './0021-platform-totals';
 
 /** SQL by migration name. A released migration never changes; add a new one. */
 export const MIGRATIONS: Record<string, string> = {
@@ -36,5 +39,8 @@ export const MIGRATIONS: Record<string, string> = {
     '0015-invoices': invoices,
     '0016-addresses': addresses,
     '0017-administration': administration,
-    '0018-daily-sales': dailySales
+    '0018-daily-sales': dailySales,
+    '0019-search-sort-keys': searchSortKeys,
+    '0020-text-search': textSearch,
+    '0021-platform-totals': platformTotals
 };

@@ -46,5 +46,13 @@ export interface PlatformTables {
         /** Failures since the last success. */
         failureCount: Generated<number>;
     };
+    /** Written by triggers. A total is the sum of its column. */
+    platformTotals: {
+        userCount: number;
+        points: number;
+        voucherCount: number;
+        issuedVoucherCount: number;
+        redeemedVoucherCount: number;
+    };
     rateLimits: { key: string; points: number; expire: number | null };
 }

@@ -1,6 +1,6 @@
 import { foldText, getVietnamDateRange, type AuditEntry, type AuditQuery, type Page } from '@kho-zin/contract';
 import type { Insertable } from 'kysely';
-import { buildContainsPattern, fetchPage, type Database, type Tables } from '../../db';
+import { buildPhraseCondition, fetchPage, type Database, type Tables } from '../../db';
 
 export async function insertAuditEntry(db: Database, entry: Insertable<Tables['auditEntries']>): Promise<void> {
     await db.insertInto('auditEntries').values(entry).execute();
@@ -15,7 +15,7 @@ export function listAuditEntries(
         .leftJoin('users', 'users.id', 'entries.actorId')
         .select(['entries.id', 'actorId', 'users.displayName as actorName', 'action', 'entityId', 'entityLabel'])
         .select(['changes', 'reason', 'entries.createdAt']);
-    if (q) query = query.where('foldedLabel', 'like', buildContainsPattern(foldText(q)));
+    if (q) query = query.where(buildPhraseCondition('foldedLabel', foldText(q)));
     if (action) query = query.where('action', '=', action);
     if (actorId) query = query.where('actorId', '=', actorId);
     if (entityId) query = query.where('entityId', '=', entityId);

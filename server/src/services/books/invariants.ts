@@ -205,4 +205,35 @@ const REDEMPTION_INVARIANTS: Invariant[] = [
     }
 ];
 
-export const INVARIANTS = [...MONEY_INVARIANTS, ...POINTS_INVARIANTS, ...DELIVERY_INVARIANTS, ...REDEMPTION_INVARIANTS];
+const DERIVED_DATA_INVARIANTS: Invariant[] = [
+    {
+        description: "the panel's totals of users, points and vouchers match their tables",
+        breachQuery: /* sql */ `
+            select 'users and points' from platform_totals
+            having (sum(user_count), sum(points)) is distinct from
+                ((select count(*) from users), (select coalesce(sum(balance), 0) from points_accounts))
+            union all
+            select 'vouchers' from platform_totals
+            having (sum(voucher_count), sum(issued_voucher_count), sum(redeemed_voucher_count)) <> (
+                select count(*), count(*) filter (where status = 'issued'), count(*) filter (where status = 'redeemed')
+                from vouchers
+            )`
+    },
+    {
+        description: "the search's sort keys match the listings",
+        breachQuery: /* sql */ `
+            select distinct id from (
+                select *, 1 as sign from search_sort_keys union all select *, -1 from current_sort_keys
+            ) as versions
+            group by id, kind, is_primary, store_id, part_key, retail_price, price_c04, price_c03, price_c02, price_c01
+            having sum(sign) <> 0`
+    }
+];
+
+export const INVARIANTS = [
+    ...MONEY_INVARIANTS,
+    ...POINTS_INVARIANTS,
+    ...DELIVERY_INVARIANTS,
+    ...REDEMPTION_INVARIANTS,
+    ...DERIVED_DATA_INVARIANTS
+];

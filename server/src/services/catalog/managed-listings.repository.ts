@@ -8,6 +8,7 @@ import {
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { fetchPage, selectMediaUrl, type Database, type Tables } from '../../db';
 import type { ListingQuery } from '../listings';
+import { findSortedMatchIds, matchAnyResult, matchProductIds, type Stage } from '../search';
 import { IS_ARCHIVED, MODEL_LINE_NAMES, TIER_PRICES } from './listing-columns';
 import type { ListingRecord } from './listing-record';
 import { loadListingRecords, selectListingRecords } from './listing-records.repository';
@@ -15,8 +16,8 @@ import { loadListingRecords, selectListingRecords } from './listing-records.repo
 export interface ListingCriteria {
     status: ListingStatus;
     storeId?: string;
-    /** Conditions that the search index answers: text, brand and model line. */
-    searchConditions: Expression<SqlBool>[];
+    /** What the search index answers: text, brand and model line. */
+    searchStages?: Stage[];
     skus?: string[];
 }
 
@@ -37,12 +38,30 @@ const SORT_KEYS: Record<ListingListQuery['sort'], Expression<unknown>[]> = {
     soldCount: [sql`stock.sold_count`, sql`stock.product_id`]
 };
 
-function buildCondition({ status, storeId, searchConditions, skus }: ListingCriteria): Expression<SqlBool> {
+/** The orders that the search area indexes by kind of part. */
+const SORTS_BY_KIND: ListingListQuery['sort'][] = ['partNo', 'retailPrice'];
+
+function buildFilter({ status, storeId, skus }: ListingCriteria): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'products'>();
-    const conditions = [STATUS_CONDITIONS[status], ...searchConditions];
+    const conditions = [STATUS_CONDITIONS[status]];
     if (storeId) conditions.push(eb('products.storeId', '=', storeId));
     if (skus) conditions.push(sql`products.sku = any(${skus})`);
     return eb.and(conditions);
+}
+
+/** Returns a condition that selects the listings of `criteria`; of a search, at least the first `limit`. */
+async function buildCondition(
+    db: Database,
+    criteria: ListingCriteria,
+    { sort, direction, cursor }: Pick<ListingListQuery, 'sort' | 'direction' | 'cursor'>,
+    limit: number
+): Promise<Expression<SqlBool>> {
+    const filter = buildFilter(criteria);
+    if (!criteria.searchStages) return filter;
+    const stages = SORTS_BY_KIND.includes(sort) ? criteria.searchStages : [matchAnyResult(criteria.searchStages)];
+    const order = { keys: SORT_KEYS[sort], direction };
+    const productIds = await findSortedMatchIds(db, stages, { filter, order, cursor, limit });
+    return sql`${filter} and ${matchProductIds(productIds)}`;
 }
 
 function selectListingSummaries(db: Database): ListingQuery<ListingSummary> {
@@ -72,12 +91,13 @@ function selectListingSummaries(db: Database): ListingQuery<ListingSummary> {
         ]);
 }
 
-export function findListingPage(
+export async function findListingPage(
     db: Database,
     criteria: ListingCriteria,
     query: ListingListQuery
 ): Promise<Page<ListingSummary>> {
-    return fetchPage(selectListingSummaries(db).where(buildCondition(criteria)), query, {
+    const condition = await buildCondition(db, criteria, query, query.limit + 1);
+    return fetchPage(selectListingSummaries(db).where(condition), query, {
         keys: SORT_KEYS[query.sort],
         direction: query.direction
     });
@@ -102,12 +122,13 @@ export function findListing(db: Database, sku: string): Promise<Listing | undefi
         .executeTakeFirst();
 }
 
-export function findMatchingListingRecords(
+export async function findMatchingListingRecords(
     db: Database,
     criteria: ListingCriteria,
     limit: number
 ): Promise<ListingRecord[]> {
-    return loadListingRecords(db, selectListingRecords(db).where(buildCondition(criteria)).limit(limit));
+    const condition = await buildCondition(db, criteria, { sort: 'created', direction: 'asc' }, limit);
+    return loadListingRecords(db, selectListingRecords(db).where(condition).limit(limit));
 }
 
 export function countListingsUnderReview(db: Database): Promise<{ reviewCount: number }> {

@@ -10,7 +10,7 @@ import type {
 import type { Context } from '../../context';
 import { requireFound } from '../../errors';
 import { assertAccessLevel, assertCanManageStore, type Actor } from '../access';
-import { buildProductFacetCondition, buildProductTextCondition } from '../search';
+import { buildListingStages } from '../search';
 import { findModelLineId } from '../vehicles';
 import { findListing, findListingPage, type ListingCriteria } from './managed-listings.repository';
 import { findStockMovementPage } from './stock-movements.repository';
@@ -25,12 +25,8 @@ export async function resolveListingFilter(
     if (storeId) assertCanManageStore(actor, storeId);
     else assertAccessLevel(actor, 'admin');
 
-    const searchConditions = q ? [await buildProductTextCondition(context, q)] : [];
-    if (brand || modelLine) {
-        const modelLineId = modelLine ? ((await findModelLineId(context, modelLine)) ?? null) : undefined;
-        searchConditions.push(await buildProductFacetCondition(context, { brand, modelLineId }));
-    }
-    return { ...filter, storeId, searchConditions };
+    const modelLineId = modelLine ? ((await findModelLineId(context, modelLine)) ?? null) : undefined;
+    return { ...filter, storeId, searchStages: await buildListingStages(context, { q, brand, modelLineId, storeId }) };
 }
 
 export async function listListings(

@@ -67,11 +67,12 @@ export function findDraftPage(
     if (modelCode) query = query.where('draft.modelCode', '=', modelCode);
     if (status) query = query.where(DRAFT_STATUS, '=', status);
     for (const token of tokenizeText(q)) {
+        const matchingCodes = db
+            .selectFrom('modelCodes')
+            .select('code')
+            .where((eb) => eb('nameKey', 'like', `%${token}%`).or(buildWordCondition(sql`lower(code)`, token)));
         query = query.where((eb) =>
-            eb.or([
-                buildWordCondition(sql`lower(draft.model_code) || ' ' || draft.folded_name`, token),
-                eb('modelCodes.nameKey', 'like', `%${token}%`)
-            ])
+            eb('draft.modelCode', 'in', matchingCodes).or(buildWordCondition(sql`draft.folded_name`, token))
         );
     }
     return fetchPage(query, page, { keys: ['draft.modelCode', 'draft.sortKey', 'draft.id'], direction: 'asc' });

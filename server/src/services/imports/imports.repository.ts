@@ -109,5 +109,6 @@ export async function findImportRowPage(
 }
 
 export async function refreshCatalogStatistics(db: Database): Promise<void> {
-    await sql`analyze (skip_locked) products (store_id, part_key, archived_at), stock, search_documents`.execute(db);
+    await sql`analyze (skip_locked) products (store_id, part_key, archived_at), stock, search_documents,
+        search_sort_keys (id, kind, is_primary, store_id)`.execute(db);
 }

@@ -1,6 +1,6 @@
 import { getPriceFallbackOrder, type ProductSummary, type Tier } from '@kho-zin/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import { selectMediaUrl, type Database, type Tables } from '../../db';
+import { IS_ACTIVE_STORE, selectMediaUrl, type Database, type Tables } from '../../db';
 
 export type ListingQuery<Row> = SelectQueryBuilder<Tables, 'products' | 'stock' | 'stores', Row>;
 
@@ -16,33 +16,39 @@ export function selectTierPrice(tier: Tier): RawBuilder<number> {
     return sql`coalesce(${sql.join(priceColumns.map((column) => sql.ref(column)))})`;
 }
 
+/** The columns of a `ProductSummary`. Needs `products`, `stock` and `stores` in the query. */
+export function buildSummaryColumns(tier: Tier): { [Key in keyof ProductSummary]: RawBuilder<ProductSummary[Key]> } {
+    return {
+        sku: sql.ref('products.sku'),
+        partNo: sql.ref('products.partNo'),
+        name: sql.ref('products.name'),
+        brand: sql.ref('products.brand'),
+        unit: sql.ref('products.unit'),
+        retailPrice: sql.ref('products.retailPrice'),
+        storeId: sql.ref('products.storeId'),
+        isRetailServiceable: sql.ref('products.isRetailServiceable'),
+        storeName: sql.ref('stores.name'),
+        price: selectTierPrice(tier),
+        stock: sql`case when ${IS_ON_SALE} then stock.on_hand - stock.reserved else 0 end`,
+        imageUrl: selectMediaUrl(sql`products.image_ids[1]`)
+    };
+}
+
 /** Selects every listing as `tier` sees it. Add `.where(IS_ON_SALE)` to hide archived listings and hidden stores. */
 export function selectProductSummaries(db: Database, tier: Tier): ListingQuery<ProductSummary> {
     return db
         .selectFrom('products')
         .innerJoin('stock', 'stock.productId', 'products.id')
         .innerJoin('stores', 'stores.id', 'products.storeId')
-        .select([
-            'products.sku',
-            'products.partNo',
-            'products.name',
-            'products.brand',
-            'products.unit',
-            'products.retailPrice',
-            'products.storeId',
-            'products.isRetailServiceable',
-            'stores.name as storeName',
-            selectTierPrice(tier).as('price'),
-            sql<number>`case when ${IS_ON_SALE} then stock.on_hand - stock.reserved else 0 end`.as('stock'),
-            selectMediaUrl(sql`products.image_ids[1]`).as('imageUrl')
-        ]);
+        .select(Object.entries<RawBuilder<unknown>>(buildSummaryColumns(tier)).map(([name, column]) => column.as(name)))
+        .$castTo<ProductSummary>();
 }
 
 /** Returns the listings of `skus`, in no particular order. One that was taken off sale has a stock of 0. */
 export function findProductSummaries(db: Database, skus: string[], tier: Tier): Promise<ProductSummary[]> {
     return selectProductSummaries(db, tier)
         .where('products.sku', '=', sql<string>`any(${skus})`)
-        .where('stores.status', 'in', ['verified', 'suspended'])
+        .where(IS_ACTIVE_STORE)
         .execute();
 }
 

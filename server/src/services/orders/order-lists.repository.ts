@@ -13,13 +13,11 @@ import {
 import { subHours } from 'date-fns/subHours';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
-import { buildPrefixPattern, fetchPage, type Database, type Tables } from '../../db';
+import { fetchPage, type Database, type Tables } from '../../db';
 import { LINE_IMAGE_URL, selectOrderHeaders } from './order-detail.repository';
-import { parseOrderSearch } from './order-search';
+import { buildSearchCondition } from './order-search.repository';
 
 const PREVIEW_LINE_COUNT = 3;
-const SEARCH_SAMPLE_SIZE = 1000;
-const MIN_COMMON_MATCH_COUNT = 4;
 
 type OrderFilters = Omit<OrderListQuery, 'q' | 'limit' | 'cursor' | 'sort' | 'direction'>;
 
@@ -44,15 +42,6 @@ function getQueueCondition(queue: OrderQueue, now: Date): Expression<SqlBool> {
     return conditions[queue];
 }
 
-function buildSearchCondition(query: string): Expression<SqlBool> {
-    const eb = expressionBuilder<Tables, 'orders'>();
-    const { patterns, total, codePrefix } = parseOrderSearch(query);
-    if (codePrefix) return eb('code', 'like', buildPrefixPattern(codePrefix));
-    if (patterns.length === 0) return eb.lit(false);
-    const matchesText = eb.and(patterns.map((pattern) => eb('searchText', 'like', pattern)));
-    return total === undefined ? matchesText : eb.or([matchesText, eb('total', '=', total)]);
-}
-
 function buildFilter(filters: OrderFilters, now: Date): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'orders'>();
     const { storeId, buyerId, status, queue, from, to } = filters;
@@ -63,49 +52,12 @@ function buildFilter(filters: OrderFilters, now: Date): Expression<SqlBool> {
     return eb.and(conditions);
 }
 
-/** Reports whether `condition` holds for several of the first orders of the unsearched list. */
-async function isCommonMatch(
-    db: Database,
-    query: OrderListQuery,
-    filter: Expression<SqlBool>,
-    condition: Expression<SqlBool>
-): Promise<boolean> {
-    const sample = db
-        .selectFrom('orders')
-        .selectAll()
-        .where(filter)
-        .orderBy(query.sort, query.direction)
-        .limit(SEARCH_SAMPLE_SIZE);
-    const matches = await db
-        .selectFrom(sample.as('orders'))
-        .select('id')
-        .where(condition)
-        .limit(MIN_COMMON_MATCH_COUNT)
-        .execute();
-    return matches.length === MIN_COMMON_MATCH_COUNT;
-}
-
-/** The planner takes the words of a search to be independent and often picks the wrong index, so a sample decides. */
-async function buildListCondition(
-    db: Database,
-    { q, ...query }: OrderListQuery,
-    now: Date
-): Promise<Expression<SqlBool>> {
-    const filter = buildFilter(query, now);
-    if (!q) return filter;
-    const condition = buildSearchCondition(q);
-    return (await isCommonMatch(db, query, filter, condition))
-        ? // coalesce hides the condition from the trigram index, so the sort index is walked until the page is full.
-          sql`${filter} and coalesce(${condition}, false)`
-        : // The array is collected first, from the trigram index, and then sorted.
-          sql`orders.id = any(array(select id from orders where ${filter} and ${condition}))`;
-}
-
 export async function listOrderSummaries(
     db: Database,
     query: OrderListQuery,
     now: Date
 ): Promise<Page<OrderSummaryRow>> {
+    const filter = buildFilter(query, now);
     const summaries = selectOrderHeaders(db)
         .select((eb) => [
             sql<number>`(select count(*) from order_lines where order_id = orders.id)`.as('lineCount'),
@@ -137,7 +89,7 @@ export async function listOrderSummaries(
                     .limit(1)
             ).as('waitingProof')
         ])
-        .where(await buildListCondition(db, query, now));
+        .where(query.q ? await buildSearchCondition(db, query.q, filter, query) : filter);
     return fetchPage(summaries, query, { keys: [`orders.${query.sort}`, 'orders.id'], direction: query.direction });
 }
 

@@ -1,1 +1,2 @@
+export { mergePlatformTotals } from './overview.repository';
 export * from './overview.service';

@@ -15,13 +15,27 @@ export function findSetupProgress(db: Database): Promise<Record<Exclude<SetupSte
 
 export function getPlatformTotals(db: Database): Promise<Omit<PlatformOverview, 'completedSetupSteps'>> {
     return db
-        .selectNoFrom([
-            sql<number>`(select count(*) from users)`.as('userCount'),
+        .selectFrom('platformTotals')
+        .select([
+            sql<number>`sum(user_count)`.as('userCount'),
             sql<number>`(select count(*) from users where deletion_requested_at is not null)`.as(
                 'pendingDeletionCount'
             ),
-            sql<number>`(select coalesce(sum(balance), 0) from points_accounts)`.as('pointsOutstanding'),
+            sql<number>`sum(points)`.as('pointsOutstanding'),
             sql<number>`(select count(*) from job_runs where failure_count > 0)`.as('failingJobCount')
         ])
         .executeTakeFirstOrThrow();
+}
+
+/** Replaces the rows of `platform_totals` with their sums, and returns how many rows that saved. */
+export async function mergePlatformTotals(db: Database): Promise<number> {
+    // A concurrent run may have deleted every row that this one can see.
+    const { rows } = await sql<{ rowCount: number }>`
+        with deleted as (delete from platform_totals returning *), merged as (
+            insert into platform_totals
+            select sum(user_count), sum(points), sum(voucher_count), sum(issued_voucher_count), sum(redeemed_voucher_count)
+            from deleted having count(*) > 0
+        )
+        select greatest(count(*) - 1, 0) as row_count from deleted`.execute(db);
+    return rows[0]?.rowCount ?? 0;
 }

@@ -1,11 +1,15 @@
 import { getPartKey, type Page, type PageQuery, type ReferencePrefix, type ReferenceQuery } from '@kho-zin/contract';
-import { sql, type Expression, type SqlBool } from 'kysely';
-import { buildPrefixPattern, fetchPage, type Database, type Tables } from '../../db';
+import { sql, type SqlBool } from 'kysely';
+import { buildPrefixPattern, fetchPage, seekPage, type Database, type PageOrder, type Tables } from '../../db';
 import { buildWordCondition } from '../diagrams';
 import { IS_ON_SALE } from '../listings';
 
-/** Either the start of a part key, which is empty for all parts, or a condition on `products`. */
-export type PartFilter = string | Expression<SqlBool>;
+export type Substitution = Tables['partSubstitutes'];
+
+/** True when the `products` row supersedes another part number. A scalar subquery stays a lookup by key. */
+export const IS_SUBSTITUTE = sql<SqlBool>`(
+    select true from part_substitutes where substitute_key = products.part_key limit 1
+)`;
 
 /** A whole part number finds its own prefix. */
 export function findPrefixPage(db: Database, { q, ...page }: ReferenceQuery): Promise<Page<ReferencePrefix>> {
@@ -36,37 +40,38 @@ export async function isKnownKeyPrefix(db: Database, keyPrefix: string): Promise
     return rows.length > 0;
 }
 
-export function findPartKeyPage(db: Database, filter: PartFilter, page: PageQuery): Promise<Page<{ partKey: string }>> {
+export function findPartKeyPage(db: Database, keyPrefix: string, page: PageQuery): Promise<Page<{ partKey: string }>> {
     const query = db
         .selectFrom('products')
         .innerJoin('stores', 'stores.id', 'products.storeId')
         .select('products.partKey')
         .where(IS_ON_SALE)
-        .where((eb) =>
-            typeof filter === 'string' ? eb('products.partKey', 'like', buildPrefixPattern(filter)) : filter
-        )
+        .where('products.partKey', 'like', buildPrefixPattern(keyPrefix))
         .groupBy('products.partKey');
     return fetchPage(query, page, { keys: ['products.partKey'], direction: 'asc' });
 }
 
-export function findSubstitutionPage(
-    db: Database,
-    filter: PartFilter,
-    page: PageQuery
-): Promise<Page<Tables['partSubstitutes']>> {
-    const query = db
+/** Pages through the substitutions in which either number starts with `keyPrefix`. */
+export function findSubstitutionPage(db: Database, keyPrefix: string, page: PageQuery): Promise<Page<Substitution>> {
+    const pattern = buildPrefixPattern(keyPrefix);
+    const order: PageOrder<Tables, 'partSubstitutes'> = { keys: ['partKey', 'substituteKey'], direction: 'asc' };
+    const substitutions = db.selectFrom('partSubstitutes').selectAll();
+    if (keyPrefix === '') return fetchPage(substitutions, page, order);
+    // With OR, the planner walks the whole table in page order; each branch of a union reads its own index range.
+    const firstOldNumbers = seekPage(substitutions.where('partKey', 'like', pattern), page.cursor, order).limit(
+        page.limit + 1
+    );
+    const matches = substitutions.where('substituteKey', 'like', pattern).union(sql<Substitution>`${firstOldNumbers}`);
+    return fetchPage(db.selectFrom(matches.as('partSubstitutes')).selectAll(), page, order);
+}
+
+export function findSubstitutionsByKey(db: Database, substituteKeys: string[]): Promise<Substitution[]> {
+    return db
         .selectFrom('partSubstitutes')
         .selectAll()
-        .where((eb) =>
-            typeof filter === 'string'
-                ? eb('partKey', 'like', buildPrefixPattern(filter)).or(
-                      'substituteKey',
-                      'like',
-                      buildPrefixPattern(filter)
-                  )
-                : eb('substituteKey', 'in', eb.selectFrom('products').select('products.partKey').where(filter))
-        );
-    return fetchPage(query, page, { keys: ['partKey', 'substituteKey'], direction: 'asc' });
+        .where('substituteKey', '=', sql<string>`any(${substituteKeys})`)
+        .orderBy('partKey')
+        .execute();
 }
 
 export async function findModelMaker(db: Database, modelCode: string): Promise<string | undefined> {

@@ -12,14 +12,15 @@ import type { Context } from '../../context';
 import { requireFound } from '../../errors';
 import { findModelGroups } from '../diagrams';
 import { findListingsByPartKey, getPartOffers } from '../listings';
-import { buildProductTextCondition, searchProducts } from '../search';
+import { searchProducts } from '../search';
 import { findModelCode } from '../vehicles';
-import { findPartKeyPage, findSubstitutionPage, isKnownKeyPrefix, type PartFilter } from './reference.repository';
+import { searchPartKeys, searchSubstitutions } from './name-search.service';
+import { findPartKeyPage, findSubstitutionPage, isKnownKeyPrefix } from './reference.repository';
 
-async function buildPartFilter(context: Context, text: string): Promise<PartFilter> {
+/** An empty text counts as the start of every number. */
+async function isPartNumberPrefix({ db }: Context, text: string): Promise<boolean> {
     const keyPrefix = getPartKey(text);
-    const isPartNumber = keyPrefix === '' || (/\d/.test(keyPrefix) && (await isKnownKeyPrefix(context.db, keyPrefix)));
-    return isPartNumber ? keyPrefix : buildProductTextCondition(context, text);
+    return keyPrefix === '' || (/\d/.test(keyPrefix) && isKnownKeyPrefix(db, keyPrefix));
 }
 
 export async function listReferenceParts(
@@ -27,7 +28,9 @@ export async function listReferenceParts(
     { q, ...page }: ReferenceQuery,
     tier: Tier
 ): Promise<Page<ReferencePart>> {
-    const { items, nextCursor } = await findPartKeyPage(context.db, await buildPartFilter(context, q), page);
+    const { items, nextCursor } = (await isPartNumberPrefix(context, q))
+        ? await findPartKeyPage(context.db, getPartKey(q), page)
+        : await searchPartKeys(context, q, page);
     const listingsByPartKey = await findListingsByPartKey(
         context.db,
         items.map(({ partKey }) => partKey),
@@ -46,7 +49,9 @@ export async function listReferenceSubstitutes(
     { q, ...page }: ReferenceQuery,
     tier: Tier
 ): Promise<Page<ReferenceSubstitute>> {
-    const { items, nextCursor } = await findSubstitutionPage(context.db, await buildPartFilter(context, q), page);
+    const { items, nextCursor } = (await isPartNumberPrefix(context, q))
+        ? await findSubstitutionPage(context.db, getPartKey(q), page)
+        : await searchSubstitutions(context, q, page);
     const offersByPartKey = await getPartOffers(
         context,
         items.map(({ substituteKey }) => substituteKey),

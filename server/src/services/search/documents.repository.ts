@@ -1,4 +1,4 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from '../../db';
 import type { IndexedListing } from './analysis';
 
@@ -36,16 +36,6 @@ export async function upsertSearchDocuments(
             (excluded.lexicon_version, excluded.is_archived, excluded.kind, excluded.lexemes)
         where (existing.lexicon_version, existing.is_archived, existing.lexemes) <>
             (excluded.lexicon_version, excluded.is_archived, excluded.lexemes)`.execute(db);
-}
-
-/** Lets the planner walk the index of the list's order and test each listing. */
-export function matchProductDocuments(tsquery: string): Expression<SqlBool> {
-    return sql`products.id in (select product_id from search_documents where lexemes @@ ${tsquery}::tsquery)`;
-}
-
-/** Makes the planner collect every match from the GIN index first, and sort them afterwards. */
-export function matchCollectedDocuments(tsquery: string): Expression<SqlBool> {
-    return sql`products.id = any(array(select product_id from search_documents where lexemes @@ (select ${tsquery}::tsquery)))`;
 }
 
 /** Marks the matching documents as stale. Rows are locked in id order, as imports lock them. */

@@ -14,6 +14,8 @@ export interface FitmentConditions {
     sameLine: string;
     /** It states no model, as oils do. */
     universal: string;
+    /** Wider conditions that do not list every code of the model line; set when these do. */
+    forIndex?: FitmentConditions;
 }
 
 function matchCodes(codes: ModelCodeRow[]): string {
@@ -91,15 +93,22 @@ export function buildFitmentConditions(
     const hasModel = modelIds.length > 0;
     const model = hasModel ? matchAny(...modelIds.map((id) => matchModel(id, lexicon))) : ANYTHING;
     const families = modelIds.flatMap((id) => lexicon.models.get(id)?.family ?? []);
+    const family = matchAny(model, ...families.map((id) => matchModel(id, lexicon)));
+    const universal = hasModel
+        ? matchAny(FLAGS.universal, ...lexicon.universalLineIds.map(LEXEMES.fittedLine))
+        : NOTHING;
+    const hasCodes = generations.length > 0 && lineCodes.length > 0;
+    const exact = matchAll(model, ...generations.map(({ stated }) => stated));
     return {
-        exact: matchAll(model, ...generations.map(({ stated }) => stated)),
+        exact,
         plausible: matchAll(model, ...generations.map(({ stated, unstated }) => matchAny(stated, unstated))),
         sameLine: matchAll(
-            matchAny(model, ...families.map((id) => matchModel(id, lexicon))),
+            family,
             ...generations
                 .filter(({ codes }) => codes.length > 0)
                 .map(({ stated }) => matchAny(stated, matchNone(matchCodes(lineCodes))))
         ),
-        universal: hasModel ? matchAny(FLAGS.universal, ...lexicon.universalLineIds.map(LEXEMES.fittedLine)) : NOTHING
+        universal,
+        forIndex: hasCodes ? { exact, plausible: model, sameLine: family, universal } : undefined
     };
 }

@@ -1,8 +1,15 @@
 export * from './indexing.service';
 export { invalidateSearchLexicon } from './lexicon.service';
+export { buildListingStages } from './listing-stages.service';
+export { matchProductIds } from './matches.repository';
 export * from './miss-erasure.repository';
 export { findSearchMissPage } from './misses.repository';
 export { deleteExpiredSearchMisses, dismissSearchMiss, recordSearchMiss } from './misses.service';
+export { findMatchingParts } from './part-matches.service';
+export { matchAnyResult, type Stage } from './ranking-stages';
+export { matchPositionSchema } from './retrieval.service';
 export * from './search.service';
+export type { SortedList } from './sorted-matches.repository';
+export { findSortedMatchIds } from './sorted-matches.service';
 export * from './suggestions.service';
 export * from './terms.service';

@@ -17,8 +17,8 @@ const LEXICON_VERSION = createHash('sha256')
     .update(JSON.stringify([ANALYZER_VERSION, ...Object.entries(lexicon).sort()]))
     .digest()
     .readUIntBE(0, 3);
-// Analysis blocks the event loop for about 50 ms a batch.
-const BATCH_SIZE = 1000;
+// Analysis blocks the event loop for about 25 ms a batch.
+const BATCH_SIZE = 400;
 
 /** Makes the listings searchable. Call it last in the transaction that writes them, once their stock rows exist. */
 export async function indexProducts(context: Context, productIds: number[]): Promise<void> {

@@ -1,15 +1,9 @@
-import {
-    TIERS,
-    type Page,
-    type PageQuery,
-    type ProductSummary,
-    type SearchFacets,
-    type SortDirection,
-    type Tier
-} from '@kho-zin/contract';
+import { TIERS, type ProductSummary, type SearchFacets, type Tier } from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { definePreparedQuery, fetchPage, type Database, type ParamFactory } from '../../db';
-import { IS_ON_SALE, selectProductSummaries, selectTierPrice } from '../listings';
+import { definePreparedQuery, type Database, type ParamFactory } from '../../db';
+import { buildSummaryColumns, selectProductSummaries } from '../listings';
+import { IS_DOCUMENT_ON_SALE, matchIndexedDocuments } from './document-conditions';
+import type { DocumentQuery } from './tsquery';
 
 export interface RankedProduct {
     productId: number;
@@ -18,16 +12,13 @@ export interface RankedProduct {
     summary?: ProductSummary;
 }
 
-export interface MatchParams {
+export interface WalkParams {
     tsquery: string;
     excludedTsquery: string;
     excludedIds: number[];
     afterRank: number;
     beforeRank: number;
     limit: number;
-}
-
-export interface WalkParams extends MatchParams {
     kind?: string;
     storeId?: string;
     /** How many documents to read at most. */
@@ -36,10 +27,16 @@ export interface WalkParams extends MatchParams {
     tier?: Tier;
 }
 
-function buildEligibleCondition(param: ParamFactory<MatchParams>) {
-    return sql`(not lexemes @@ (select ${param('excludedTsquery')}::tsquery) and not is_archived
-        and product_id <> all((select ${param('excludedIds')}::integer[])::integer[])
-        and store_id <> all(array(select id from stores where status <> 'verified')))`;
+interface LookupParams extends DocumentQuery, Pick<WalkParams, 'excludedIds' | 'afterRank' | 'beforeRank' | 'limit'> {
+    /** A match belongs to the first of these that it meets. */
+    stageTsqueries: string[];
+    afterStageIndex: number;
+    maxMatchCount: number;
+}
+
+function buildEligibleCondition(param: ParamFactory<Pick<WalkParams, 'excludedIds' | 'beforeRank'>>) {
+    return sql`(${IS_DOCUMENT_ON_SALE} and rank < (select ${param('beforeRank')}::bigint)
+        and product_id <> all((select ${param('excludedIds')}::integer[])::integer[]))`;
 }
 
 function selectSummary(db: Database, tier: Tier, productId: string) {
@@ -63,17 +60,27 @@ function defineWalks(scope?: keyof typeof SCOPE_TYPES) {
             order by rank limit (select ${param('walkLimit')}::bigint)
         ) as documents
         where lexemes @@ (select ${param('tsquery')}::tsquery) and ${buildEligibleCondition(param)}
-            and rank < (select ${param('beforeRank')}::bigint)
+            and not lexemes @@ (select ${param('excludedTsquery')}::tsquery)
         order by rank limit (select ${param('limit')}::integer)`;
     return {
         ranks: definePreparedQuery<WalkParams, RankedProduct>((_db, param) => buildWalk(param)),
-        summaries: mapTiers((tier) =>
-            definePreparedQuery<WalkParams, RankedProduct & ProductSummary>(
+        // One JSON text costs Node a third of what the same rows cost as columns.
+        summaries: mapTiers((tier) => {
+            const keys = sql.raw(
+                Object.keys(buildSummaryColumns(tier))
+                    .map((key) => `"${key}"`)
+                    .join()
+            );
+            return definePreparedQuery<WalkParams, { json: string }>(
                 (db, param) => sql`
-                    select * from (${buildWalk(param)}) as matches,
-                    lateral ${selectSummary(db, tier, 'matches.productId')} as summary order by rank`
-            )
-        )
+                    select to_json(array(
+                        select match from (${buildWalk(param)}) as matches,
+                        lateral ${selectSummary(db, tier, 'matches.productId')} as summary (${keys}),
+                        lateral (select product_id as "productId", rank, summary) as match
+                        order by matches.rank
+                    ))::text as json`
+            );
+        })
     };
 }
 
@@ -83,58 +90,68 @@ const WALKS = { kind: defineWalks('kind'), store: defineWalks('storeId'), all: d
 export async function walkDocuments(db: Database, params: WalkParams): Promise<RankedProduct[]> {
     const walks = (params.kind && WALKS.kind) || (params.storeId && WALKS.store) || WALKS.all;
     if (!params.tier) return walks.ranks(db, params);
-    const rows = await walks.summaries[params.tier](db, params);
-    return rows.map(({ productId, rank, ...summary }) => ({ productId, rank, summary }));
+    const [row] = await walks.summaries[params.tier](db, params);
+    return JSON.parse(row?.json ?? '[]') as RankedProduct[];
 }
 
 // The CTE is materialized so that the planner does not answer its limit with a sequential scan.
 const lookUpMatches = definePreparedQuery<
-    MatchParams & { maxMatchCount: number },
-    { matchCount: number; productIds: number[] | null; ranks: number[] | null }
+    LookupParams,
+    { matches: [stageIndex: number, rank: number, productId: number][] }
 >(
     (_db, param) => sql`
         with matches as materialized (
-            select product_id, rank,
-                rank > ${param('afterRank')} and rank < ${param('beforeRank')} and ${buildEligibleCondition(param)} as is_eligible
-            from search_documents where lexemes @@ (select ${param('tsquery')}::tsquery)
-        )
-        select count(*) as match_count,
-            (array_agg(product_id order by rank) filter (where is_eligible))[1:${param('limit')}] as product_ids,
-            (array_agg(rank::float8 order by rank) filter (where is_eligible))[1:${param('limit')}] as ranks
-        from (select * from matches limit (select ${param('maxMatchCount')}::integer)) as matches`
+            select product_id, rank, lexemes, ${buildEligibleCondition(param)} as is_eligible
+            from search_documents where ${matchIndexedDocuments(param('tsquery'), param('indexTsqueries'))}
+        ), first_matches as (select * from matches limit (select ${param('maxMatchCount')}::integer))
+        select to_json(array(
+            select array[stage_index, rank, product_id] from first_matches, lateral (
+                select ordinality - 1 as stage_index
+                from unnest((select ${param('stageTsqueries')}::tsquery[])) with ordinality as stage (query)
+                where lexemes @@ query limit 1
+            ) as stage
+            where is_eligible and (stage_index, rank) > ((select ${param('afterStageIndex')}::bigint), (select ${param('afterRank')}::bigint))
+            order by stage_index, rank limit (select ${param('limit')}::integer)
+        )) as matches
+        where (select count(*) from first_matches) < (select ${param('maxMatchCount')}::integer)`
 );
 
 /** Finds every match in the GIN index and sorts them. Returns undefined when there are `maxMatchCount` or more. */
 export async function lookUpDocuments(
     db: Database,
-    params: MatchParams,
-    maxMatchCount: number
-): Promise<RankedProduct[] | undefined> {
-    const [row] = await lookUpMatches(db, { ...params, maxMatchCount });
-    if (!row || row.matchCount >= maxMatchCount) return undefined;
-    return (row.productIds ?? []).map((productId, index) => ({ productId, rank: row.ranks?.[index] ?? 0 }));
+    params: LookupParams
+): Promise<(RankedProduct & { stageIndex: number })[] | undefined> {
+    const [row] = await lookUpMatches(db, params);
+    return row?.matches.map(([stageIndex, rank, productId]) => ({ productId, rank, stageIndex }));
 }
 
-const findMatchingTsqueries = definePreparedQuery<MatchParams & { tsqueries: string[] }, { text: string }>(
+const findMatchingOrdinals = definePreparedQuery<
+    { queriesJson: string; beforeRank: number; limit: number },
+    { ordinality: number }
+>(
     (_db, param) => sql`
-        select text from unnest((select ${param('tsqueries')}::text[])) as text where exists (
+        select ordinality from rows from (
+            json_to_recordset(${param('queriesJson')}) as (tsquery tsquery, "indexTsqueries" tsquery[])
+        ) with ordinality as input (query, index_queries)
+        where exists (
             with matches as materialized (
                 select rank from search_documents
-                where lexemes @@ (select text::tsquery) and ${buildEligibleCondition(param)}
+                where ${matchIndexedDocuments(sql`query`, sql`index_queries`)} and ${IS_DOCUMENT_ON_SALE}
             )
             select from matches where rank < (select ${param('beforeRank')}::bigint)
         )
         limit (select ${param('limit')}::integer)`
 );
 
-/** Returns the first `params.limit` of `tsqueries` that match a document. */
-export async function filterMatchingTsqueries(
+/** Returns the indexes of the first `limit` of `queries` that match a listing on sale with a rank below `beforeRank`. */
+export async function findMatchingQueryIndexes(
     db: Database,
-    tsqueries: string[],
-    params: MatchParams
-): Promise<string[]> {
-    const rows = await findMatchingTsqueries(db, { ...params, tsqueries });
-    return rows.map((row) => row.text);
+    queries: DocumentQuery[],
+    beforeRank: number,
+    limit: number
+): Promise<number[]> {
+    const rows = await findMatchingOrdinals(db, { queriesJson: JSON.stringify(queries), beforeRank, limit });
+    return rows.map((row) => row.ordinality - 1);
 }
 
 const SUMMARY_QUERIES = mapTiers((tier) =>
@@ -150,20 +167,8 @@ export function findSummariesInOrder(db: Database, productIds: number[], tier: T
     return SUMMARY_QUERIES[tier](db, { productIds });
 }
 
-function matchProductIds(productIds: number[]): Expression<SqlBool> {
+export function matchProductIds(productIds: number[]): Expression<SqlBool> {
     return sql`products.id = any(${productIds})`;
-}
-
-export function findPageByPrice(
-    db: Database,
-    condition: Expression<SqlBool>,
-    { tier, direction, inStock, ...page }: PageQuery & { tier: Tier; direction: SortDirection; inStock?: boolean }
-): Promise<Page<ProductSummary>> {
-    const listings = selectProductSummaries(db, tier)
-        .where(IS_ON_SALE)
-        .where(condition)
-        .where(inStock ? sql<SqlBool>`stock.on_hand > stock.reserved` : sql.lit(true));
-    return fetchPage(listings, page, { keys: [selectTierPrice(tier), 'products.id'], direction });
 }
 
 /** Returns the part keys in the order of `productIds`. */
@@ -191,8 +196,10 @@ export function findFacets(db: Database, productIds: number[]): Promise<SearchFa
                 group by id order by count(*) desc, name
             )`.as('modelLines'),
             sql<SearchFacets['stores']>`to_json(array(
-                select json_build_object('id', id, 'name', name) from matches join stores on id = store_id
-                group by id order by count(*) desc, name
+                select json_build_object('id', store_id, 'name', name)
+                from (select store_id, count(*) from matches group by store_id) as counts,
+                    lateral (select name from stores where id = store_id limit 1) as store
+                order by count desc, name
             ))`.as('stores')
         ])
         .executeTakeFirstOrThrow();

@@ -14,13 +14,13 @@ import {
 import type { SearchLexicon } from './lexicon.service';
 import { hasMatch } from './retrieval.service';
 import { listPartKeys } from './term-conditions';
-import { matchAll, matchAny, matchNone, matchPhrase } from './tsquery';
+import { createDocumentQuery, matchAll, matchAny, matchNone, matchPhrase } from './tsquery';
 
 const MAX_SUBSTITUTES = 50;
 const CODE_TEXT = /^[\w ./-]{4,64}$/;
 
 function hasListing(context: Context, tsquery: string): Promise<boolean> {
-    return hasMatch(context, { stages: [{ tsquery }], pinnedIds: [] });
+    return hasMatch(context, { stages: [createDocumentQuery(tsquery)], pinnedIds: [] });
 }
 
 /** Returns the keys of a typed part number, followed by those of the numbers that supersede it. */

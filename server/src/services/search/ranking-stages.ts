@@ -13,18 +13,19 @@ import { buildFitmentConditions, type FitmentConditions } from './fitment-condit
 import type { ModelCodeRow } from './lexicon.repository';
 import type { SearchLexicon } from './lexicon.service';
 import { buildTermCondition, listPartKeys, mergeConditions } from './term-conditions';
-import { ANYTHING, matchAll, matchAny, matchNone, matchPhrase, NOTHING } from './tsquery';
+import { ANYTHING, matchAll, matchAny, matchNone, matchPhrase, NOTHING, type DocumentQuery } from './tsquery';
 
 /** Results are the matches of each stage in turn. Within a stage they follow the documents' rank: stock, then sales. */
-export interface Stage {
+export interface Stage extends DocumentQuery {
     /** Set when every match is of this kind, so that only its range of the index is walked. */
     kind?: string;
-    tsquery: string;
     /** The stage holds covers, bolts and other parts that only mention the searched one. */
     isSecondary?: boolean;
     /** A later stage has all of its matches, so it only affects their order. */
     isSubset?: boolean;
 }
+
+type StageDraft = Omit<Stage, 'indexTsqueries'>;
 
 export interface StageInput {
     terms: QueryTerm[];
@@ -32,12 +33,12 @@ export interface StageInput {
     lexicon: SearchLexicon;
 }
 
-function createKindStages(kinds: string[], ...conditions: string[]): Stage[] {
-    return kinds.map((kind) => ({ kind, tsquery: matchAll(...conditions, LEXEMES.kind(kind)) }));
+function createKindStages(kinds: string[], ...conditions: string[]): StageDraft[] {
+    return kinds.map((kind) => ({ kind, tsquery: matchAll(LEXEMES.kind(kind), ...conditions) }));
 }
 
 /** The part itself by how well it fits, with the kinds that it may be sold under after it at each level. */
-function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred: string): Stage[] {
+function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred: string): StageDraft[] {
     const allKinds = [...new Set(kinds.flatMap((kind) => [kind, ...getRelatedKinds(kind)]))];
     const isPartItself = matchNone(FLAGS.compound);
     const betterFits = [
@@ -51,7 +52,7 @@ function buildKindStages(kinds: string[], fitment: FitmentConditions, preferred:
         ...createKindStages(allKinds, fitment.universal, isPartItself)
     ];
     return [
-        ...betterFits.map((stage) => ({ ...stage, isSubset: true })),
+        ...betterFits.map(({ kind, tsquery }) => ({ kind, tsquery, isSubset: true })),
         ...createKindStages(allKinds, matchAny(fitment.sameLine, fitment.universal))
     ];
 }
@@ -80,7 +81,7 @@ function buildPartStages(
     fitment: FitmentConditions,
     preferred: string,
     lexicon: SearchLexicon
-): Stage[] {
+): StageDraft[] {
     const anyFit = matchAny(fitment.sameLine, fitment.universal);
     return [
         ...buildKindStages(term.ids, fitment, preferred),
@@ -90,14 +91,14 @@ function buildPartStages(
 }
 
 /** The number itself, the numbers that supersede it, then numbers that contain it. */
-function buildPartNumberStages(term: QueryTerm): Stage[] {
+function buildPartNumberStages(term: QueryTerm): StageDraft[] {
     return [listPartKeys(term.label), term.ids]
         .map((partKeys) => ({ tsquery: matchAny(...partKeys.map(LEXEMES.partKey)) }))
         .concat({ tsquery: ANYTHING });
 }
 
 /** Plain token search: names that begin with the words, names that have their accents, then the rest. */
-function buildWordStages(terms: QueryTerm[], fitment: FitmentConditions, preferred: string): Stage[] {
+function buildWordStages(terms: QueryTerm[], fitment: FitmentConditions, preferred: string): StageDraft[] {
     const words = terms.flatMap((term) => (term.type === 'word' ? term.tokens : []));
     const beginsWithWords = words[0]
         ? matchAll(LEXEMES.firstWord(getAccentedKey(words[0])), matchPhrase(words.slice(0, 2).map(getAccentedLexeme)))
@@ -121,24 +122,31 @@ export function buildStages({ terms, bike, lexicon }: StageInput, filter: string
         terms.filter((term) => term !== subject).map((term) => buildTermCondition(term, terms))
     );
 
-    let stages: Stage[];
-    if (subject?.type === 'symptom')
-        stages = subject.ids.flatMap((kind) => buildKindStages([kind], fitment, preferred));
-    else if (subject) stages = buildPartStages(subject, fitment, preferred, lexicon);
-    else if (partNumber) stages = buildPartNumberStages(partNumber);
-    else stages = buildWordStages(terms, fitment, preferred);
+    function buildDrafts(conditions: FitmentConditions): StageDraft[] {
+        if (subject?.type === 'symptom')
+            return subject.ids.flatMap((kind) => buildKindStages([kind], conditions, preferred));
+        if (subject) return buildPartStages(subject, conditions, preferred, lexicon);
+        return partNumber ? buildPartNumberStages(partNumber) : buildWordStages(terms, conditions, preferred);
+    }
 
-    return stages
-        .filter((stage, index) => stages.findIndex(({ tsquery }) => tsquery === stage.tsquery) === index)
-        .map((stage) => ({ ...stage, tsquery: matchAll(required, filter, stage.tsquery) }))
-        .filter((stage) => stage.tsquery !== NOTHING);
+    const drafts = buildDrafts(fitment);
+    const indexDrafts = fitment.forIndex && buildDrafts(fitment.forIndex);
+    const stages: Stage[] = [];
+    for (const [index, { kind, isSecondary, isSubset, tsquery: condition }] of drafts.entries()) {
+        if (drafts.findIndex((draft) => draft.tsquery === condition) < index) continue;
+        const tsquery = matchAll(required, filter, condition);
+        const indexDraft = indexDrafts?.[index];
+        const indexTsquery = indexDraft ? matchAll(required, filter, indexDraft.tsquery) : tsquery;
+        if (tsquery !== NOTHING) stages.push({ kind, isSecondary, isSubset, tsquery, indexTsqueries: [indexTsquery] });
+    }
+    return stages;
 }
 
-export function matchAnyStage(stages: Stage[]): string {
-    return matchAny(...stages.map((stage) => stage.tsquery));
-}
-
-/** Equals `matchAnyStage` when no stage of a kind is left out, and is several times shorter. */
-export function matchAnyResult(stages: Stage[]): string {
-    return matchAnyStage(stages.filter((stage) => !stage.isSubset));
+/** Matches what any of `stages` matches, provided that no stage of a kind is left out. */
+export function matchAnyResult(stages: Stage[]): DocumentQuery {
+    const widestStages = stages.filter((stage) => !stage.isSubset);
+    return {
+        tsquery: matchAny(...widestStages.map((stage) => stage.tsquery)),
+        indexTsqueries: [...new Set(widestStages.flatMap((stage) => stage.indexTsqueries))]
+    };
 }

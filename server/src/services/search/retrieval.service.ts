@@ -1,17 +1,10 @@
-import type { Page, ProductSearchQuery, ProductSummary, Tier } from '@kho-zin/contract';
-import type { Expression, SqlBool } from 'kysely';
+import type { Tier } from '@kho-zin/contract';
+import { z } from 'zod';
 import type { Context } from '../../context';
-import { matchCollectedDocuments, matchProductDocuments } from './documents.repository';
-import {
-    findPageByPrice,
-    filterMatchingTsqueries,
-    lookUpDocuments,
-    walkDocuments,
-    type MatchParams,
-    type RankedProduct
-} from './matches.repository';
-import { matchAnyResult, matchAnyStage, type Stage } from './ranking-stages';
-import { ANYTHING, NOTHING } from './tsquery';
+import { getRankLimit } from './document-conditions';
+import { findMatchingQueryIndexes, lookUpDocuments, walkDocuments, type RankedProduct } from './matches.repository';
+import { matchAnyResult, type Stage } from './ranking-stages';
+import { ANYTHING, matchAny, NOTHING, type DocumentQuery } from './tsquery';
 
 export interface SearchPlan {
     stages: Stage[];
@@ -24,54 +17,68 @@ export interface SearchPlan {
 }
 
 /** The position of a result. Pinned listings are stage -1, ranked by their index. */
-interface MatchPosition {
-    stageIndex: number;
-    rank: number;
-}
+export const matchPositionSchema = z.object({ stageIndex: z.int().min(-1), rank: z.int() });
+export type MatchPosition = z.output<typeof matchPositionSchema>;
 export type Match = RankedProduct & MatchPosition;
 
 const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
 const SHORT_WALK_LIMIT = 2000;
+const MIN_WALKED_ROWS_PER_MATCH = 3;
 const MAX_LOOKUP_MATCHES = 3000;
-// With this many matches in a short walk, a walk of another index also ends early.
-const DENSE_MATCH_COUNT = 30;
-// get_search_rank puts every sold-out listing above this value.
-const SOLD_OUT_RANK = 64 * 2 ** 32;
 
-function createMatchParams(plan: Pick<SearchPlan, 'inStock'>, tsquery: string, limit: number): MatchParams {
-    const beforeRank = plan.inStock ? SOLD_OUT_RANK : Number.MAX_SAFE_INTEGER;
-    return { tsquery, excludedTsquery: NOTHING, excludedIds: [], afterRank: -1, beforeRank, limit };
-}
-
-/**
- * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup. A stage with too many matches
- * to sort is dense enough for a full walk to end early. Later stages are mostly small, so they skip the short walk.
- */
-async function findStageMatches(
+async function walkStage(
     { db }: Context,
-    plan: SearchPlan,
-    { stageIndex, rank }: MatchPosition,
-    { limit, walksFirst }: { limit: number; walksFirst: boolean }
-): Promise<RankedProduct[]> {
-    const { kind, tsquery = NOTHING } = plan.stages[stageIndex] ?? {};
-    const overlappingStages = plan.stages
+    { stages, pinnedIds, inStock, storeId, tier }: SearchPlan,
+    { stageIndex, rank: afterRank }: MatchPosition,
+    limit: number,
+    walkLimit: number
+): Promise<Match[]> {
+    const { kind, tsquery = NOTHING } = stages[stageIndex] ?? {};
+    const overlappingStages = stages
         .slice(0, stageIndex)
         .filter((stage) => !kind || !stage.kind || stage.kind === kind);
-    const params = {
-        ...createMatchParams(plan, tsquery, limit),
-        excludedTsquery: matchAnyStage(overlappingStages),
-        excludedIds: plan.pinnedIds,
-        afterRank: rank,
+    const matches = await walkDocuments(db, {
+        tsquery,
+        excludedTsquery: matchAny(...overlappingStages.map((stage) => stage.tsquery)),
+        excludedIds: pinnedIds,
+        afterRank,
+        beforeRank: getRankLimit(inStock),
+        limit,
+        walkLimit,
         kind,
-        storeId: plan.storeId
-    };
-    if (walksFirst) {
-        const matches = await walkDocuments(db, { ...params, walkLimit: SHORT_WALK_LIMIT, tier: plan.tier });
-        if (matches.length === limit) return matches;
-    }
+        storeId,
+        tier
+    });
+    return matches.map(({ productId, rank, summary }) => ({ productId, rank, summary, stageIndex }));
+}
+
+/** Returns the first matches of `query` after `after`, of whichever stage; undefined when there are too many to sort. */
+async function lookUpMatches(
+    { db }: Context,
+    { stages, pinnedIds, inStock }: SearchPlan,
+    after: MatchPosition,
+    limit: number,
+    { tsquery, indexTsqueries }: DocumentQuery
+): Promise<Match[] | undefined> {
     // Without a lexeme to look up, GIN would read its whole index.
-    const matches = tsquery === ANYTHING ? undefined : await lookUpDocuments(db, params, MAX_LOOKUP_MATCHES);
-    return matches ?? walkDocuments(db, { ...params, walkLimit: Number.MAX_SAFE_INTEGER });
+    if (tsquery === ANYTHING) return undefined;
+    return lookUpDocuments(db, {
+        tsquery,
+        indexTsqueries,
+        stageTsqueries: stages.map((stage) => stage.tsquery),
+        excludedIds: pinnedIds,
+        afterStageIndex: after.stageIndex,
+        afterRank: after.rank,
+        beforeRank: getRankLimit(inStock),
+        limit,
+        maxMatchCount: MAX_LOOKUP_MATCHES
+    });
+}
+
+/** The stages of one kind, and the secondary ones, match largely the same documents. */
+function listGroupStages(stages: Stage[], stage: Stage): Stage[] {
+    if (stage.kind) return stages.filter(({ kind }) => kind === stage.kind);
+    return stage.isSecondary ? stages.filter(({ isSecondary }) => isSecondary) : [stage];
 }
 
 /** Returns up to `limit` results in order of relevance, starting after the position `after`. */
@@ -86,69 +93,51 @@ export async function findMatches(
         .filter(({ rank }) => after.stageIndex === -1 && rank > after.rank)
         .slice(0, limit);
     const firstIndex = Math.max(after.stageIndex, 0);
-    for (let stageIndex = firstIndex; stageIndex < plan.stages.length && matches.length < limit; stageIndex++) {
-        const position = stageIndex === after.stageIndex ? after : { stageIndex, rank: -1 };
-        const kind = plan.stages[stageIndex]?.kind;
-        const isFirstOfKind =
-            kind !== undefined && plan.stages.findIndex((stage) => stage.kind === kind) === stageIndex;
-        const options = {
-            limit: limit - matches.length,
-            walksFirst: stageIndex === firstIndex || (isFirstOfKind && matches.length === 0)
-        };
-        const stageMatches = await findStageMatches(context, plan, position, options);
-        matches.push(...stageMatches.map(({ productId, rank, summary }) => ({ productId, rank, summary, stageIndex })));
+    const lookupsByKind = new Map<string | undefined, Match[] | undefined>();
+
+    /**
+     * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup, which serves the stage's
+     * whole group. A stage with too many matches to sort is dense enough for a full walk to end early.
+     */
+    async function findStageMatches(stage: Stage, position: MatchPosition, count: number): Promise<Match[]> {
+        const { kind } = stage;
+        const groupStages = listGroupStages(plan.stages, stage);
+        // Later stages are mostly small, so they skip the short walk.
+        if (position.stageIndex === firstIndex || (kind && stage === groupStages[0] && matches.length === 0)) {
+            const walkLimit = Math.max(SHORT_WALK_LIMIT, count * MIN_WALKED_ROWS_PER_MATCH);
+            const walkedMatches = await walkStage(context, plan, position, count, walkLimit);
+            if (walkedMatches.length === count) return walkedMatches;
+        }
+        if (groupStages.length > 1 && !lookupsByKind.has(kind)) {
+            lookupsByKind.set(kind, await lookUpMatches(context, plan, position, count, matchAnyResult(groupStages)));
+        }
+        return (
+            lookupsByKind.get(kind)?.filter((match) => match.stageIndex === position.stageIndex) ??
+            (await lookUpMatches(context, plan, position, count, stage)) ??
+            walkStage(context, plan, position, count, Number.MAX_SAFE_INTEGER)
+        );
     }
-    return matches;
+
+    for (const [stageIndex, stage] of plan.stages.entries()) {
+        if (stageIndex < firstIndex || matches.length >= limit) continue;
+        const position = stageIndex === after.stageIndex ? after : { stageIndex, rank: -1 };
+        matches.push(...(await findStageMatches(stage, position, limit - matches.length)));
+    }
+    return matches.slice(0, limit);
 }
 
-/**
- * Returns a condition on `products` for a list that is not in rank order. Only matches that are dense and spread evenly
- * are walked: one kind of part lies in a narrow range of prices and part numbers, which a walk may reach last.
- */
-export async function buildMatchCondition(
-    { db }: Context,
-    tsquery: string,
-    stages: Stage[]
-): Promise<Expression<SqlBool>> {
-    if (stages.some((stage) => stage.kind)) return matchCollectedDocuments(tsquery);
-    const sample = await walkDocuments(db, {
-        ...createMatchParams({}, tsquery, DENSE_MATCH_COUNT),
-        walkLimit: SHORT_WALK_LIMIT
-    });
-    return sample.length === DENSE_MATCH_COUNT ? matchProductDocuments(tsquery) : matchCollectedDocuments(tsquery);
-}
-
-/** Pages through every match by the viewer's price. */
-export async function findMatchesByPrice(
-    context: Context,
-    { stages }: SearchPlan,
-    query: ProductSearchQuery,
-    tier: Tier
-): Promise<Page<ProductSummary>> {
-    const condition = await buildMatchCondition(context, matchAnyResult(stages), stages);
-    const direction = query.sort === 'price_desc' ? 'desc' : 'asc';
-    return findPageByPrice(context.db, condition, { ...query, tier, direction });
-}
-
-export async function hasMatch({ db }: Context, plan: SearchPlan): Promise<boolean> {
-    const tsqueries = await filterMatchingTsqueries(
-        db,
-        [matchAnyStage(plan.stages)],
-        createMatchParams(plan, NOTHING, 1)
-    );
-    return tsqueries.length > 0;
+export async function hasMatch({ db }: Context, { stages, inStock }: SearchPlan): Promise<boolean> {
+    const indexes = await findMatchingQueryIndexes(db, [matchAnyResult(stages)], getRankLimit(inStock), 1);
+    return indexes.length > 0;
 }
 
 /** Returns the first `limit` candidates that match a listing on sale. */
-export async function filterMatchingCandidates<Candidate extends { tsquery: string }>(
+export async function filterMatchingCandidates<Candidate extends { query: DocumentQuery }>(
     { db }: Context,
     candidates: Candidate[],
     limit: number
 ): Promise<Candidate[]> {
-    const tsqueries = await filterMatchingTsqueries(
-        db,
-        candidates.map(({ tsquery }) => tsquery),
-        createMatchParams({}, NOTHING, limit)
-    );
-    return candidates.filter(({ tsquery }) => tsqueries.includes(tsquery)).slice(0, limit);
+    const queries = candidates.map(({ query }) => query);
+    const indexes = await findMatchingQueryIndexes(db, queries, getRankLimit(), limit);
+    return candidates.filter((_candidate, index) => indexes.includes(index));
 }

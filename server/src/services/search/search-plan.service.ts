@@ -69,8 +69,8 @@ async function buildScope(
     return { filter: matchAll(...conditions), storeId, inStock };
 }
 
-function buildPlan(input: StageInput, { filter, storeId, inStock }: SearchScope): SearchPlan {
-    return { stages: buildStages(input, filter), pinnedIds: [], storeId, inStock };
+function buildPlan(input: StageInput, { filter, storeId, inStock }: SearchScope, tier?: Tier): SearchPlan {
+    return { stages: buildStages(input, filter), pinnedIds: [], storeId, inStock, tier };
 }
 
 /** Returns the best listing of each part that a symptom points to, so that the first results cover its likely causes. */
@@ -145,9 +145,10 @@ export async function resolveSearch(
         const buyerBike = hasOwnFitment ? undefined : findModelCode(criteria.bike, lexicon);
         for (const bike of new Set([buyerBike, undefined])) {
             const input = { terms, bike, lexicon };
-            const plan = { ...buildPlan(input, scope), pinnedIds: await findSymptomLeads(context, input, scope) };
-            const matches = await findMatches(context, { ...plan, tier }, limit);
-            if (matches.length > 0) return { ...input, reading, plan, matches };
+            const plan = buildPlan(input, scope, tier);
+            plan.pinnedIds = await findSymptomLeads(context, input, scope);
+            const matches = await findMatches(context, plan, limit);
+            if (matches.length > 0) return { terms, bike, lexicon, reading, plan, matches };
         }
         return undefined;
     }

@@ -3,7 +3,7 @@ import type { Context } from '../../context';
 import { findCompletions, getKindLabel, joinFolded, joinText, parseQuery, tokenize, type Token } from './analysis';
 import { POPULAR_KINDS, SYMPTOMS } from './lexicon';
 import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
-import { buildStages, matchAnyStage } from './ranking-stages';
+import { buildStages, matchAnyResult } from './ranking-stages';
 import { filterMatchingCandidates } from './retrieval.service';
 import { ANYTHING } from './tsquery';
 
@@ -63,7 +63,7 @@ export async function listSearchSuggestions(context: Context, query: string): Pr
         .slice(0, MAX_CANDIDATES)
         .map((suggestion) => {
             const stages = buildStages({ terms: parseQuery(suggestion.text, lexicon).terms, lexicon }, ANYTHING);
-            return { suggestion, tsquery: matchAnyStage(stages.filter((stage) => stage.kind === stages[0]?.kind)) };
+            return { suggestion, query: matchAnyResult(stages.filter((stage) => stage.kind === stages[0]?.kind)) };
         });
     const matchingSearches = await filterMatchingCandidates(context, searches, MAX_SUGGESTIONS);
     return { items: matchingSearches.map(({ suggestion }) => suggestion), nextCursor: null };

@@ -26,3 +26,23 @@ export function matchPhrase(lexemes: string[]): string {
 export function matchPrefix(lexeme: string): string {
     return `${lexeme}:*`;
 }
+
+export interface DocumentQuery {
+    tsquery: string;
+    /**
+     * Together they match at least what `tsquery` matches. GIN tests every lexeme of a query for every candidate, so
+     * several short scans cost less than a long one.
+     */
+    indexTsqueries: string[];
+}
+
+export function createDocumentQuery(tsquery: string): DocumentQuery {
+    return { tsquery, indexTsqueries: [tsquery] };
+}
+
+export function restrictQuery({ tsquery, indexTsqueries }: DocumentQuery, condition: string): DocumentQuery {
+    return {
+        tsquery: matchAll(condition, tsquery),
+        indexTsqueries: indexTsqueries.map((indexTsquery) => matchAll(condition, indexTsquery))
+    };
+}

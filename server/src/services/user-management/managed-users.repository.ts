@@ -1,6 +1,6 @@
 import { foldText, normalizeLogin, type AccountStatus, type ManagedUserQuery, type Page } from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { buildContainsPattern, fetchPage, type Database } from '../../db';
+import { buildContainsPattern, buildPhraseCondition, fetchPage, type Database } from '../../db';
 
 const STATUS_CONDITIONS: Record<AccountStatus, Expression<SqlBool>> = {
     active: sql`suspended_at is null and deletion_requested_at is null`,
@@ -27,9 +27,14 @@ export function findUserIdPage(
 ): Promise<Page<{ id: string }>> {
     let query = db.selectFrom('users').innerJoin('pointsAccounts', 'pointsAccounts.userId', 'users.id').select('id');
     if (q) {
-        const pattern = buildContainsPattern(normalizeLogin(q) ?? foldText(q));
+        const text = normalizeLogin(q) ?? foldText(q);
+        const pattern = buildContainsPattern(text);
         query = query.where((eb) =>
-            eb.or([eb('foldedName', 'like', pattern), eb('phone', 'like', pattern), eb('email', 'like', pattern)])
+            eb.or([
+                buildPhraseCondition('foldedName', text),
+                eb('phone', 'like', pattern),
+                eb('email', 'like', pattern)
+            ])
         );
     }
     if (tier) query = query.where('tier', '=', tier);

@@ -90,12 +90,12 @@ export async function getBuyerVoucher(db: Database, buyerId: string, code: strin
 
 export function getVoucherCodeUsage(db: Database): Promise<VoucherCodeUsage> {
     return db
-        .selectFrom('vouchers')
+        .selectFrom('platformTotals')
         .select(({ fn }) => [
-            fn.countAll<number>().as('takenCount'),
-            fn.countAll<number>().filterWhere('status', '=', 'issued').as('issuedCount'),
-            fn.countAll<number>().filterWhere('status', '=', 'redeemed').as('redeemedCount'),
-            sql<boolean>`count(*) >= ${VOUCHER_CODE_CAPACITY / 2}`.as('isRunningLow')
+            fn.sum<number>('voucherCount').as('takenCount'),
+            fn.sum<number>('issuedVoucherCount').as('issuedCount'),
+            fn.sum<number>('redeemedVoucherCount').as('redeemedCount'),
+            sql<boolean>`sum(voucher_count) >= ${VOUCHER_CODE_CAPACITY / 2}`.as('isRunningLow')
         ])
         .executeTakeFirstOrThrow();
 }
