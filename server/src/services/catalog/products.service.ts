@@ -17,7 +17,7 @@ async function getOffers(context: Context, partKey: string, tier: Tier): Promise
 export async function getProduct(context: Context, sku: string, tier: Tier): Promise<Product> {
     const { partKey, hasSubstitutes, ...product } = await getProductRow(context, sku, tier);
     const substitutes = hasSubstitutes ? (await getOffers(context, partKey, tier)).substitutes : [];
-    return { ...product, substituteSkus: substitutes.flatMap(({ listings }) => listings[0]?.sku ?? []) };
+    return { substituteSkus: substitutes.flatMap(({ listings }) => listings[0]?.sku ?? []), ...product };
 }
 
 export async function getProductAlternatives(context: Context, sku: string, tier: Tier): Promise<ProductAlternatives> {

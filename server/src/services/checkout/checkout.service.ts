@@ -41,7 +41,7 @@ async function lockCartLines({ db }: Context, buyer: Actor, items: CheckoutReque
         if (!listing) changedLines.push({ ...offer, reason: 'unavailable' });
         else if (qty > listing.availableQty) changedLines.push({ ...offer, reason: 'insufficient_stock' });
         else if (repricedSkus.has(sku)) changedLines.push({ ...offer, reason: 'price_changed' });
-        else lines.push({ ...listing, qty });
+        else lines.push({ qty, ...listing });
     }
     if (changedLines.length > 0) {
         throw new AppError('cart_changed', `items: ${changedLines.length} line(s) differ in price or stock.`, {
@@ -55,7 +55,7 @@ function groupLinesByStore(buyer: Actor, cartLines: CartLine[]): StoreGroup[] {
     const groups = new Map<string, StoreGroup>();
     for (const { store, availableQty, isRetailServiceable, ...line } of cartLines) {
         const group = groups.get(store.id) ?? { store, lines: [] };
-        group.lines.push({ ...line, isVoucherEligible: isRetailServiceable && buyer.tier === 'RETAIL' });
+        group.lines.push({ isVoucherEligible: isRetailServiceable && buyer.tier === 'RETAIL', ...line });
         groups.set(store.id, group);
     }
     return [...groups.values()];

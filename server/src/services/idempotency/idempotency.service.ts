@@ -36,7 +36,7 @@ export function runIdempotently<ContextType extends Context, Result>(
     return runInTransaction(context, async (context) => {
         if (!idempotencyKey) return work(context);
 
-        const insertedRows = await insertKey(context.db, { ...idempotencyKey, createdAt: context.clock.now() });
+        const insertedRows = await insertKey(context.db, { createdAt: context.clock.now(), ...idempotencyKey });
         if (insertedRows.length === 0) {
             const stored = await getStoredKey(context.db, idempotencyKey);
             if (stored.fingerprint === idempotencyKey.fingerprint) return stored.result as Result;
@@ -46,7 +46,7 @@ export function runIdempotently<ContextType extends Context, Result>(
             );
         }
         const result = await work(context);
-        await updateKeyResult(context.db, { ...idempotencyKey, result: JSON.stringify(result ?? null) });
+        await updateKeyResult(context.db, { result: JSON.stringify(result ?? null), ...idempotencyKey });
         return result;
     });
 }

@@ -41,8 +41,6 @@ export async function createOrder(
     const status = isVietQr && amounts.total > 0 ? 'pending_payment' : 'awaiting_confirmation';
     const identity = { id: createId(), buyerId: buyer.userId, storeId: store.id, status } as const;
     const [insertedRow] = await insertOrder(context.db, {
-        ...identity,
-        ...amounts,
         codePrefix: `KZ${formatInVietnamTime(createdAt, 'yyMMdd')}`,
         nextAction: status === 'awaiting_confirmation' ? 'confirm' : null,
         payMethod,
@@ -56,11 +54,13 @@ export async function createOrder(
         note: note || null,
         bankAccount: isVietQr ? store.bankAccount : null,
         searchText: buildSearchText([buyer.displayName, address.name, address.phone]),
-        linesJson: JSON.stringify(lines.map((line, index) => ({ ...line, lineNumber: index + 1 }))),
+        linesJson: JSON.stringify(lines.map((line, index) => ({ lineNumber: index + 1, ...line }))),
         expiresAt: isVietQr ? addHours(createdAt, PAYMENT_WINDOW_HOURS) : null,
-        createdAt
+        createdAt,
+        ...identity,
+        ...amounts
     });
-    const order = { ...identity, ...requireFound(insertedRow, `Order ${identity.id}`), due: amounts.total };
+    const order = { code: requireFound(insertedRow, `Order ${identity.id}`).code, due: amounts.total, ...identity };
 
     await reserveUnits(context, order.id, buyer.userId, lines);
     await applyOrderPoints(context, order, { delta: -amounts.pointsUsed, reason: 'order_spend', refId: order.id });

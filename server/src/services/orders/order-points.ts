@@ -9,5 +9,5 @@ export async function applyOrderPoints(
     change: Pick<PointsChange, 'delta' | 'reason' | 'refId'>
 ): Promise<void> {
     if (!order.buyerId || change.delta === 0) return;
-    await applyPointsChange(context, { ...change, userId: order.buyerId, orderId: order.id, note: order.code });
+    await applyPointsChange(context, { userId: order.buyerId, orderId: order.id, note: order.code, ...change });
 }

@@ -22,9 +22,9 @@ export function buildProofImageUrl(orderId: string, proofId: string): string {
 function buildProofView(order: OrderRecord, proof: ProofRecord, parties: Party[]): PaymentProof {
     const { imageId, ...fields } = proof;
     return {
-        ...fields,
         imageUrl: imageId && buildProofImageUrl(order.id, proof.id),
-        actions: listProofActions(order, proof, parties)
+        actions: listProofActions(order, proof, parties),
+        ...fields
     };
 }
 
@@ -68,6 +68,8 @@ export async function getOrder(context: Context, actor: Actor, orderId: string):
     const parties = getParties(actor, order);
     const isStoreSide = parties.some((party) => party !== 'buyer');
     return {
+        serverTime: context.clock.now().toISOString(),
+        actions: listOrderActions(order, parties),
         ...order,
         items: order.items.map(({ productId, ...line }) => line),
         proofs: order.proofs.map((proof) => buildProofView(order, proof, parties)),
@@ -77,8 +79,6 @@ export async function getOrder(context: Context, actor: Actor, orderId: string):
         vietqr:
             order.status === 'pending_payment' && order.bankAccount
                 ? buildVietQr(order.bankAccount, order.due, order.code)
-                : null,
-        serverTime: context.clock.now().toISOString(),
-        actions: listOrderActions(order, parties)
+                : null
     };
 }

@@ -26,17 +26,25 @@ function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: V
     else groups.set(key, [value]);
 }
 
+type KeyFunction = (phrase: Pick<Phrase<unknown>, 'tokens' | 'key'>) => string | number;
+
+const getKeyLength: KeyFunction = ({ key }) => key.length;
+const getInitial: KeyFunction = ({ key }) => key.charAt(0);
+
+function joinSoundKeys({ tokens }: { tokens: Token[] }): string {
+    return tokens.map((token) => getSoundKey(token.folded)).join(' ');
+}
+
 /** Finds phrases by their exact, regional, misspelled or half-typed form. Callers compare the accents. */
 export class PhraseIndex<Meaning> {
     private readonly phrasesByKey = new Map<string, Phrase<Meaning>[]>();
-    private readonly phrasesBySound = new Map<string, Phrase<Meaning>[]>();
-    private readonly phrasesByLength = new Map<number, Phrase<Meaning>[]>();
-    private readonly phrasesByInitial = new Map<string, Phrase<Meaning>[]>();
     private readonly phrasesBySecondWord = new Map<string, Phrase<Meaning>[]>();
-    private readonly words = new Map<string, { token: Token; soundKey: string }>();
+    private readonly words = new Map<string, Token>();
     private readonly marksByFoldedWord = new Map<string, number[]>();
     private readonly keyPrefixes = new Set<string>();
-    private phraseCount = 0;
+    private readonly phrases: Phrase<Meaning>[] = [];
+    /** Built at first use, because the symptoms' index is never searched by them. */
+    private readonly groupsByKeyFunction = new Map<KeyFunction, Map<unknown, Phrase<Meaning>[]>>();
 
     addPatterns(patterns: PhrasePatterns, meaning: Meaning): void {
         for (const text of new Set(patterns.split(',').flatMap(expandChoices))) {
@@ -45,18 +53,16 @@ export class PhraseIndex<Meaning> {
     }
 
     addPhrase(wordTexts: string[], meaning: Meaning): void {
-        const words = wordTexts.map((text) => this.internWord(text));
-        const tokens = words.map((word) => word.token);
+        const tokens = wordTexts.map((text) => this.internWord(text));
         let key = '';
         for (const token of tokens) {
             this.keyPrefixes.add(key);
             key += token.folded;
         }
-        const phrase = { tokens, key, meaning, priority: this.phraseCount++ };
+        const phrase = { tokens, key, meaning, priority: this.phrases.length };
+        this.phrases.push(phrase);
+        this.groupsByKeyFunction.clear();
         appendToGroup(this.phrasesByKey, key, phrase);
-        appendToGroup(this.phrasesBySound, words.map((word) => word.soundKey).join(' '), phrase);
-        appendToGroup(this.phrasesByLength, key.length, phrase);
-        appendToGroup(this.phrasesByInitial, key.charAt(0), phrase);
         if (tokens[1]) appendToGroup(this.phrasesBySecondWord, tokens[1].folded, phrase);
     }
 
@@ -78,29 +84,38 @@ export class PhraseIndex<Meaning> {
     }
 
     findBySound(tokens: Token[]): Phrase<Meaning>[] {
-        return this.phrasesBySound.get(tokens.map((token) => getSoundKey(token.folded)).join(' ')) ?? [];
+        return this.findGroup(joinSoundKeys, joinSoundKeys({ tokens }));
     }
 
     findByOneEdit(tokens: Token[]): Phrase<Meaning>[] {
         const key = joinFolded(tokens);
-        return [key.length - 1, key.length, key.length + 1].flatMap(
-            (length) => this.phrasesByLength.get(length)?.filter((phrase) => isOneEditApart(key, phrase.key)) ?? []
+        return [key.length - 1, key.length, key.length + 1].flatMap((length) =>
+            this.findGroup(getKeyLength, length).filter((phrase) => isOneEditApart(key, phrase.key))
         );
     }
 
     findByPrefix(tokens: Token[]): Phrase<Meaning>[] {
         const key = joinFolded(tokens);
-        return this.phrasesByInitial.get(key.charAt(0))?.filter((phrase) => phrase.key.startsWith(key)) ?? [];
+        return this.findGroup(getInitial, key.charAt(0)).filter((phrase) => phrase.key.startsWith(key));
     }
 
-    private internWord(text: string) {
-        let word = this.words.get(text);
-        if (!word) {
-            const token = createToken(text);
-            word = { token, soundKey: getSoundKey(token.folded) };
-            this.words.set(text, word);
+    private findGroup(getKey: KeyFunction, key: string | number): Phrase<Meaning>[] {
+        let groups = this.groupsByKeyFunction.get(getKey);
+        if (!groups) {
+            groups = new Map();
+            for (const phrase of this.phrases) appendToGroup(groups, getKey(phrase), phrase);
+            this.groupsByKeyFunction.set(getKey, groups);
+        }
+        return groups.get(key) ?? [];
+    }
+
+    private internWord(text: string): Token {
+        let token = this.words.get(text);
+        if (!token) {
+            token = createToken(text);
+            this.words.set(text, token);
             appendToGroup(this.marksByFoldedWord, token.folded, token.marks);
         }
-        return word;
+        return token;
     }
 }

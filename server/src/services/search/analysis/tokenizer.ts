@@ -33,6 +33,7 @@ const foldedWords = new Map<string, Token>();
 
 /** Gives tyre sizes, oil grades and units one spelling each: "90 90 14" is "90/90-14" and "0,8L" is "800ml". */
 function normalizeSizes(text: string): string {
+    if (!hasDigit(text)) return text;
     return text
         .replace(/\b([5-9]0|1\d0)[ /.-]{0,3}([6-9]0|100)[ /.r-]{1,3}(1\d|21)(?!\d)/g, '$1/$2-$3 ')
         .replace(/\b([23])[.,]?(00|25|50|75)[ /x-]{1,3}(1\d)\b/g, '$1.$2-$3')
