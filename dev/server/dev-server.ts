@@ -39,8 +39,7 @@ export function createWebAppRouter(webAppDirectory: string): express.Router {
         .use((_request, response, next) => {
             // The panel's policy forbids the WebAssembly barcode decoder that the browser build uses.
             response.removeHeader('Content-Security-Policy');
-            // Compressing the unminified bundle on every page load costs more than sending it over loopback.
-            response.setHeader('Cache-Control', 'no-cache, no-transform');
+            response.setHeader('Cache-Control', 'no-cache');
             next();
         })
         .use(express.static(webAppDirectory))

@@ -33,13 +33,13 @@ export function createApp(context: ServerContext): Express {
     // Before the HTTPS check: load balancers probe the server directly.
     app.use('/health', createHealthRouter(context));
     if (config.requireHttps) app.use(rejectPlainHttp);
-    app.use(createAddressRateLimit(config), compression());
+    app.use(createAddressRateLimit(config));
 
     app.use(PANEL_COOKIE_PATH, cookieParser());
     app.use(API_PREFIX, createApiRouter(context));
-    app.use(DOCS_PATH, createDocsRouter());
+    app.use(DOCS_PATH, compression(), createDocsRouter());
     app.use('/api', rejectUnknownRoute);
-    app.use('/admin', createPanelRouter(config.panelDirectory));
+    app.use('/admin', compression(), createPanelRouter(config.panelDirectory));
     app.use(createErrorHandler(logger));
     return app;
 }

@@ -49,15 +49,22 @@ function runQuery(client: pg.PoolClient, text: string, values: unknown[]): Promi
     );
 }
 
+function adaptClient(client: pg.PoolClient): PostgresPoolClient {
+    const query = (text: string, values: unknown[]) => runQuery(client, text, values);
+    // Kysely's other overload takes a cursor, which only streamed queries use.
+    return { query, release: (destroy?: boolean) => client.release(destroy) } as unknown as PostgresPoolClient;
+}
+
 /** Adapts `pool` for Kysely so that the queries of `definePreparedQuery` run as named statements. */
 export function createPreparingPool(pool: pg.Pool): PostgresPool {
+    const adaptedClients = new WeakMap<pg.PoolClient, PostgresPoolClient>();
     return {
         end: () => pool.end(),
         async connect() {
             const client = await pool.connect();
-            const query = (text: string, values: unknown[]) => runQuery(client, text, values);
-            // Kysely's other overload takes a cursor, which only streamed queries use.
-            return { query, release: client.release } as unknown as PostgresPoolClient;
+            const adaptedClient = adaptedClients.get(client) ?? adaptClient(client);
+            adaptedClients.set(client, adaptedClient);
+            return adaptedClient;
         }
     };
 }

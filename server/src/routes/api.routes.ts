@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { IDEMPOTENCY_KEY_HEADER, MAX_JSON_BODY_BYTES, type HttpMethod } from '@kho-zin/contract';
+import compression from 'compression';
 import express, { type Request, type RequestHandler, type Router } from 'express';
 import { ipKeyGenerator } from 'express-rate-limit';
 import type { ServerContext } from '../context';
@@ -12,6 +13,7 @@ import { authenticateToken } from '../services/auth';
 import type { FileContent } from '../services/files';
 import { createIdempotencyKey } from '../services/idempotency';
 import { sendFile } from './file-response';
+import { sendJson } from './json-response';
 
 const readJsonBody = promisify(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
@@ -56,7 +58,7 @@ function createRequestHandler(context: ServerContext, { route, handle }: RouteHa
         response.setHeader('Cache-Control', 'no-store');
         if (route.response === 'file') await sendFile(response, result as FileContent);
         else if (route.response === 'empty') response.status(204).end();
-        else response.json(result);
+        else await sendJson(request, response, result);
     };
 }
 
@@ -78,10 +80,11 @@ function getFirstSegment(path: string): string | undefined {
 export function createApiRouter(context: ServerContext): RequestHandler {
     const routersBySegment = new Map<string | undefined, Router>();
     for (const handler of ROUTE_HANDLERS.toSorted(compareSpecificity)) {
-        const { method, path } = handler.route;
+        const { method, path, response } = handler.route;
+        const middleware = response === 'file' ? [compression()] : [];
         const router = routersBySegment.get(getFirstSegment(path)) ?? express.Router();
         routersBySegment.set(getFirstSegment(path), router);
-        router[method.toLowerCase() as Lowercase<HttpMethod>](path, createRequestHandler(context, handler));
+        router[method.toLowerCase() as Lowercase<HttpMethod>](path, middleware, createRequestHandler(context, handler));
     }
     return (request, response, next) => {
         const router = routersBySegment.get(getFirstSegment(request.path));

@@ -2,6 +2,7 @@ import { Writable } from 'node:stream';
 import {
     authRoutes,
     buildRouteUrl,
+    catalogRoutes,
     MAX_JSON_BODY_BYTES,
     pointsRoutes,
     ROUTE_GROUPS,
@@ -11,7 +12,15 @@ import supertest from 'supertest';
 import { createLogger } from '../../src/config';
 import { ROUTE_HANDLERS } from '../../src/controllers';
 import { encodeCursor } from '../../src/db';
-import { createAdmin, createGuest, createUser, setUpTestServer, waitUntil } from '../support';
+import {
+    createAdmin,
+    createGuest,
+    createProduct,
+    createStore,
+    createUser,
+    setUpTestServer,
+    waitUntil
+} from '../support';
 
 let logOutput = '';
 const logStream = new Writable({
@@ -105,5 +114,21 @@ test('a changed hotline reaches guests', async () => {
     expect(await createGuest(server).call(settingsRoutes.getPublicSettings)).toMatchObject({
         hotline: '19000000',
         installRewardPoints: 20_000
+    });
+});
+
+describe('a large JSON reply', () => {
+    const description = 'Má phanh chính hãng. '.repeat(100);
+
+    test.each([
+        ['gzip, br', 'gzip'],
+        ['identity', undefined],
+        ['gzip;q=0', undefined]
+    ])('with Accept-Encoding "%s" has the encoding %s', async (acceptedEncodings, expectedEncoding) => {
+        const { sku } = await createProduct(server, (await createStore(server)).id, { description });
+        const { headers, body } = await supertest(server.url)
+            .get(buildRouteUrl(catalogRoutes.getProduct, { sku }))
+            .set('Accept-Encoding', acceptedEncodings);
+        expect([headers['content-encoding'], body.description]).toEqual([expectedEncoding, description]);
     });
 });
