@@ -4,7 +4,10 @@ create view current_sort_keys as
 select product_id as id, substr(lexeme, 3) collate "C" as kind, substr(lexeme, 3) = kind as is_primary,
     listing.store_id, part_key, retail_price, price_c04, price_c03, price_c02, price_c01
 from search_documents,
-    lateral (select * from products where id = product_id limit 1) as listing,
+    lateral (
+        select store_id, part_key, retail_price, price_c04, price_c03, price_c02, price_c01
+        from products where id = product_id limit 1
+    ) as listing,
     unnest(tsvector_to_array(lexemes)) as lexeme
 where lexeme like 'k:%';
 
