@@ -64,7 +64,8 @@ export async function createEventBus(io: Server, databaseUrl: string, logger: Lo
 
     return {
         publish(event) {
-            if (peerMonitor.isOnlyProcess()) {
+            // A process that does not hear its own heartbeat would not hear the others either.
+            if (peerMonitor.isOnlyProcess() && adapter.getSilenceMs() < 2 * HEARTBEAT_INTERVAL_MS) {
                 hasWithheldEvents = true;
             } else {
                 scheduleBatch();

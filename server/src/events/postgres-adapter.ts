@@ -12,7 +12,7 @@ const DRAIN_POLL_MS = 5;
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 
 /** Returns the pool as the adapter uses it: `connect` for its listening client, and `query` for everything else. */
-function createAdapterPool(pool: pg.Pool, onReconnect: () => void): pg.Pool {
+function createAdapterPool(pool: pg.Pool, onReconnect: () => void, onNotification: () => void): pg.Pool {
     let hasListener = false;
     let wasInterrupted = false;
 
@@ -26,6 +26,7 @@ function createAdapterPool(pool: pg.Pool, onReconnect: () => void): pg.Pool {
         });
         // Any notification, such as this process's own heartbeat, proves that LISTEN is in effect again.
         if (wasInterrupted) client.once('notification', onReconnect);
+        client.on('notification', onNotification);
         client.once('end', () => {
             hasListener = false;
             wasInterrupted = true;
@@ -44,12 +45,14 @@ export async function attachPostgresAdapter(
     databaseUrl: string,
     logger: Logger,
     onReconnect: () => void
-): Promise<{ isPublishing(): boolean; close(): Promise<void> }> {
+): Promise<{ isPublishing(): boolean; getSilenceMs(): number; close(): Promise<void> }> {
     const pool = createPool(databaseUrl, CONNECTION_COUNT, logger);
     // Fails fast on an unreachable database, where the adapter would retry in silence.
     await pool.query('select 1');
+    let lastNotificationTime = -Infinity;
+    const adapterPool = createAdapterPool(pool, onReconnect, () => (lastNotificationTime = performance.now()));
     io.adapter(
-        createAdapter(createAdapterPool(pool, onReconnect), {
+        createAdapter(adapterPool, {
             payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
             errorHandler: (error) => logger.warn({ error }, 'Cluster event was not delivered')
         })
@@ -68,6 +71,7 @@ export async function attachPostgresAdapter(
 
     return {
         isPublishing,
+        getSilenceMs: () => performance.now() - lastNotificationTime,
         async close() {
             await drainPool();
             await io.sockets.adapter.close();
