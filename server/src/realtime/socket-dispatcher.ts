@@ -34,7 +34,9 @@ export function createSocketDispatcher(
         const handler = requireFound(handlersByName.get(name), 'The socket event');
         const definition: ClientEventDefinition = clientEvents[handler.name];
         let { actor } = socket.data;
-        if (actor && !handler.checksSession) actor = await authenticateSession(context, actor.sessionId);
+        // Any other access level depends on memberships, which must be current.
+        const skipsReload = handler.checksSession && definition.access === 'user';
+        if (actor && !skipsReload) actor = await authenticateSession(context, actor.sessionId);
         assertAccessLevel(actor, definition.access);
         return handler.handle({ socket, actor, payload: parseInput(definition.payload, input, 'payload') });
     }

@@ -3,7 +3,7 @@ import { chatRoutes } from '@kho-zin/contract';
 import { sendMessage } from '../../src/services/chat';
 import { createStore, createUser, setUpTestServer, type TestStore, type TestUser } from '../support';
 
-// Messages that are sent in one tick, beyond the first four, share a statement.
+// Messages that are sent in one tick, beyond the first three, share a statement.
 const CONVERSATION_COUNT = 10;
 
 const server = setUpTestServer();

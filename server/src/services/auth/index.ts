@@ -2,7 +2,7 @@ export { authenticateSession, authenticateToken } from './authentication.service
 export * from './login-change.service';
 export * from './password.service';
 export * from './push-token.service';
-export { buildSessionActorQuery } from './session-actor.repository';
+export { buildSessionUserQuery } from './session-actor.repository';
 export * from './sessions.service';
 export * from './sign-in.service';
 export { getTokenExpiry } from './tokens';

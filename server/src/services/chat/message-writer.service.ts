@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createBatchQueue } from '../../batch-queue';
 import type { Context } from '../../context';
 import { isConstraintViolation, type Database } from '../../db';
@@ -9,14 +10,15 @@ import {
     type MessageDraft
 } from './send-message.repository';
 
-type MessageQueue = (draft: MessageDraft) => Promise<InsertedMessage | undefined>;
+type MessageWriter = (draft: MessageDraft) => Promise<InsertedMessage | undefined>;
 
 // Under load, messages share a statement and a commit, and leave the pool's other connections to requests.
-const QUEUE_LIMITS = { maxConcurrency: 4, maxBatchSize: 50 };
+const QUEUE_LIMITS = { maxConcurrency: 3, maxBatchSize: 50 };
 // Far below PostgreSQL's deadlock_timeout, so that a batch neither delays the queue nor aborts another transaction.
 const BATCH_LOCK_TIMEOUT_MS = 100;
+const MAX_CONCURRENT_RETRIES = 6;
 
-const queuesByDatabase = new WeakMap<Database, MessageQueue>();
+const writersByDatabase = new WeakMap<Database, MessageWriter>();
 
 async function insertDrafts(
     context: Context,
@@ -31,15 +33,6 @@ async function insertDrafts(
     return drafts.map((_draft, index) => rows.find((row) => row.draftIndex === index));
 }
 
-function getMessageQueue(context: Context): MessageQueue {
-    let queue = queuesByDatabase.get(context.db);
-    if (!queue) {
-        queue = createBatchQueue((drafts) => insertDrafts(context, drafts, BATCH_LOCK_TIMEOUT_MS), QUEUE_LIMITS);
-        queuesByDatabase.set(context.db, queue);
-    }
-    return queue;
-}
-
 async function insertDraftAlone(context: Context, draft: MessageDraft): Promise<InsertedMessage | undefined> {
     try {
         const [inserted] = await insertDrafts(context, [draft], 0);
@@ -50,10 +43,26 @@ async function insertDraftAlone(context: Context, draft: MessageDraft): Promise<
     }
 }
 
-/** Commits a message. Returns undefined when it is refused or its client id is already stored. */
-export async function writeMessage(context: Context, draft: MessageDraft): Promise<InsertedMessage | undefined> {
-    if (context.transaction) return insertDraftAlone(context, draft);
+function createMessageWriter(context: Context): MessageWriter {
+    const limitRetries = pLimit(MAX_CONCURRENT_RETRIES);
+    const insertInBatch = createBatchQueue(
+        (drafts: MessageDraft[]) =>
+            insertDrafts(context, drafts, BATCH_LOCK_TIMEOUT_MS).catch((error: unknown) => {
+                if (!isConstraintViolation(error, CLIENT_ID_CONSTRAINT)) {
+                    context.logger.warn({ error }, 'Message batch failed and will be retried per message');
+                }
+                return [];
+            }),
+        QUEUE_LIMITS
+    );
     // Another draft of the batch may be the cause of a failure, so only the attempt alone decides.
-    const inserted = await getMessageQueue(context)(draft).catch(() => undefined);
-    return inserted ?? insertDraftAlone(context, draft);
+    return async (draft) => (await insertInBatch(draft)) ?? limitRetries(() => insertDraftAlone(context, draft));
+}
+
+/** Commits a message. Returns undefined when it is refused or its client id is already stored. */
+export function writeMessage(context: Context, draft: MessageDraft): Promise<InsertedMessage | undefined> {
+    if (context.transaction) return insertDraftAlone(context, draft);
+    const write = writersByDatabase.get(context.db) ?? createMessageWriter(context);
+    writersByDatabase.set(context.db, write);
+    return write(draft);
 }

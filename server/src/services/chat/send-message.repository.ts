@@ -1,7 +1,7 @@
 import type { CardReference, ChatSide, LocalizedText, MessageKind } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { definePreparedQuery, type ParamFactory } from '../../db';
-import { buildSessionActorQuery } from '../auth';
+import { buildSessionUserQuery } from '../auth';
 import { buildConversationNotificationUpsert, type StoredNotification } from '../notifications';
 
 export const CLIENT_ID_CONSTRAINT = 'messages_client_id_key';
@@ -47,6 +47,8 @@ interface MessageParams {
  */
 export const insertMessages = definePreparedQuery((db, param: ParamFactory<MessageParams>) => {
     const isFromBuyer = sql`(buyer_id = sender.user_id)`;
+    // set_config in the condition runs before any row is locked, and saves a statement of its own.
+    // `= any(array[…])` cannot be hashed, so the planner looks each conversation up by its key.
     return sql<InsertedMessage>`
         with conversation as (
             update conversations
@@ -59,7 +61,7 @@ export const insertMessages = definePreparedQuery((db, param: ParamFactory<Messa
                     photos jsonb, card jsonb, preview jsonb, "createdAt" timestamptz
                 )
             ) with ordinality as draft (session_id, conversation_id, client_id, kind, text, photos, card, preview, created_at),
-            lateral ${buildSessionActorQuery(db, sql.ref('draft.sessionId'), param('erasureCutoff'))} as sender
+            lateral ${buildSessionUserQuery(db, sql.ref('draft.sessionId'), param('erasureCutoff'))} as sender
             where (select set_config('lock_timeout', ${param('lockTimeoutMs')}, true)) is not null
                 and id = any(array[conversation_id]) and (${isFromBuyer} or conversations.store_id = sender.store_id)
                 and not is_blocked_by_buyer and not is_blocked_by_staff
