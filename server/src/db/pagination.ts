@@ -16,9 +16,20 @@ export function decodeCursor<Schema extends z.ZodType>(cursor: string, schema: S
 }
 
 /** Returns the first `limit` of `rows`, with a cursor when there are more. */
-export function createPage<Row>(rows: Row[], limit: number, getCursorValue: (row: Row) => unknown): Page<Row> {
-    const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-    return { items: rows.slice(0, limit), nextCursor: lastRow ? encodeCursor(getCursorValue(lastRow)) : null };
+export function createPage<Row>(
+    rows: Row[],
+    limit: number,
+    getCursorValue: (row: Row) => unknown,
+    hasMore = false
+): Page<Row> {
+    const items = rows.slice(0, limit);
+    const lastRow = hasMore || rows.length > limit ? items.at(-1) : undefined;
+    return { items, nextCursor: lastRow ? encodeCursor(getCursorValue(lastRow)) : null };
+}
+
+export interface PageRequest extends PageQuery {
+    /** An earlier statement found more rows than `limit`, so the list goes on even if one of them has since left it. */
+    hasMore?: boolean;
 }
 
 export interface PageOrder<DB, Table extends keyof DB> {
@@ -49,7 +60,7 @@ export function seekPage<DB, Table extends keyof DB, Row>(
 /** Runs `query` with keyset pagination, so that a deep page costs the same as the first when an index covers the keys. */
 export async function fetchPage<DB, Table extends keyof DB, Row>(
     query: SelectQueryBuilder<DB, Table, Row>,
-    { limit, cursor }: PageQuery,
+    { limit, cursor, hasMore }: PageRequest,
     order: PageOrder<DB, Table>
 ): Promise<Page<Row>> {
     const rows = await seekPage(query, cursor, order)
@@ -57,6 +68,6 @@ export async function fetchPage<DB, Table extends keyof DB, Row>(
         .select(sql`json_build_array(${sql.join(toExpressions(order.keys))})`.as('pageKey'))
         .$castTo<{ pageKey: unknown }>()
         .execute();
-    const { items, nextCursor } = createPage(rows, limit, (row) => row.pageKey);
+    const { items, nextCursor } = createPage(rows, limit, (row) => row.pageKey, hasMore);
     return { items: items.map(({ pageKey, ...row }) => row as Row), nextCursor };
 }

@@ -1,4 +1,4 @@
-import { catalogRoutes, getPartKey, searchRoutes } from '@kho-zin/contract';
+import { catalogRoutes, getPartKey, referenceRoutes, searchRoutes } from '@kho-zin/contract';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { indexProducts } from '../../src/services/search';
@@ -334,6 +334,14 @@ describe('paging', () => {
         const items = await collectPages((cursor) => shop.search({ ...query, limit: cursor ? 100 : 1, cursor }));
         const skus = items.map((item) => item.sku);
         expect([skus.length, new Set(skus).size]).toEqual([expectedCount, expectedCount]);
+    });
+
+    test('a substitution is found behind thousands of matches that have none', async () => {
+        const { partNo, partKey } = shop.products[1]!;
+        const link = { partKey: 'OLD1', partNo: 'OLD-1', substituteKey: partKey, substituteNo: partNo };
+        await server.context.db.insertInto('partSubstitutes').values(link).execute();
+        const page = await createGuest(server).call(referenceRoutes.listReferenceSubstitutes, { query: { q: 'còi' } });
+        expect(page).toMatchObject({ items: [{ partNo: 'OLD-1' }], nextCursor: null });
     });
 
     test.each(['relevance', 'price_asc'])('a foreign cursor is refused when sorting by %s', async (sort) => {

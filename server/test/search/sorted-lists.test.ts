@@ -137,6 +137,18 @@ describe('a reference table searched by name', () => {
         expect(new Set(names.slice(names.indexOf(MENTIONING_NAME)))).toEqual(new Set([MENTIONING_NAME]));
     });
 
+    test('ranks a part by the listing that fits best, not by the one that sells best', async () => {
+        await createSearchableStore(server, [
+            { partNo: 'FITTED-1', name: 'Lọc gió Vision', onHand: 0 },
+            { partNo: 'OTHER-1', name: 'Lọc gió' }
+        ]);
+        const shop = await createSearchableStore(server, [
+            { partNo: 'FITTED-1', sku: 'FITTED-1-B', name: 'Nắp lọc gió' }
+        ]);
+        expect(await shop.findNames({ q: 'lọc gió vision' })).toEqual(['Nắp lọc gió']);
+        expect((await collectParts('lọc gió vision')).map(({ partNo }) => partNo)).toEqual(['FITTED-1', 'OTHER-1']);
+    });
+
     test('drops no word of the search', async () => {
         expect(await collectParts('bố thắng zzqq')).toEqual([]);
     });

@@ -55,13 +55,13 @@ async function buildCondition(
     criteria: ListingCriteria,
     { sort, direction, cursor }: Pick<ListingListQuery, 'sort' | 'direction' | 'cursor'>,
     limit: number
-): Promise<Expression<SqlBool>> {
+): Promise<{ condition: Expression<SqlBool>; hasMore?: boolean }> {
     const filter = buildFilter(criteria);
-    if (!criteria.searchStages) return filter;
+    if (!criteria.searchStages) return { condition: filter };
     const stages = SORTS_BY_KIND.includes(sort) ? criteria.searchStages : [matchAnyResult(criteria.searchStages)];
     const order = { keys: SORT_KEYS[sort], direction };
-    const productIds = await findSortedMatchIds(db, stages, { filter, order, cursor, limit });
-    return sql`${filter} and ${matchProductIds(productIds)}`;
+    const productIds = await findSortedMatchIds(db, stages, { filter, order, cursor, limit: limit + 1 });
+    return { condition: sql`${filter} and ${matchProductIds(productIds)}`, hasMore: productIds.length > limit };
 }
 
 function selectListingSummaries(db: Database): ListingQuery<ListingSummary> {
@@ -96,11 +96,15 @@ export async function findListingPage(
     criteria: ListingCriteria,
     query: ListingListQuery
 ): Promise<Page<ListingSummary>> {
-    const condition = await buildCondition(db, criteria, query, query.limit + 1);
-    return fetchPage(selectListingSummaries(db).where(condition), query, {
-        keys: SORT_KEYS[query.sort],
-        direction: query.direction
-    });
+    const { condition, hasMore } = await buildCondition(db, criteria, query, query.limit);
+    return fetchPage(
+        selectListingSummaries(db).where(condition),
+        { hasMore, ...query },
+        {
+            keys: SORT_KEYS[query.sort],
+            direction: query.direction
+        }
+    );
 }
 
 export function findListing(db: Database, sku: string): Promise<Listing | undefined> {
@@ -127,7 +131,7 @@ export async function findMatchingListingRecords(
     criteria: ListingCriteria,
     limit: number
 ): Promise<ListingRecord[]> {
-    const condition = await buildCondition(db, criteria, { sort: 'created', direction: 'asc' }, limit);
+    const { condition } = await buildCondition(db, criteria, { sort: 'created', direction: 'asc' }, limit);
     return loadListingRecords(db, selectListingRecords(db).where(condition).limit(limit));
 }
 

@@ -1,8 +1,8 @@
-import { TIERS, type BankAccount, type CartStore, type ShippingRates, type Tier } from '@kho-zin/contract';
+import { type BankAccount, type CartStore, type ShippingRates, type Tier } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 import { definePreparedQuery, type Database, type ParamFactory } from '../../db';
-import { IS_ON_SALE, selectTierPrice } from '../listings';
+import { IS_ON_SALE, mapTiers, selectTierPrice } from '../listings';
 import type { NewOrderLine } from '../orders';
 import { selectStoreSummaries } from '../stores';
 
@@ -51,10 +51,7 @@ function defineListingLock(tier: Tier) {
     );
 }
 
-const LISTING_LOCKS = Object.fromEntries(TIERS.map((tier) => [tier, defineListingLock(tier)])) as Record<
-    Tier,
-    ReturnType<typeof defineListingLock>
->;
+const LISTING_LOCKS = mapTiers(defineListingLock);
 
 /** Reads the listings of `skus` that are on sale, and locks their stock rows in the order of `lockStockRows`. */
 export function lockListings(db: Database, skus: string[], tier: Tier): Promise<CheckoutListing[]> {

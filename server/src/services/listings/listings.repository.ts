@@ -1,4 +1,4 @@
-import { getPriceFallbackOrder, type ProductSummary, type Tier } from '@kho-zin/contract';
+import { getPriceFallbackOrder, TIERS, type ProductSummary, type Tier } from '@kho-zin/contract';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { IS_ACTIVE_STORE, selectMediaUrl, type Database, type Tables } from '../../db';
 
@@ -6,6 +6,11 @@ export type ListingQuery<Row> = SelectQueryBuilder<Tables, 'products' | 'stock' 
 
 /** True for a listing that buyers can find and order. Needs `products` and `stores` in the query. */
 export const IS_ON_SALE = sql<SqlBool>`(products.archived_at is null and stores.status = 'verified')`;
+
+/** Creates one value for each tier, such as a prepared query that selects its price. */
+export function mapTiers<Value>(createValue: (tier: Tier) => Value): Record<Tier, Value> {
+    return Object.fromEntries(TIERS.map((tier) => [tier, createValue(tier)])) as Record<Tier, Value>;
+}
 
 /** The price that `tier` pays for the `products` row. Other tiers' prices never leave the database. */
 export function selectTierPrice(tier: Tier): RawBuilder<number> {

@@ -6,10 +6,8 @@ import { IS_ON_SALE } from '../listings';
 
 export type Substitution = Tables['partSubstitutes'];
 
-/** True when the `products` row supersedes another part number. A scalar subquery stays a lookup by key. */
-export const IS_SUBSTITUTE = sql<SqlBool>`(
-    select true from part_substitutes where substitute_key = products.part_key limit 1
-)`;
+/** True when the `products` row supersedes another part number. */
+export const IS_SUBSTITUTE = sql<SqlBool>`products.part_key in (select substitute_key from part_substitutes)`;
 
 /** A whole part number finds its own prefix. */
 export function findPrefixPage(db: Database, { q, ...page }: ReferenceQuery): Promise<Page<ReferencePrefix>> {

@@ -25,3 +25,11 @@ export function matchIndexedDocuments(
 ): Expression<SqlBool> {
     return sql`lexemes @@ any((select ${indexTsqueries}::tsquery[])::tsquery[]) and ${matchDocument(tsquery)}`;
 }
+
+/** Selects the index of the first of `stageTsqueries` that the row matches. */
+export function selectStageIndex(stageTsqueries: string[] | Expression<string[]>): Expression<number> {
+    return sql`(
+        select ordinality - 1 from unnest((select ${stageTsqueries}::tsquery[])) with ordinality as stage (query)
+        where lexemes @@ query limit 1
+    )`;
+}

@@ -1,9 +1,10 @@
-import { getNameKey, getPartKey } from '@kho-zin/contract';
+import { getPartKey } from '@kho-zin/contract';
 import type { Context } from '../../context';
 import { getAccentedLexeme, LEXEMES, tokenize } from './analysis';
 import { getSearchLexicon } from './lexicon.service';
 import { listQueryReadings } from './query-reading.service';
 import { buildStages, type Stage } from './ranking-stages';
+import { matchBrand } from './term-conditions';
 import { ANYTHING, createDocumentQuery, matchAll, matchAny, matchPhrase, NOTHING } from './tsquery';
 
 interface ListingSearch {
@@ -32,7 +33,7 @@ export async function buildListingStages(
     { q, brand, modelLineId, storeId }: ListingSearch
 ): Promise<Stage[] | undefined> {
     const lexemes: string[] = [];
-    if (brand) lexemes.push(getNameKey(brand) ? LEXEMES.brand(getNameKey(brand)) : NOTHING);
+    if (brand) lexemes.push(matchBrand(brand));
     if (modelLineId !== undefined) lexemes.push(modelLineId ? LEXEMES.fittedLine(modelLineId) : NOTHING);
     if (!q && lexemes.length === 0) return undefined;
     const filter = matchAll(storeId ? LEXEMES.store(storeId) : ANYTHING, ...lexemes);

@@ -1,8 +1,8 @@
-import { TIERS, type ProductSummary, type SearchFacets, type Tier } from '@kho-zin/contract';
+import { type ProductSummary, type SearchFacets, type Tier } from '@kho-zin/contract';
 import { sql, type Expression, type SqlBool } from 'kysely';
 import { definePreparedQuery, type Database, type ParamFactory } from '../../db';
-import { buildSummaryColumns, selectProductSummaries } from '../listings';
-import { IS_DOCUMENT_ON_SALE, matchIndexedDocuments } from './document-conditions';
+import { buildSummaryColumns, mapTiers, selectProductSummaries } from '../listings';
+import { IS_DOCUMENT_ON_SALE, matchIndexedDocuments, selectStageIndex } from './document-conditions';
 import type { DocumentQuery } from './tsquery';
 
 export interface RankedProduct {
@@ -42,10 +42,6 @@ function buildEligibleCondition(param: ParamFactory<Pick<WalkParams, 'excludedId
 function selectSummary(db: Database, tier: Tier, productId: string) {
     // The limit keeps the lateral subquery a lookup by key.
     return selectProductSummaries(db, tier).where('products.id', '=', sql.ref<number>(productId)).limit(sql.lit(1));
-}
-
-function mapTiers<Value>(createValue: (tier: Tier) => Value): Record<Tier, Value> {
-    return Object.fromEntries(TIERS.map((tier) => [tier, createValue(tier)])) as Record<Tier, Value>;
 }
 
 const SCOPE_TYPES = { kind: 'text', storeId: 'uuid' };
@@ -95,7 +91,7 @@ export async function walkDocuments(db: Database, params: WalkParams): Promise<R
 }
 
 // The CTE is materialized so that the planner does not answer its limit with a sequential scan.
-const lookUpMatches = definePreparedQuery<
+const selectIndexedMatches = definePreparedQuery<
     LookupParams,
     { matches: [stageIndex: number, rank: number, productId: number][] }
 >(
@@ -105,12 +101,10 @@ const lookUpMatches = definePreparedQuery<
             from search_documents where ${matchIndexedDocuments(param('tsquery'), param('indexTsqueries'))}
         ), first_matches as (select * from matches limit (select ${param('maxMatchCount')}::integer))
         select to_json(array(
-            select array[stage_index, rank, product_id] from first_matches, lateral (
-                select ordinality - 1 as stage_index
-                from unnest((select ${param('stageTsqueries')}::tsquery[])) with ordinality as stage (query)
-                where lexemes @@ query limit 1
-            ) as stage
-            where is_eligible and (stage_index, rank) > ((select ${param('afterStageIndex')}::bigint), (select ${param('afterRank')}::bigint))
+            select array[stage_index, rank, product_id] from first_matches,
+                lateral ${selectStageIndex(param('stageTsqueries'))} as stage (stage_index)
+            where is_eligible and (stage_index, rank) >
+                ((select ${param('afterStageIndex')}::bigint), (select ${param('afterRank')}::bigint))
             order by stage_index, rank limit (select ${param('limit')}::integer)
         )) as matches
         where (select count(*) from first_matches) < (select ${param('maxMatchCount')}::integer)`
@@ -121,7 +115,7 @@ export async function lookUpDocuments(
     db: Database,
     params: LookupParams
 ): Promise<(RankedProduct & { stageIndex: number })[] | undefined> {
-    const [row] = await lookUpMatches(db, params);
+    const [row] = await selectIndexedMatches(db, params);
     return row?.matches.map(([stageIndex, rank, productId]) => ({ productId, rank, stageIndex }));
 }
 

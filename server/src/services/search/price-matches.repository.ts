@@ -23,5 +23,6 @@ export function findSummaryPage(
     list: SortedList,
     tier: Tier
 ): Promise<Page<ProductSummary>> {
-    return fetchPage(selectProductSummaries(db, tier).where(matchProductIds(productIds)), list, list.order);
+    const page = { hasMore: productIds.length > list.limit, ...list };
+    return fetchPage(selectProductSummaries(db, tier).where(matchProductIds(productIds)), page, list.order);
 }

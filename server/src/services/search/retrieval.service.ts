@@ -21,7 +21,7 @@ export const matchPositionSchema = z.object({ stageIndex: z.int().min(-1), rank:
 export type MatchPosition = z.output<typeof matchPositionSchema>;
 export type Match = RankedProduct & MatchPosition;
 
-const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
+export const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
 const SHORT_WALK_LIMIT = 2000;
 const MIN_WALKED_ROWS_PER_MATCH = 3;
 const MAX_LOOKUP_MATCHES = 3000;

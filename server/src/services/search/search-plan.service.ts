@@ -7,6 +7,7 @@ import { getSearchLexicon, type SearchLexicon } from './lexicon.service';
 import { listQueryReadings } from './query-reading.service';
 import { buildStages, type StageInput } from './ranking-stages';
 import { findMatches, hasMatch, type Match, type SearchPlan } from './retrieval.service';
+import { matchBrand } from './term-conditions';
 import { matchAll, matchAny, matchNone, NOTHING } from './tsquery';
 
 /** A search with its first results. `terms` are those of `reading` that were searched for. */
@@ -62,7 +63,7 @@ async function buildScope(
 ): Promise<SearchScope> {
     const { brand, modelLine, modelCode, storeId, inStock } = criteria;
     const conditions: string[] = [];
-    if (brand) conditions.push(getNameKey(brand) ? LEXEMES.brand(getNameKey(brand)) : NOTHING);
+    if (brand) conditions.push(matchBrand(brand));
     if (modelLine) conditions.push(await matchModelLine(context, modelLine, lexicon));
     if (modelCode) conditions.push(matchModelCode(modelCode, lexicon));
     if (storeId) conditions.push(LEXEMES.store(storeId));

@@ -1,3 +1,4 @@
+import { MAX_PAGE_SIZE } from '@kho-zin/contract';
 import type { Database } from '../../db';
 import { LEXEMES } from './analysis';
 import { matchAnyResult, type Stage } from './ranking-stages';
@@ -25,6 +26,8 @@ async function findRareMatchIds(db: Database, list: SortedList, group: MatchGrou
 
 /** Common matches are found by a walk, which goes further when its first matches suggest that it will succeed. */
 async function findGroupIds(db: Database, list: SortedList, group: MatchGroup): Promise<number[]> {
+    // A caller that asks for more than a page needs every match, which no walk finds early.
+    if (list.limit > MAX_PAGE_SIZE + 1) return findRareMatchIds(db, list, group);
     let ids = await walkSortedListings(db, list, group, list.limit * SHORT_WALK_FACTOR);
     const expectedLongCount = (ids.length * LONG_WALK_FACTOR) / SHORT_WALK_FACTOR;
     // Within one kind, a lookup costs less than a long walk.
@@ -50,5 +53,6 @@ export async function findSortedMatchIds(db: Database, stages: Stage[], list: So
         idsByGroup.push(await findGroupIds(db, list, { scope, ...restrictQuery(query, LEXEMES.mention(kind)) }));
     }
     const remainder = restrictQuery(matchAnyResult(otherStages), matchNone(...kinds.map(LEXEMES.mention)));
-    return [...idsByGroup.flat(), ...(await findRareMatchIds(db, list, remainder))];
+    idsByGroup.push(await findRareMatchIds(db, list, remainder));
+    return [...new Set(idsByGroup.flat())];
 }

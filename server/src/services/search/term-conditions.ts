@@ -9,7 +9,7 @@ import {
     type Token
 } from './analysis';
 import { ATTRIBUTES, MAKERS } from './lexicon';
-import { ANYTHING, matchAll, matchAny, matchNone, matchPhrase, matchPrefix } from './tsquery';
+import { ANYTHING, matchAll, matchAny, matchNone, matchPhrase, matchPrefix, NOTHING } from './tsquery';
 
 export interface TermCondition {
     required: string;
@@ -25,6 +25,10 @@ const MIN_NUMBER_PREFIX_LENGTH = 4;
 /** Returns the keys that a typed number may stand for: as typed, with O read as 0, and as a barcode. */
 export function listPartKeys(text: string): string[] {
     return [...new Set([text, text.replace(/o/gi, '0'), getBarcodeKey(text)].map(getPartKey))];
+}
+
+export function matchBrand(brand: string): string {
+    return getNameKey(brand) ? LEXEMES.brand(getNameKey(brand)) : NOTHING;
 }
 
 function matchPartKeyPrefix(text: string): string {
