@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageSchema, defineRoute, idParamsSchema, reasonSchema } from '../core';
+import { createPageSchema, defineRoute, idParamsSchema, reasonBodySchema } from '../core';
 import { emailSchema } from '../identifiers';
 import { managedUserQuerySchema, managedUserSchema, tierChangeSchema } from './managed-user.schemas';
 import { auditEntrySchema, auditQuerySchema, jobStatusSchema, platformOverviewSchema } from './system.schemas';
@@ -35,7 +35,7 @@ export const adminRoutes = {
         method: 'POST',
         path: '/admin/users/:id/suspension',
         summary: 'Suspend a user and end their sessions',
-        body: z.object({ reason: reasonSchema })
+        body: reasonBodySchema
     }),
     restoreUser: defineRoute({
         ...userAction,
@@ -55,7 +55,7 @@ export const adminRoutes = {
         method: 'POST',
         path: '/admin/users/:id/password',
         summary: 'Generate a password for a hotline caller who cannot receive a reset code',
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: z.object({ password: z.string() })
     }),
     listAuditEntries: defineRoute({

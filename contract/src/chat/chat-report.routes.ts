@@ -6,7 +6,7 @@ import {
     idSchema,
     imageQuerySchema,
     pageQuerySchema,
-    reasonSchema
+    reasonBodySchema
 } from '../core';
 import {
     chatReportDetailSchema,
@@ -22,7 +22,7 @@ export const chatReportRoutes = {
         summary: 'Report a conversation, which shows its latest messages to admins',
         access: 'user',
         params: idParamsSchema,
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: z.object({ id: idSchema })
     }),
     listChatReports: defineRoute({

@@ -27,3 +27,4 @@ export function createTextSchema(maxLength: number, minLength = 1): z.ZodString 
 
 export const searchTextSchema = createTextSchema(200, 0);
 export const reasonSchema = createTextSchema(500);
+export const reasonBodySchema = z.object({ reason: reasonSchema });

@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { defineRoute, idParamsSchema, idSchema, imageQuerySchema, MAX_IMAGE_BYTES, reasonSchema } from '../core';
+import { defineRoute, idParamsSchema, idSchema, imageQuerySchema, MAX_IMAGE_BYTES, reasonBodySchema } from '../core';
 import { orderSchema } from './order.schemas';
 import { cashRecordSchema, paymentRecordSchema, proofApprovalSchema, proofUploadSchema } from './payment.schemas';
 
@@ -49,7 +48,7 @@ export const paymentRoutes = {
         summary: 'Reject a transfer photo',
         access: 'user',
         params: proofParamsSchema,
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: orderSchema
     }),
     recordTransfer: defineRoute({

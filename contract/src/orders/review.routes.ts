@@ -1,5 +1,4 @@
-import { z } from 'zod';
-import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema, reasonSchema } from '../core';
+import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema, reasonBodySchema } from '../core';
 import { orderSchema } from './order.schemas';
 import { managedReviewSchema, reviewInputSchema, reviewStatusSchema, storeReviewSchema } from './review.schemas';
 
@@ -36,7 +35,7 @@ export const reviewRoutes = {
         summary: "Report a review of the caller's store to the admins",
         access: 'staff',
         params: idParamsSchema,
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: managedReviewSchema
     }),
     listAdminReviews: defineRoute({

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 import { storeRoleSchema } from '../auth';
-import { createPageSchema, defineRoute, idParamsSchema, idSchema, pageQuerySchema, reasonSchema } from '../core';
+import {
+    createPageSchema,
+    defineRoute,
+    idParamsSchema,
+    idSchema,
+    pageQuerySchema,
+    reasonBodySchema,
+    reasonSchema
+} from '../core';
 import { bankChangeStatusSchema, managedBankChangeSchema } from './bank-account';
 import {
     managedStoreListQuerySchema,
@@ -79,7 +87,7 @@ export const storeAdminRoutes = {
         summary: 'Take a store and its listings off sale',
         access: 'admin',
         params: idParamsSchema,
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: managedStoreSchema
     }),
     restoreStore: defineRoute({
@@ -146,7 +154,7 @@ export const storeAdminRoutes = {
         summary: 'Reject a bank account request',
         access: 'admin',
         params: idParamsSchema,
-        body: z.object({ reason: reasonSchema }),
+        body: reasonBodySchema,
         response: 'empty'
     })
 };

@@ -1,13 +1,10 @@
-import { reasonSchema } from '@kho-zin/contract';
+import { reasonBodySchema } from '@kho-zin/contract';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { z } from 'zod';
 import { useForm } from '../../hooks/useForm';
 import { BottomSheet, Button, FilterChip, Row, type SheetProps } from '../ui';
 import { TextField } from './TextField';
-
-const reasonFormSchema = z.object({ reason: reasonSchema });
 
 interface ReasonSheetProps extends SheetProps {
     title: string;
@@ -29,7 +26,7 @@ function OpenReasonSheet({
 }: ReasonSheetProps): ReactNode {
     const { t } = useTranslation('ui');
     const form = useForm({
-        schema: reasonFormSchema,
+        schema: reasonBodySchema,
         initialValues: { reason: '' },
         onSubmit: async ({ reason }) => {
             await onSubmit(reason);

@@ -1,13 +1,10 @@
-import { reasonSchema } from '@kho-zin/contract';
+import { reasonBodySchema } from '@kho-zin/contract';
 import { Button, Group, Text, Textarea } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import type { ReactElement, ReactNode } from 'react';
-import { z } from 'zod';
 import { useSchemaForm } from '../../hooks';
 import { Form } from '../form/Form';
 import { DialogActions } from './DialogActions';
-
-const reasonFormSchema = z.object({ reason: reasonSchema });
 
 interface ReasonOptions {
     title: string;
@@ -31,7 +28,7 @@ function ReasonForm({
     onClose
 }: ReasonOptions & { onClose: () => void }): ReactElement {
     const form = useSchemaForm({
-        schema: reasonFormSchema,
+        schema: reasonBodySchema,
         initialValues: { reason: '' },
         onSubmit: async ({ reason }) => {
             await onConfirm(reason);

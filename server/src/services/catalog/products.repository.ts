@@ -1,8 +1,8 @@
-import { buildMediaUrl, TIERS, type Product, type StoreSummary, type Tier } from '@kho-zin/contract';
+import { buildMediaUrl, type Product, type StoreSummary, type Tier } from '@kho-zin/contract';
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 import { definePreparedQuery, IS_ACTIVE_STORE, type Database, type ParamFactory } from '../../db';
-import { IS_ON_SALE, selectProductSummaries } from '../listings';
+import { IS_ON_SALE, mapTiers, selectProductSummaries } from '../listings';
 import { selectStoreSummaries } from '../stores';
 import { MODEL_LINE_NAMES } from './listing-columns';
 
@@ -42,11 +42,11 @@ function defineProductQuery(tier: Tier) {
     );
 }
 
-const PRODUCT_QUERIES = new Map(TIERS.map((tier) => [tier, defineProductQuery(tier)]));
+const PRODUCT_QUERIES = mapTiers(defineProductQuery);
 
 export async function findProductRow(db: Database, sku: string, tier: Tier): Promise<ProductRow | undefined> {
-    const rows = await PRODUCT_QUERIES.get(tier)?.(db, { sku });
-    return rows?.[0];
+    const [row] = await PRODUCT_QUERIES[tier](db, { sku });
+    return row;
 }
 
 /** Returns the parts whose listings have the barcode or the SKU. */

@@ -1,7 +1,7 @@
-import { getTierPrice, TIERS, type DiagramChatCard, type ProductChatCard, type Tier } from '@kho-zin/contract';
+import { getTierPrice, type DiagramChatCard, type ProductChatCard, type Tier } from '@kho-zin/contract';
 import type { Database } from '../../db';
 import { selectCalloutSummaries } from '../diagrams';
-import { findProductSummaries } from '../listings';
+import { findProductSummaries, mapTiers } from '../listings';
 
 export async function findProductCards(db: Database, skus: string[], tier: Tier): Promise<ProductChatCard[]> {
     const products = await findProductSummaries(db, skus, tier);
@@ -15,7 +15,7 @@ export async function findPricesByTier(db: Database, sku: string): Promise<Recor
         .where('sku', '=', sku)
         .executeTakeFirstOrThrow();
     const ladder = { retailPrice, tierPrices: { C04: priceC04, C03: priceC03, C02: priceC02, C01: priceC01 } };
-    return Object.fromEntries(TIERS.map((tier) => [tier, getTierPrice(ladder, tier)])) as Record<Tier, number>;
+    return mapTiers((tier) => getTierPrice(ladder, tier));
 }
 
 /** A callout with several rows is described by its first. */
