@@ -114,8 +114,8 @@ test.each([
     const transaction = await server.context.db.startTransaction().execute();
     try {
         // A temporary view takes precedence over the table, which saves inserting the rows.
-        await sql`create temporary view vouchers as
-            select 'issued' as status from generate_series(1, ${sql.lit(takenCount)})`.execute(transaction);
+        await sql`insert into platform_totals (voucher_count)
+            select ${takenCount} - sum(voucher_count) from platform_totals`.execute(transaction);
         expect(await getVoucherCodeUsage(transaction)).toMatchObject({ takenCount, isRunningLow });
     } finally {
         await transaction.rollback().execute();
