@@ -1,4 +1,4 @@
-import type { Tier } from '@kho-zin/contract';
+import { MAX_PAGE_SIZE, type Tier } from '@kho-zin/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { getRankLimit } from './document-conditions';
@@ -93,7 +93,22 @@ export async function findMatches(
         .filter(({ rank }) => after.stageIndex === -1 && rank > after.rank)
         .slice(0, limit);
     const firstIndex = Math.max(after.stageIndex, 0);
+    // The secondary group has no kind. An entry is undefined while it loads, or when its group is too large to sort.
     const lookupsByKind = new Map<string | undefined, Match[] | undefined>();
+
+    async function lookUpGroup(stage: Stage, position: MatchPosition, count: number): Promise<void> {
+        const groupStages = listGroupStages(plan.stages, stage);
+        if (groupStages.length < 2 || lookupsByKind.has(stage.kind)) return;
+        lookupsByKind.set(stage.kind, undefined);
+        const groupMatches = await lookUpMatches(context, plan, position, count, matchAnyResult(groupStages));
+        lookupsByKind.set(stage.kind, groupMatches);
+        // With this many matches missing, every later group will be needed, so they are looked up concurrently.
+        if (groupMatches && count - groupMatches.length > MAX_PAGE_SIZE) {
+            await Promise.all(
+                plan.stages.slice(position.stageIndex).map((other) => lookUpGroup(other, position, count))
+            );
+        }
+    }
 
     /**
      * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup, which serves the stage's
@@ -101,16 +116,14 @@ export async function findMatches(
      */
     async function findStageMatches(stage: Stage, position: MatchPosition, count: number): Promise<Match[]> {
         const { kind } = stage;
-        const groupStages = listGroupStages(plan.stages, stage);
+        const isFirstOfKind = kind && stage === plan.stages.find((other) => other.kind === kind);
         // Later stages are mostly small, so they skip the short walk.
-        if (position.stageIndex === firstIndex || (kind && stage === groupStages[0] && matches.length === 0)) {
+        if (position.stageIndex === firstIndex || (isFirstOfKind && matches.length === 0)) {
             const walkLimit = Math.max(SHORT_WALK_LIMIT, count * MIN_WALKED_ROWS_PER_MATCH);
             const walkedMatches = await walkStage(context, plan, position, count, walkLimit);
             if (walkedMatches.length === count) return walkedMatches;
         }
-        if (groupStages.length > 1 && !lookupsByKind.has(kind)) {
-            lookupsByKind.set(kind, await lookUpMatches(context, plan, position, count, matchAnyResult(groupStages)));
-        }
+        await lookUpGroup(stage, position, count);
         return (
             lookupsByKind.get(kind)?.filter((match) => match.stageIndex === position.stageIndex) ??
             (await lookUpMatches(context, plan, position, count, stage)) ??
