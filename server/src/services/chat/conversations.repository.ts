@@ -18,7 +18,7 @@ import {
 } from 'kysely';
 import { jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 import {
-    buildContainsPattern,
+    buildPhraseCondition,
     definePreparedQuery,
     fetchPage,
     selectMediaUrl,
@@ -98,7 +98,7 @@ function fetchConversationPage(
     peerNameColumn: 'stores.foldedName' | 'users.foldedName',
     { q, ...page }: SearchPageQuery
 ): Promise<Page<Conversation>> {
-    const matches = q ? query.where(peerNameColumn, 'like', buildContainsPattern(foldText(q))) : query;
+    const matches = q ? query.where(buildPhraseCondition(peerNameColumn, foldText(q))) : query;
     return fetchPage(matches.where('lastSeq', '>', 0), page, {
         keys: ['lastMessageAt', 'conversations.id'],
         direction: 'desc'
