@@ -31,4 +31,9 @@ create trigger total_voucher after insert or update of status or delete on vouch
 insert into platform_totals (user_count, points) select count(*), coalesce(sum(balance), 0) from points_accounts;
 insert into platform_totals (voucher_count, issued_voucher_count, redeemed_voucher_count)
 select count(*), count(*) filter (where status = 'issued'), count(*) filter (where status = 'redeemed') from vouchers;
+
+-- The deletion screen counts a buyer's unsettled orders.
+create index on orders (buyer_id)
+    where status in ('pending_payment', 'awaiting_confirmation', 'confirmed', 'shipping')
+        or next_action = 'review_proof' or due < 0;
 `;

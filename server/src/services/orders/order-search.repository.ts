@@ -1,13 +1,13 @@
 import type { OrderListQuery } from '@kho-zin/contract';
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
-import { buildPrefixPattern, type Database, type Tables } from '../../db';
+import { buildPrefixPattern, seekPage, type Database, type Tables } from '../../db';
 import { parseOrderSearch, type OrderSearch } from './order-search';
 
 const SAMPLE_SIZE = 1000;
 const MIN_COMMON_MATCH_COUNT = 4;
 const MAX_CONTACT_COUNT = 500;
 
-type ListOrder = Pick<OrderListQuery, 'sort' | 'direction'>;
+type ListPage = Pick<OrderListQuery, 'sort' | 'direction' | 'cursor' | 'limit'>;
 
 function buildMatchCondition({ patterns, total, codePrefix }: OrderSearch): Expression<SqlBool> {
     const eb = expressionBuilder<Tables, 'orders'>();
@@ -20,7 +20,7 @@ function buildMatchCondition({ patterns, total, codePrefix }: OrderSearch): Expr
 /** Reports whether `condition` holds for several of the first orders of the unsearched list. */
 async function isCommonMatch(
     db: Database,
-    { sort, direction }: ListOrder,
+    { sort, direction }: ListPage,
     filter: Expression<SqlBool>,
     condition: Expression<SqlBool>
 ): Promise<boolean> {
@@ -45,25 +45,36 @@ async function findContactBuyerIds(db: Database, patterns: string[]): Promise<st
 }
 
 /**
- * Returns a condition for the orders of `filter` that match `q`. The planner takes the words of a search to be
+ * Returns a condition that covers one page of the orders of `filter` that match `q`.
+ * The planner takes the words of a search to be
  * independent and often picks the wrong index, so a sample decides.
  */
 export async function buildSearchCondition(
     db: Database,
     q: string,
     filter: Expression<SqlBool>,
-    order: ListOrder
+    page: ListPage
 ): Promise<Expression<SqlBool>> {
     const search = parseOrderSearch(q);
     const condition = buildMatchCondition(search);
     const unindexedCondition = sql`coalesce(${condition}, false)`;
     // The sort index is walked until the page is full.
-    if (await isCommonMatch(db, order, filter, condition)) return sql`${filter} and ${unindexedCondition}`;
+    if (await isCommonMatch(db, page, filter, condition)) return sql`${filter} and ${unindexedCondition}`;
 
     const buyerIds = search.isContactSearch && (await findContactBuyerIds(db, search.patterns));
     const lookup = buyerIds
-        ? sql`(buyer_id = any(${buyerIds}) or buyer_id is null and address is not null) and ${unindexedCondition}`
+        ? sql<SqlBool>`(buyer_id = any(${buyerIds}) or buyer_id is null and address is not null) and ${unindexedCondition}`
         : condition;
-    // The array is collected first, and then sorted.
-    return sql`orders.id = any(array(select id from orders where ${filter} and ${lookup}))`;
+    // The offset makes the planner collect the matches first. They are sorted before anything is joined to them.
+    const matches = db
+        .selectFrom('orders')
+        .select(['id', 'createdAt', 'total'])
+        .where(filter)
+        .where(lookup)
+        .offset(sql.lit(0));
+    const sortedIds = seekPage(db.selectFrom(matches.as('orders')).select('id'), page.cursor, {
+        keys: [page.sort, 'id'],
+        direction: page.direction
+    });
+    return sql`orders.id = any(array${sortedIds.limit(page.limit + 1)})`;
 }
