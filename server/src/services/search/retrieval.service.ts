@@ -1,4 +1,4 @@
-import { MAX_PAGE_SIZE, type Tier } from '@kho-zin/contract';
+import type { Tier } from '@kho-zin/contract';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { getRankLimit } from './document-conditions';
@@ -25,6 +25,8 @@ export const START_POSITION: MatchPosition = { stageIndex: -1, rank: -1 };
 const SHORT_WALK_LIMIT = 2000;
 const MIN_WALKED_ROWS_PER_MATCH = 3;
 const MAX_LOOKUP_MATCHES = 3000;
+// With this many matches missing after a walk, the later stages will be needed too.
+const CONCURRENT_LOOKUP_SHORTFALL = 700;
 
 async function walkStage(
     { db }: Context,
@@ -75,12 +77,6 @@ async function lookUpMatches(
     });
 }
 
-/** The stages of one kind, and the secondary ones, match largely the same documents. */
-function listGroupStages(stages: Stage[], stage: Stage): Stage[] {
-    if (stage.kind) return stages.filter(({ kind }) => kind === stage.kind);
-    return stage.isSecondary ? stages.filter(({ isSecondary }) => isSecondary) : [stage];
-}
-
 /** Returns up to `limit` results in order of relevance, starting after the position `after`. */
 export async function findMatches(
     context: Context,
@@ -93,40 +89,42 @@ export async function findMatches(
         .filter(({ rank }) => after.stageIndex === -1 && rank > after.rank)
         .slice(0, limit);
     const firstIndex = Math.max(after.stageIndex, 0);
-    // The secondary group has no kind. An entry is undefined while it loads, or when its group is too large to sort.
-    const lookupsByKind = new Map<string | undefined, Match[] | undefined>();
+    const lookups = new Map<string | Stage, Promise<Match[] | undefined>>();
 
-    async function lookUpGroup(stage: Stage, position: MatchPosition, count: number): Promise<void> {
-        const groupStages = listGroupStages(plan.stages, stage);
-        if (groupStages.length < 2 || lookupsByKind.has(stage.kind)) return;
-        lookupsByKind.set(stage.kind, undefined);
-        const groupMatches = await lookUpMatches(context, plan, position, count, matchAnyResult(groupStages));
-        lookupsByKind.set(stage.kind, groupMatches);
-        // With this many matches missing, every later group will be needed, so they are looked up concurrently.
-        if (groupMatches && count - groupMatches.length > MAX_PAGE_SIZE) {
-            await Promise.all(
-                plan.stages.slice(position.stageIndex).map((other) => lookUpGroup(other, position, count))
-            );
+    /** One lookup serves all stages of a kind, which match largely the same documents. */
+    function lookUpOnce(stage: Stage, position: MatchPosition, count: number): Promise<Match[] | undefined> {
+        const key = stage.kind ?? stage;
+        let lookup = lookups.get(key);
+        if (!lookup) {
+            const query = stage.kind ? matchAnyResult(plan.stages.filter(({ kind }) => kind === key)) : stage;
+            lookup = lookUpMatches(context, plan, position, count, query);
+            lookups.set(key, lookup);
         }
+        return lookup;
     }
 
     /**
-     * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup, which serves the stage's
-     * whole group. A stage with too many matches to sort is dense enough for a full walk to end early.
+     * Common matches are found by a short walk in rank order, and rare ones by a GIN lookup. A stage with too many
+     * matches to sort is dense enough for a full walk to end early.
      */
     async function findStageMatches(stage: Stage, position: MatchPosition, count: number): Promise<Match[]> {
-        const { kind } = stage;
-        const isFirstOfKind = kind && stage === plan.stages.find((other) => other.kind === kind);
+        const isFirstOfKind = stage.kind && stage === plan.stages.find(({ kind }) => kind === stage.kind);
         // Later stages are mostly small, so they skip the short walk.
         if (position.stageIndex === firstIndex || (isFirstOfKind && matches.length === 0)) {
             const walkLimit = Math.max(SHORT_WALK_LIMIT, count * MIN_WALKED_ROWS_PER_MATCH);
             const walkedMatches = await walkStage(context, plan, position, count, walkLimit);
             if (walkedMatches.length === count) return walkedMatches;
+            if (stage.kind && count - walkedMatches.length >= CONCURRENT_LOOKUP_SHORTFALL) {
+                await Promise.all(
+                    plan.stages.slice(position.stageIndex).map((other) => lookUpOnce(other, position, count))
+                );
+            }
         }
-        await lookUpGroup(stage, position, count);
+        const sortedMatches =
+            (await lookUpOnce(stage, position, count)) ??
+            (stage.kind ? await lookUpMatches(context, plan, position, count, stage) : undefined);
         return (
-            lookupsByKind.get(kind)?.filter((match) => match.stageIndex === position.stageIndex) ??
-            (await lookUpMatches(context, plan, position, count, stage)) ??
+            sortedMatches?.filter(({ stageIndex }) => stageIndex === position.stageIndex) ??
             walkStage(context, plan, position, count, Number.MAX_SAFE_INTEGER)
         );
     }
