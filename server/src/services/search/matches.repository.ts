@@ -161,8 +161,9 @@ export function findSummariesInOrder(db: Database, productIds: number[], tier: T
     return SUMMARY_QUERIES[tier](db, { productIds });
 }
 
+/** The subquery keeps the planner from estimating each id, which for a thousand takes longer than reading them. */
 export function matchProductIds(productIds: number[]): Expression<SqlBool> {
-    return sql`products.id = any(${productIds})`;
+    return sql`products.id = any((select ${productIds}::integer[])::integer[])`;
 }
 
 /** Returns the part keys in the order of `productIds`. */

@@ -1,6 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 import type { Database } from '../../db';
 import { IS_DOCUMENT_ON_SALE, selectStageIndex } from './document-conditions';
+import { matchProductIds } from './matches.repository';
 import { matchAnyResult } from './ranking-stages';
 import type { MatchPosition, SearchPlan } from './retrieval.service';
 
@@ -26,7 +27,7 @@ export async function findPartPositions(
     productIds?: number[]
 ): Promise<PartMatch[]> {
     const candidates = productIds
-        ? sql`part_key = any(array(select part_key from products where id = any(${productIds}) and ${condition}))`
+        ? sql`part_key = any(array(select part_key from products where ${matchProductIds(productIds)} and ${condition}))`
         : sql`lexemes @@ any(${matchAnyResult(stages).indexTsqueries}::tsquery[]) and ${condition}`;
     const { rows } = await sql<PartMatch>`
         select * from (
