@@ -16,6 +16,7 @@ export type ParamFactory<Params> = <Name extends keyof Params>(name: Name) => Ra
 /**
  * Defines a query that Kysely compiles once and PostgreSQL plans once per connection.
  * Use it on hot paths whose best plan does not depend on the parameter values, such as lookups by key.
+ * Put an array parameter in a subquery, or PostgreSQL plans again for every array of fewer than ten elements.
  */
 export function definePreparedQuery<Params, Row>(
     buildQuery: (db: Database, param: ParamFactory<Params>) => Compilable<Row> | RawBuilder<Row>

@@ -44,7 +44,7 @@ function defineListingLock(tier: Tier) {
                     freeShippingFrom: eb.ref('stores.freeShippingFrom')
                 }).as('store')
             ])
-            .where('products.sku', '=', sql<string>`any(${param('skus')})`)
+            .where('products.sku', '=', sql<string>`any((select ${param('skus')}::text[])::text[])`)
             .where(IS_ON_SALE)
             .orderBy('stock.productId')
             .forNoKeyUpdate('stock')

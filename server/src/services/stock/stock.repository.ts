@@ -32,8 +32,11 @@ export const applyMovementBatch = definePreparedQuery(
                 sold_count = sold_count - change.on_hand_delta * (${param('kind')} in ('ship', 'return'))::int,
                 version = version + (change.on_hand_delta <> 0)::int,
                 updated_at = ${param('createdAt')}
-            from unnest(${param('productIds')}::int[], ${param('onHandDeltas')}::int[], ${param('reservedDeltas')}::int[])
-                as change (product_id, on_hand_delta, reserved_delta)
+            from unnest(
+                (select ${param('productIds')}::int[]),
+                (select ${param('onHandDeltas')}::int[]),
+                (select ${param('reservedDeltas')}::int[])
+            ) as change (product_id, on_hand_delta, reserved_delta)
             where stock.product_id = change.product_id
             returning change.*, stock.on_hand
         ), logged as (
