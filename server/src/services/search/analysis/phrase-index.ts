@@ -26,13 +26,10 @@ function appendToGroup<Key, Value>(groups: Map<Key, Value[]>, key: Key, value: V
     else groups.set(key, [value]);
 }
 
-type KeyFunction = (phrase: Pick<Phrase<unknown>, 'tokens' | 'key'>) => string | number;
-
-const getKeyLength: KeyFunction = ({ key }) => key.length;
-const getInitial: KeyFunction = ({ key }) => key.charAt(0);
-
-function joinSoundKeys({ tokens }: { tokens: Token[] }): string {
-    return tokens.map((token) => getSoundKey(token.folded)).join(' ');
+interface CorrectionIndexes<Meaning> {
+    bySound: Map<string, Phrase<Meaning>[]>;
+    byLength: Map<number, Phrase<Meaning>[]>;
+    byInitial: Map<string, Phrase<Meaning>[]>;
 }
 
 /** Finds phrases by their exact, regional, misspelled or half-typed form. Callers compare the accents. */
@@ -44,7 +41,7 @@ export class PhraseIndex<Meaning> {
     private readonly keyPrefixes = new Set<string>();
     private readonly phrases: Phrase<Meaning>[] = [];
     /** Built at first use, because the symptoms' index is never searched by them. */
-    private readonly groupsByKeyFunction = new Map<KeyFunction, Map<unknown, Phrase<Meaning>[]>>();
+    private correctionIndexes?: CorrectionIndexes<Meaning>;
 
     addPatterns(patterns: PhrasePatterns, meaning: Meaning): void {
         for (const text of new Set(patterns.split(',').flatMap(expandChoices))) {
@@ -61,7 +58,7 @@ export class PhraseIndex<Meaning> {
         }
         const phrase = { tokens, key, meaning, priority: this.phrases.length };
         this.phrases.push(phrase);
-        this.groupsByKeyFunction.clear();
+        this.correctionIndexes = undefined;
         appendToGroup(this.phrasesByKey, key, phrase);
         if (tokens[1]) appendToGroup(this.phrasesBySecondWord, tokens[1].folded, phrase);
     }
@@ -84,29 +81,34 @@ export class PhraseIndex<Meaning> {
     }
 
     findBySound(tokens: Token[]): Phrase<Meaning>[] {
-        return this.findGroup(joinSoundKeys, joinSoundKeys({ tokens }));
+        const soundKey = tokens.map((token) => getSoundKey(token.folded)).join(' ');
+        return this.getCorrectionIndexes().bySound.get(soundKey) ?? [];
     }
 
     findByOneEdit(tokens: Token[]): Phrase<Meaning>[] {
         const key = joinFolded(tokens);
-        return [key.length - 1, key.length, key.length + 1].flatMap((length) =>
-            this.findGroup(getKeyLength, length).filter((phrase) => isOneEditApart(key, phrase.key))
+        const { byLength } = this.getCorrectionIndexes();
+        return [key.length - 1, key.length, key.length + 1].flatMap(
+            (length) => byLength.get(length)?.filter((phrase) => isOneEditApart(key, phrase.key)) ?? []
         );
     }
 
     findByPrefix(tokens: Token[]): Phrase<Meaning>[] {
         const key = joinFolded(tokens);
-        return this.findGroup(getInitial, key.charAt(0)).filter((phrase) => phrase.key.startsWith(key));
+        const { byInitial } = this.getCorrectionIndexes();
+        return byInitial.get(key.charAt(0))?.filter((phrase) => phrase.key.startsWith(key)) ?? [];
     }
 
-    private findGroup(getKey: KeyFunction, key: string | number): Phrase<Meaning>[] {
-        let groups = this.groupsByKeyFunction.get(getKey);
-        if (!groups) {
-            groups = new Map();
-            for (const phrase of this.phrases) appendToGroup(groups, getKey(phrase), phrase);
-            this.groupsByKeyFunction.set(getKey, groups);
+    private getCorrectionIndexes(): CorrectionIndexes<Meaning> {
+        if (this.correctionIndexes) return this.correctionIndexes;
+        const soundKeys = new Map([...this.words.values()].map((token) => [token, getSoundKey(token.folded)]));
+        const indexes: CorrectionIndexes<Meaning> = { bySound: new Map(), byLength: new Map(), byInitial: new Map() };
+        for (const phrase of this.phrases) {
+            appendToGroup(indexes.bySound, phrase.tokens.map((token) => soundKeys.get(token)).join(' '), phrase);
+            appendToGroup(indexes.byLength, phrase.key.length, phrase);
+            appendToGroup(indexes.byInitial, phrase.key.charAt(0), phrase);
         }
-        return groups.get(key) ?? [];
+        return (this.correctionIndexes = indexes);
     }
 
     private internWord(text: string): Token {
