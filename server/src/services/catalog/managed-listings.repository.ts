@@ -8,7 +8,7 @@ import {
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { fetchPage, selectMediaUrl, type Database, type Tables } from '../../db';
 import type { ListingQuery } from '../listings';
-import { findSortedMatchIds, matchAnyResult, matchProductIds, type Stage } from '../search';
+import { findPageCandidates, matchAnyResult, type Stage } from '../search';
 import { IS_ARCHIVED, MODEL_LINE_NAMES, TIER_PRICES } from './listing-columns';
 import type { ListingRecord } from './listing-record';
 import { loadListingRecords, selectListingRecords } from './listing-records.repository';
@@ -60,8 +60,8 @@ async function buildCondition(
     if (!criteria.searchStages) return { condition: filter };
     const stages = SORTS_BY_KIND.includes(sort) ? criteria.searchStages : [matchAnyResult(criteria.searchStages)];
     const order = { keys: SORT_KEYS[sort], direction };
-    const productIds = await findSortedMatchIds(db, stages, { filter, order, cursor, limit: limit + 1 });
-    return { condition: sql`${filter} and ${matchProductIds(productIds)}`, hasMore: productIds.length > limit };
+    const { condition, hasMore } = await findPageCandidates(db, stages, { filter, order, cursor, limit });
+    return { condition: sql`${filter} and ${condition}`, hasMore };
 }
 
 function selectListingSummaries(db: Database): ListingQuery<ListingSummary> {

@@ -1,7 +1,6 @@
 export * from './indexing.service';
 export { invalidateSearchLexicon } from './lexicon.service';
 export { buildListingStages } from './listing-stages.service';
-export { matchProductIds } from './matches.repository';
 export * from './miss-erasure.repository';
 export { findSearchMissPage } from './misses.repository';
 export { deleteExpiredSearchMisses, dismissSearchMiss, recordSearchMiss } from './misses.service';
@@ -9,6 +8,6 @@ export { findMatchingParts } from './part-matches.service';
 export { matchAnyResult, type Stage } from './ranking-stages';
 export { matchPositionSchema, START_POSITION } from './retrieval.service';
 export * from './search.service';
-export { findSortedMatchIds } from './sorted-matches.service';
+export { findPageCandidates } from './sorted-matches.service';
 export * from './suggestions.service';
 export * from './terms.service';

@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 import { fetchPage, type Database } from '../../db';
 import { selectProductSummaries, selectTierPrice } from '../listings';
 import { getRankLimit, IS_DOCUMENT_ON_SALE } from './document-conditions';
-import { matchProductIds } from './matches.repository';
-import type { SortedList } from './sorted-matches.repository';
+import type { PageCandidates, SortedList } from './sorted-matches.repository';
 
 /** Describes the listings on sale in the order of `tier`'s price. */
 export function describePriceList({ sort, inStock, limit, cursor }: ProductSearchQuery, tier: Tier): SortedList {
@@ -19,10 +18,9 @@ export function describePriceList({ sort, inStock, limit, cursor }: ProductSearc
 
 export function findSummaryPage(
     db: Database,
-    productIds: number[],
+    { condition, hasMore }: PageCandidates,
     list: SortedList,
     tier: Tier
 ): Promise<Page<ProductSummary>> {
-    const page = { hasMore: productIds.length > list.limit, ...list };
-    return fetchPage(selectProductSummaries(db, tier).where(matchProductIds(productIds)), page, list.order);
+    return fetchPage(selectProductSummaries(db, tier).where(condition), { hasMore, ...list }, list.order);
 }

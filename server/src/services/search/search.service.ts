@@ -21,7 +21,7 @@ import { recordSearchMiss } from './misses.service';
 import { describePriceList, findSummaryPage } from './price-matches.repository';
 import { findMatches, matchPositionSchema } from './retrieval.service';
 import { resolveSearch, type ResolvedSearch } from './search-plan.service';
-import { findSortedMatchIds } from './sorted-matches.service';
+import { findPageCandidates } from './sorted-matches.service';
 
 const DIAGRAM_CANDIDATE_COUNT = 10;
 const FACET_SAMPLE_SIZE = 1000;
@@ -60,8 +60,7 @@ async function fetchPricePage(
     const hasOnlySecondary = plan.stages[matches[0]?.stageIndex ?? 0]?.isSecondary;
     const stages = plan.stages.filter((stage) => hasOnlySecondary || !stage.isSecondary);
     const list = describePriceList(query, tier);
-    const productIds = await findSortedMatchIds(context.db, stages, { ...list, limit: list.limit + 1 });
-    return findSummaryPage(context.db, productIds, list, tier);
+    return findSummaryPage(context.db, await findPageCandidates(context.db, stages, list), list, tier);
 }
 
 export async function searchProducts(

@@ -12,6 +12,12 @@ export interface SortedList extends PageQuery {
     documentFilter?: Expression<SqlBool>;
 }
 
+export interface PageCandidates {
+    /** A condition on `products` that holds for at least the listings of one page. */
+    condition: Expression<SqlBool>;
+    hasMore?: boolean;
+}
+
 /** A share of a search's matches that one index covers. */
 export interface MatchGroup extends DocumentQuery {
     /** Set when every match mentions this kind of part, or with `isPrimary` is that part. */

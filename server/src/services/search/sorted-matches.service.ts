@@ -1,11 +1,13 @@
 import { MAX_PAGE_SIZE } from '@kho-zin/contract';
 import type { Database } from '../../db';
 import { LEXEMES } from './analysis';
+import { matchProductIds } from './matches.repository';
 import { matchAnyResult, type Stage } from './ranking-stages';
 import {
     lookUpSortedListings,
     walkSortedListings,
     type MatchGroup,
+    type PageCandidates,
     type SortedList
 } from './sorted-matches.repository';
 import { ANYTHING, matchNone, NOTHING, restrictQuery } from './tsquery';
@@ -41,7 +43,7 @@ async function findGroupIds(db: Database, list: SortedList, group: MatchGroup): 
  * Returns unsorted ids that include the first `list.limit` matches in the list's order. Each kind of part is read on
  * its own, because it lies in a narrow range of prices and part numbers, which a walk over all listings may reach last.
  */
-export async function findSortedMatchIds(db: Database, stages: Stage[], list: SortedList): Promise<number[]> {
+async function findSortedMatchIds(db: Database, stages: Stage[], list: SortedList): Promise<number[]> {
     const kinds = [...new Set(stages.flatMap((stage) => stage.kind ?? []))];
     if (kinds.length === 0) return findGroupIds(db, list, matchAnyResult(stages));
 
@@ -55,4 +57,10 @@ export async function findSortedMatchIds(db: Database, stages: Stage[], list: So
     const remainder = restrictQuery(matchAnyResult(otherStages), matchNone(...kinds.map(LEXEMES.mention)));
     idsByGroup.push(await findRareMatchIds(db, list, remainder));
     return [...new Set(idsByGroup.flat())];
+}
+
+/** Narrows a sorted list to the matches of `stages` that its next page can hold. */
+export async function findPageCandidates(db: Database, stages: Stage[], list: SortedList): Promise<PageCandidates> {
+    const productIds = await findSortedMatchIds(db, stages, { ...list, limit: list.limit + 1 });
+    return { condition: matchProductIds(productIds), hasMore: productIds.length > list.limit };
 }
