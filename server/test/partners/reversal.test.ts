@@ -113,7 +113,7 @@ test.each([
 ])('with %d codes taken, the warning is %s', async (takenCount, isRunningLow) => {
     const transaction = await server.context.db.startTransaction().execute();
     try {
-        // A temporary view takes precedence over the table, which saves inserting the rows.
+        // Raising the total saves inserting the vouchers.
         await sql`insert into platform_totals (voucher_count)
             select ${takenCount} - sum(voucher_count) from platform_totals`.execute(transaction);
         expect(await getVoucherCodeUsage(transaction)).toMatchObject({ takenCount, isRunningLow });

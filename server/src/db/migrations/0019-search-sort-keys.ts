@@ -45,7 +45,6 @@ create trigger update_sort_key_prices after update on products for each row
         is distinct from (new.retail_price, new.price_c04, new.price_c03, new.price_c02, new.price_c01))
     execute function update_sort_key_prices();
 
--- After the triggers, whose locks keep running servers from writing in between.
 insert into search_sort_keys select * from current_sort_keys;
 
 create index on search_sort_keys (id);

@@ -46,8 +46,7 @@ async function findContactBuyerIds(db: Database, patterns: string[]): Promise<st
 
 /**
  * Returns a condition that covers one page of the orders of `filter` that match `q`.
- * The planner takes the words of a search to be
- * independent and often picks the wrong index, so a sample decides.
+ * The planner takes the words of a search to be independent and often picks the wrong index, so a sample decides.
  */
 export async function buildSearchCondition(
     db: Database,

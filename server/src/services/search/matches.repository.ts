@@ -60,7 +60,7 @@ function defineWalks(scope?: keyof typeof SCOPE_TYPES) {
         order by rank limit (select ${param('limit')}::integer)`;
     return {
         ranks: definePreparedQuery<WalkParams, RankedProduct>((_db, param) => buildWalk(param)),
-        // One JSON text costs Node a third of what the same rows cost as columns.
+        // One JSON text costs Node less than the same rows as columns.
         summaries: mapTiers((tier) => {
             const keys = sql.raw(
                 Object.keys(buildSummaryColumns(tier))
